@@ -1,0 +1,39 @@
+import { z } from 'zod';
+
+export const idSchema = z.guid('Not a valid id').toLowerCase();
+
+export const timestampSchema = z.iso
+  .datetime({ offset: true, error: 'Not an ISO 8601 time' })
+  .refine(time => Date.parse(time) >= 0, 'Times start in 1970');
+
+export const currencySchema = z
+  .string('Currency required')
+  .trim()
+  .toUpperCase()
+  .regex(/^[A-Z]{3}$/, 'Currency must be a three-letter code, such as EUR');
+
+export function wholeNumber(label: string, min: number, max: number) {
+  const message = `${label} must be a whole number from ${min} to ${max}`;
+  return z.int(message).min(min, message).max(max, message);
+}
+
+export const pageQuerySchema = z.object({
+  limit: z.coerce
+    .number()
+    .pipe(wholeNumber('Limit', 1, 200))
+    .default(50),
+  cursor: z.string().max(500).optional(),
+});
+
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  nextCursor: string | null;
+}
+
+export interface ErrorBody {
+  statusCode: number;
+  code: string;
+  message: string;
+}
