@@ -1,0 +1,67 @@
+import type {
+  Menu,
+  MenuDetails,
+  MenuItem,
+  ShoppingEdit,
+} from '../schemas/menu';
+import { mergeMenu, mergeShoppingEdits } from './mergeMenu';
+import { differIn, partsOf } from './parts';
+import { latestStamp, nextStamp } from './stamps';
+
+export type MenuWrite = { menuId: string } & (
+  | { kind: 'saveMenu'; menu: Menu }
+  | { kind: 'deleteMenu'; stamp: number }
+  | { kind: 'editShoppingItem'; edit: ShoppingEdit }
+);
+
+export type MenuChange = Partial<MenuDetails & { items: MenuItem[] }>;
+
+export const newMenu = (id: string, details: MenuDetails, now: number) =>
+  mergeMenu(id, null, { ...details, items: [] }, now);
+
+/** The write that saves `menu` with `change` made, stamping only the parts that it alters. */
+export function saveMenu(
+  menu: Menu,
+  change: MenuChange,
+  now: number,
+): MenuWrite {
+  const changed = { ...menu, ...change };
+  const stamps = { ...menu.stamps };
+  for (const part of partsOf(changed)) {
+    if (differIn(part, menu, changed)) {
+      stamps[part] = nextStamp(stamps[part], now);
+    }
+  }
+  const updatedAt = new Date(now).toISOString();
+  return {
+    kind: 'saveMenu',
+    menuId: menu.id,
+    menu: { ...changed, stamps, updatedAt },
+  };
+}
+
+export const deleteMenu = (menu: Menu, now: number): MenuWrite => ({
+  kind: 'deleteMenu',
+  menuId: menu.id,
+  stamp: nextStamp(latestStamp(menu), now),
+});
+
+/** What a write makes of a menu, on a phone and on the server. Null is no menu. */
+export function applyMenuWrite(
+  menu: Menu | null,
+  write: MenuWrite,
+): Menu | null {
+  switch (write.kind) {
+    case 'saveMenu':
+      return mergeMenu(write.menuId, menu, write.menu, Infinity);
+    case 'deleteMenu':
+      return menu && latestStamp(menu) > write.stamp ? menu : null;
+    case 'editShoppingItem':
+      return (
+        menu && {
+          ...menu,
+          shoppingEdits: mergeShoppingEdits(menu.shoppingEdits, [write.edit]),
+        }
+      );
+  }
+}
