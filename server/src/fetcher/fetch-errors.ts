@@ -1,0 +1,35 @@
+import { HttpException } from '@nestjs/common';
+
+const failure = (statusCode: number, code: string, message: string) => () =>
+  new HttpException({ statusCode, code, message }, statusCode);
+
+export const notAWebLink = failure(
+  400,
+  'invalid_link',
+  'The link must start with http:// or https://',
+);
+export const addressNotPublic = failure(
+  400,
+  'address_not_public',
+  "That link doesn't lead to a public website",
+);
+export const siteRefused = failure(
+  422,
+  'site_refused',
+  "This site won't let Ladlebook read it",
+);
+export const pageNotFound = failure(
+  422,
+  'page_not_found',
+  'The site has no page at this link',
+);
+export const imageTooLarge = failure(
+  413,
+  'photo_too_large',
+  'The picture is larger than 10 MB',
+);
+export const siteUnreachable = failure(
+  504,
+  'site_unreachable',
+  'Site unreachable',
+);
