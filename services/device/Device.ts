@@ -63,6 +63,7 @@ export interface Files {
     path: string,
     options: { headers: Record<string, string>; signal?: AbortSignal },
   ): Promise<number>;
+  /** The names of what is directly in the folder; none if there is no such folder. */
   list(folder: string): Promise<string[]>;
   /** Removes a file, or a folder with all in it. */
   remove(path: string): Promise<void>;

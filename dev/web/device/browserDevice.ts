@@ -1,0 +1,33 @@
+import type { Device } from '../../../services/device/Device';
+import { alarms } from './alarms';
+import { camera } from './camera';
+import { files } from './files';
+import { keychain } from './keychain';
+import { links } from './links';
+import { locale } from './locale';
+import { network } from './network';
+import { documents, gallery } from './pickers';
+import { screen } from './screen';
+import { share } from './share';
+import { storage } from './storage';
+
+/** A browser's nearest match for each ability of a phone. */
+export const browserDevice: Device = {
+  apiUrl: `${location.origin}/api`,
+  alarms,
+  camera,
+  documents,
+  files,
+  gallery,
+  keychain,
+  links,
+  locale,
+  network,
+  screen,
+  share,
+  storage,
+  haptics: { tap: () => navigator.vibrate?.(10) },
+  openSettings: async () =>
+    alert('In the preview, permissions are under the icon in the address bar.'),
+  hideSplash: async () => {},
+};
