@@ -36,4 +36,6 @@ export interface ErrorBody {
   statusCode: number;
   code: string;
   message: string;
+  /** The path of the refused input, such as `ingredients.2.name`. */
+  field?: string;
 }

@@ -83,19 +83,33 @@ export const draftSchema = z.object({
 
 const visibilitySchema = z.enum(['private', 'public']);
 
+const revisionSchema = z.int32().nonnegative();
+
 /** An absent `visibility` or `categoryIds` leaves the stored one as it is. */
 export const recipeWriteSchema = draftSchema.extend({
   visibility: visibilitySchema.optional(),
   categoryIds: z.array(idSchema).max(100).optional(),
   createdAt: timestampSchema.optional(),
   updatedAt: timestampSchema,
-  baseRevision: z.int32().nonnegative().nullish(),
+  /** The `revision` of the version that was edited. */
+  baseRevision: revisionSchema.nullish(),
+  /** Its `lastWriteId`, which a phone knows before the server has answered. */
+  baseWriteId: idSchema.nullish(),
+  writeId: idSchema.optional(),
+});
+
+/** Sent as a query string. */
+export const recipeDeletionSchema = z.object({
+  deletedAt: timestampSchema.optional(),
+  baseRevision: z.coerce.number().pipe(revisionSchema).optional(),
+  baseWriteId: idSchema.optional(),
   writeId: idSchema.optional(),
 });
 
 export const visibilityWriteSchema = z.object({
   visibility: visibilitySchema,
   updatedAt: timestampSchema.optional(),
+  baseRevision: revisionSchema.nullish(),
   writeId: idSchema.optional(),
 });
 
@@ -122,6 +136,8 @@ export const recipeSchema = draftSchema.extend({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   revision: z.int(),
+  /** Names the save that made this version. Present when the reader is the owner. */
+  lastWriteId: idSchema.optional(),
   favorite: z.boolean(),
   rating: z.object({
     mine: z.int().nullable(),
@@ -155,6 +171,8 @@ export type Draft = z.infer<typeof draftSchema>;
 export type SourceType = Draft['sourceType'];
 export type Visibility = z.infer<typeof visibilitySchema>;
 export type RecipeWrite = z.infer<typeof recipeWriteSchema>;
+export type RecipeDeletion = z.infer<typeof recipeDeletionSchema>;
+export type VisibilityWrite = z.infer<typeof visibilityWriteSchema>;
 export type LostVersion = z.infer<typeof lostVersionSchema>;
 export type Recipe = z.infer<typeof recipeSchema>;
 export type RecipeSummary = z.infer<typeof recipeSummarySchema>;
