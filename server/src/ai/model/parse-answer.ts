@@ -1,0 +1,35 @@
+import { UnusableAnswer } from './model-error';
+import type { Question } from './question';
+
+const THINKING = /^<think>[^]*?<\/think>/;
+const CODE_FENCE = /^[^{]*?```(?:json)?([^]*)```/i;
+
+/** The answer in a model's text. Throws `UnusableAnswer` with the fault. */
+export function parseAnswer<Answer>(
+  text: string,
+  { schema, check }: Question<Answer>,
+): Answer {
+  const parsed = schema.safeParse(parseJson(unwrap(text)));
+  if (!parsed.success) {
+    const [issue] = parsed.error.issues;
+    const where = issue?.path.join('.') || 'the answer';
+    throw new UnusableAnswer(`Wrong shape at ${where}: ${issue?.message}`);
+  }
+  const fault = check?.(parsed.data);
+  if (fault) throw new UnusableAnswer(fault);
+  return parsed.data;
+}
+
+/** A server that ignores the schema lets the model think aloud and write Markdown. */
+function unwrap(text: string): string {
+  const spoken = text.trim().replace(THINKING, '');
+  return CODE_FENCE.exec(spoken)?.[1] ?? spoken;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    throw new UnusableAnswer('It was not valid JSON.');
+  }
+}
