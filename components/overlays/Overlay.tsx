@@ -1,0 +1,64 @@
+import { clsx } from 'clsx';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export interface OverlayProps {
+  title: string;
+  visible: boolean;
+  /** Asked for by the scrim and by Android's back button. */
+  onClose: () => void;
+  /** Called on iOS once the overlay has left the screen. */
+  onDismiss?: () => void;
+  children?: ReactNode;
+}
+
+/** The dimmed layer under a sheet or a dialog. */
+export function Overlay({
+  title,
+  visible,
+  onClose,
+  onDismiss,
+  className,
+  children,
+}: OverlayProps & { className: string }) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      animationType={useReducedMotion() ? 'none' : 'fade'}
+      supportedOrientations={['portrait', 'landscape']}
+      visible={visible}
+      onRequestClose={onClose}
+      onDismiss={onDismiss}
+    >
+      {/* On Android a modal is outside the app's own gesture root. */}
+      <GestureHandlerRootView>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          className="absolute inset-0 bg-scrim outline-none"
+          onPress={onClose}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          pointerEvents="box-none"
+          style={{ flex: 1, paddingTop: top + 24 }}
+        >
+          <View
+            pointerEvents="box-none"
+            onAccessibilityEscape={onClose}
+            className={clsx('flex-1 items-center', className)}
+          >
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

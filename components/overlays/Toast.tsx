@@ -1,0 +1,59 @@
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { shadows } from '../../theme/shadows';
+import { Text } from '../base/Text';
+
+const SHOWN_MS = 4000;
+const ABOVE_BARS = 92;
+
+const ToastContext = createContext<(message: string) => void>(() => {});
+
+/** Shows a passing message. What the cook must act on belongs in a `Banner`. */
+export const useToast = () => use(ToastContext);
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const { bottom } = useSafeAreaInsets();
+  const [toast, setToast] = useState<{ message: string } | null>(null);
+
+  const show = useCallback((message: string) => {
+    AccessibilityInfo.announceForAccessibility(message);
+    setToast({ message });
+  }, []);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(() => setToast(null), SHOWN_MS);
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={show}>
+      {children}
+      {toast && (
+        <View
+          pointerEvents="none"
+          className="absolute inset-x-gutter items-center"
+          style={{ bottom: bottom + ABOVE_BARS }}
+        >
+          <View
+            role="status"
+            className="max-w-full rounded-card bg-strong px-5 py-3"
+            style={shadows.floating}
+          >
+            <Text variant="label" tone="on-fill">
+              {toast.message}
+            </Text>
+          </View>
+        </View>
+      )}
+    </ToastContext>
+  );
+}

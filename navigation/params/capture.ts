@@ -1,0 +1,5 @@
+export type CaptureParams = {
+  ScanNote: undefined;
+  FromLink: { url?: string } | undefined;
+  Fridge: undefined;
+};

@@ -1,0 +1,3 @@
+export type CookParams = {
+  CookMode: { recipeId: string; servings: number };
+};

@@ -1,0 +1,3 @@
+export type FriendsParams = {
+  FriendCollection: { username: string };
+};

@@ -1,0 +1,3 @@
+export type MenusParams = {
+  NewMenu: undefined;
+};

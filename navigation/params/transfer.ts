@@ -1,0 +1,4 @@
+export type TransferParams = {
+  Import: undefined;
+  Export: undefined;
+};

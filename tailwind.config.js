@@ -1,0 +1,72 @@
+const defaults = require('tailwindcss/defaultTheme');
+const { GUTTER, PAGE_WIDTH, TOUCH_TARGET } = require('./theme/measures');
+const { palettes } = require('./theme/palette');
+
+const mapEntries = (object, change) =>
+  Object.fromEntries(Object.entries(object).map(change));
+
+const variables = palette =>
+  mapEntries(palette, ([name, color]) => [`--${name}`, color]);
+
+// Only type is in rem, so the preview enlarges text as a phone does: without the layout.
+const inPixels = scale =>
+  mapEntries(scale, ([name, size]) => [
+    name,
+    size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
+  ]);
+const type = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
+
+/** @type {import('tailwindcss').Config} */
+module.exports = {
+  content: {
+    relative: true,
+    files: [
+      './App.tsx',
+      './{components,navigation,screens,theme}/**/*.{ts,tsx}',
+    ],
+  },
+  presets: [require('nativewind/preset')],
+  theme: {
+    fontSize: {
+      xs: type(12, 16),
+      sm: type(13, 18),
+      base: type(15, 22),
+      md: type(16, 22),
+      lg: type(18, 24),
+      xl: type(22, 28),
+      '2xl': type(24, 36),
+      '3xl': type(28, 34),
+      '4xl': type(34, 40),
+    },
+    extend: {
+      colors: mapEntries(palettes.light, ([name]) => [name, `var(--${name})`]),
+      spacing: {
+        ...inPixels(defaults.spacing),
+        gutter: `${GUTTER}px`,
+        touch: `${TOUCH_TARGET}px`,
+      },
+      borderRadius: {
+        ...inPixels(defaults.borderRadius),
+        field: '14px',
+        card: '18px',
+      },
+      maxWidth: { page: `${PAGE_WIDTH}px`, dialog: '420px' },
+      fontFamily: {
+        display: ['Fraunces-ExtraBold'],
+        serif: ['Fraunces-Bold'],
+        sans: ['PlusJakartaSans-Regular'],
+        label: ['PlusJakartaSans-SemiBold'],
+        action: ['PlusJakartaSans-Bold'],
+      },
+    },
+  },
+  plugins: [
+    ({ addBase }) =>
+      addBase({
+        ':root': variables(palettes.light),
+        '@media (prefers-color-scheme: dark)': {
+          ':root': variables(palettes.dark),
+        },
+      }),
+  ],
+};
