@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { itemAt, MEAL_TYPES, slotKey, slotsOf } from '../menus/slots';
+import { itemAt, MEAL_TYPES, slotKey, slotsOf, type Slot } from '../menus/slots';
 import { toMinor } from '../money/money';
 import {
   currencySchema,
@@ -106,7 +106,16 @@ export const menuDetailsSchema = z.object({
   note: optionalText('Note', MENU_LIMITS.note),
 });
 
-const itemsSchema = z.array(menuItemSchema).max(MENU_LIMITS.meals);
+export const eachSlotOnce = <Item extends z.ZodType<Slot>>(item: Item) =>
+  z
+    .array(item)
+    .max(MENU_LIMITS.meals)
+    .refine(
+      items => new Set(items.map(slotKey)).size === items.length,
+      'Two meals have the same day and time',
+    );
+
+const itemsSchema = eachSlotOnce(menuItemSchema);
 const stampsSchema = z.record(
   z.string().regex(/^(details|day[1-7]_(lunch|dinner))$/),
   stampSchema,
@@ -129,10 +138,6 @@ export const menuSaveSchema = menuDetailsSchema
   .refine(menu => toMinor(menu.budgetAmount, menu.currency) > 0, {
     path: ['budgetAmount'],
     error: 'Budget must be more than 0',
-  })
-  .refine(({ items }) => new Set(items.map(slotKey)).size === items.length, {
-    path: ['items'],
-    error: 'Two meals have the same day and time',
   })
   .refine(menu => menu.items.every(item => itemAt(slotsOf(menu), item)), {
     path: ['items'],
