@@ -1,0 +1,34 @@
+import { foldText } from '../../../../shared/search/foldText';
+import type { Question } from '../model/question';
+import { type Reading, readingSchema, type Transcript } from './transcript';
+
+const INSTRUCTIONS = `You copy the recipe out of the text of a web page, given line by line in "page".
+- Copy every ingredient and every step word for word, in the page's language. Never translate, shorten or add.
+- Leave out stories, comments, adverts, menus and nutrition facts.
+- Of several recipes, take the main one.
+- If the page does not itself give ingredients and a method (news, a shop, a list of links), answer {"none":true}.`;
+
+const LEAST_COPIED_SHARE = 0.8;
+
+export const pageQuestion = (page: string[]): Question<Reading> => ({
+  task: 'page',
+  instructions: INSTRUCTIONS,
+  data: { page },
+  schema: readingSchema,
+  answerTokens: 550,
+  temperature: 0,
+  check: reading =>
+    'none' in reading || isCopiedFrom(page, reading)
+      ? undefined
+      : 'Its words are not on the page. Copy them exactly, or answer {"none":true}.',
+});
+
+/** False for a recipe that the model made up, or translated. */
+function isCopiedFrom(page: string[], { ingredients, steps }: Transcript) {
+  const source = foldText(page.join('\n'));
+  return [ingredients, steps].every(lines => {
+    const words = foldText(lines.join('\n')).match(/\p{L}{2,}/gu) ?? [];
+    const copied = words.filter(word => source.includes(word));
+    return copied.length >= LEAST_COPIED_SHARE * words.length;
+  });
+}
