@@ -9,7 +9,7 @@ export interface Device {
   storage: { open(name: string): KeyValueStore };
   files: Files;
   camera: Camera;
-  /** Resolves to the URI of an upright JPEG of at most 2000 px, or null if the cook cancels. */
+  /** Resolves to the URI of a JPEG of at most 2000 px, or null if the cook cancels. */
   gallery: { pickPhoto(): Promise<string | null> };
   documents: { pick(): Promise<PickedDocument | null> };
   /** Calls the listener with the present state, then on every change. */
@@ -91,14 +91,23 @@ export interface Camera {
   Viewfinder: ComponentType<ViewfinderProps>;
 }
 
+/** With `inexact`, alarms ring but the phone may put them off. */
+export type AlarmAccess = 'granted' | 'inexact' | 'denied';
+
+/** Notifications that ring at a set time, also when the app is closed. */
 export interface Alarms {
-  /** Resolves to whether alarms can ring while the app is closed. */
-  requestAccess(): Promise<boolean>;
+  access(): Promise<AlarmAccess>;
+  /** Shows the system's question, unless the cook has settled it. */
+  requestAccess(): Promise<void>;
+  /** Opens the system's page for the access that is missing. */
+  openSettings(): Promise<void>;
+  /** Replaces any alarm with that id. `ringsAt` is in the future, by the phone's clock. */
   schedule(alarm: {
     id: string;
     title: string;
     body: string;
     ringsAt: number;
   }): Promise<void>;
+  /** Also silences an alarm that is ringing. */
   cancel(id: string): Promise<void>;
 }

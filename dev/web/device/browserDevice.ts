@@ -6,6 +6,7 @@ import { keychain } from './keychain';
 import { links } from './links';
 import { locale } from './locale';
 import { network } from './network';
+import { openSettings } from './openSettings';
 import { documents, gallery } from './pickers';
 import { screen } from './screen';
 import { share } from './share';
@@ -23,11 +24,10 @@ export const browserDevice: Device = {
   links,
   locale,
   network,
+  openSettings,
   screen,
   share,
   storage,
   haptics: { tap: () => navigator.vibrate?.(10) },
-  openSettings: async () =>
-    alert('In the preview, permissions are under the icon in the address bar.'),
   hideSplash: async () => {},
 };

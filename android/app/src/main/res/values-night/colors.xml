@@ -1,0 +1,4 @@
+<resources>
+    <color name="canvas">#18120F</color>
+    <color name="accent">#F0966A</color>
+</resources>

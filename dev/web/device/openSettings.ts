@@ -1,0 +1,3 @@
+export async function openSettings() {
+  alert('In the preview, permissions are under the icon in the address bar.');
+}
