@@ -1,0 +1,20 @@
+import { COUNTED_FOODS } from './vocabulary/countedFoods';
+import { formFor } from './vocabulary/wordForms';
+
+const FORMS = new Map(
+  COUNTED_FOODS.flatMap(forms => [
+    [forms.singular, forms],
+    [forms.plural, forms],
+  ]),
+);
+
+/** "large egg" for 1 and "large eggs" for 2. A name that we can't be sure of stays. */
+export function inflectFood(name: string, quantity: number) {
+  const words = name.split(' ');
+  // What is counted in "leg of lamb" is the leg.
+  const at = words.includes('of') ? words.indexOf('of') - 1 : words.length - 1;
+  const noun = words[at] ?? '';
+  const forms = FORMS.get(noun) ?? FORMS.get(noun.toLowerCase());
+  if (forms) words[at] = formFor(forms, quantity, noun);
+  return words.join(' ');
+}

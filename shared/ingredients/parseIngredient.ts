@@ -1,0 +1,90 @@
+import { RECIPE_LIMITS, type Ingredient } from '../schemas/recipe';
+import {
+  cleanLine,
+  joinPresent,
+  trimSeparators,
+  withoutBullet,
+} from '../text/cleanText';
+import { cutText } from '../text/cutText';
+import { FRACTION_SIGNS } from '../text/numbers';
+import { packNote } from './qualifiers';
+import { readAmount, type Amount } from './readAmount';
+import { splitFood } from './splitFood';
+
+type Parts = Pick<
+  Amount,
+  'quantity' | 'quantityMax' | 'writtenUnit' | 'qualifiers'
+> &
+  ReturnType<typeof splitFood>;
+
+const NO_AMOUNT = {
+  quantity: null,
+  quantityMax: null,
+  writtenUnit: null,
+  qualifiers: [],
+};
+const BEFORE_LATE_AMOUNT = new RegExp(
+  `(: ?| [-–—] | [x×] ?)(?=[\\d${FRACTION_SIGNS}])|,? (?=[\\d${FRACTION_SIGNS}])`,
+  'g',
+);
+
+/** "200 g flour, sifted" */
+function amountFirst(line: string): Parts | null {
+  const amount = readAmount(line);
+  if (!amount) return null;
+
+  const food = splitFood(amount.rest);
+  // In "4 cloves, crushed", what looked like the unit is the food.
+  const unitIsTheFood =
+    amount.unit?.kind === 'count' &&
+    (!food.name || amount.rest.startsWith(','));
+  if (!unitIsTheFood) return food.name ? { ...amount, ...food } : null;
+  if (amount.quantity === null) return null;
+  return {
+    ...amount,
+    writtenUnit: null,
+    ...splitFood(`${amount.writtenUnit} ${amount.rest}`),
+  };
+}
+
+/** "Flour: 200 g", "Farina 00 200 g", "eggs x2". A bare number is no amount: "flour type 405". */
+function amountLast(line: string): Parts | null {
+  for (const { index, 0: gap, 1: separator } of line
+    .slice(0, RECIPE_LIMITS.ingredientName)
+    .matchAll(BEFORE_LATE_AMOUNT)) {
+    const amount = readAmount(line.slice(index + gap.length));
+    if (!amount?.quantity || !/^(?:$|[,(])/.test(amount.rest)) continue;
+    if (amount.unit ? amount.unit.kind === 'length' : !separator) continue;
+    const before = line.slice(0, index);
+    if (splitFood(before).name !== before) return null;
+    return { ...amount, ...splitFood(`${before} ${amount.rest}`) };
+  }
+  return null;
+}
+
+/** "pepper to taste" */
+function noAmount(line: string): Parts {
+  const food = splitFood(line);
+  return { ...NO_AMOUNT, ...(food.name ? food : { name: line, remark: '' }) };
+}
+
+/**
+ * Reads one ingredient line, in any of seven languages. Every word ends up in
+ * the unit, the name or the note, and a line with no amount gets no quantity.
+ */
+export function parseIngredient(text: string): Ingredient {
+  const line = withoutBullet(cleanLine(text));
+  const parts = amountFirst(line) ?? amountLast(line) ?? noAmount(line);
+  const { head, overflow } = cutText(parts.name, RECIPE_LIMITS.ingredientName);
+  return {
+    quantity: parts.quantity,
+    quantityMax: parts.quantityMax,
+    unit: parts.writtenUnit,
+    name: trimSeparators(head) || head,
+    note: packNote(
+      parts.qualifiers,
+      joinPresent([overflow, parts.remark], ', '),
+    ),
+    section: null,
+  };
+}

@@ -1,0 +1,77 @@
+import { readBracket } from '../text/brackets';
+import { joinPresent, trimSeparators } from '../text/cleanText';
+import { anyOf, everywhere, pattern, WORD_END } from '../text/patterns';
+import { SIZES } from './vocabulary/amountWords';
+import {
+  DESCRIPTIONS,
+  MANNERS,
+  NOTE_OPENERS,
+  PREPARATIONS,
+} from './vocabulary/noteWords';
+
+const MOST_ASIDES = 4;
+const MOST_DESCRIBING_WORDS = 12;
+
+const NOT_A_FOOD = new Set([
+  ...SIZES,
+  ...DESCRIPTIONS,
+  ...PREPARATIONS,
+  ...MANNERS,
+  'and',
+  'or',
+  'but',
+  '',
+]);
+
+// "onion chopped" and "butter melted and cooled", but not "canned chopped tomatoes".
+const TRAILING_PREPARATION = `(?:${anyOf(MANNERS)} ){0,2}${anyOf(PREPARATIONS)}(?=$|[,;.]| \\(| (?:and|in|into|with|to|for|then|fine|thin|\\w{1,12}(?:ly|wise))\\b)`;
+
+const NAME_END = everywhere(
+  pattern`,(?!\d)|(?<!\d),|[;，([]|: | [-–—+] |—|(?<=[a-z]{4})\. | (?=${anyOf(NOTE_OPENERS)}(?!-)${WORD_END}|${TRAILING_PREPARATION})`,
+);
+
+function namesAFood(text: string) {
+  const words = text.toLowerCase().split(/[ ,]/, MOST_DESCRIBING_WORDS);
+  return (
+    words.length === MOST_DESCRIBING_WORDS ||
+    words.some(word => !NOT_A_FOOD.has(word))
+  );
+}
+
+function findNameEnd(text: string) {
+  for (const { index, 0: mark } of text.matchAll(NAME_END)) {
+    if ('(['.includes(mark) || namesAFood(text.slice(0, index))) return index;
+  }
+  return text.length;
+}
+
+/** Some sites wrap a note in brackets twice: "((optional))". */
+function unwrap(aside: string) {
+  const inner = readBracket(aside);
+  return trimSeparators(inner && !inner.rest ? inner.inside : aside);
+}
+
+/** Parts "leeks (white only), sliced" into the food's name and the remark on it. */
+export function splitFood(text: string) {
+  const asides: string[] = [];
+  let rest = trimSeparators(text);
+  let end = findNameEnd(rest);
+
+  // A name may go on after a bracket: "chicken (or vegetable) stock".
+  while (asides.length < MOST_ASIDES) {
+    const bracket = readBracket(rest.slice(end));
+    if (!bracket) break;
+    asides.push(unwrap(bracket.inside));
+    const gap = /^[,;.]/.test(bracket.rest) ? '' : ' ';
+    rest = trimSeparators(rest.slice(0, end).trimEnd() + gap + bracket.rest);
+    end = findNameEnd(rest);
+  }
+
+  return {
+    name: trimSeparators(rest.slice(0, end)),
+    remark: joinPresent(
+      [...asides, trimSeparators(rest.slice(end).replace(/^[.，]/, ''))],
+      ', ',
+    ),
+  };
+}

@@ -1,0 +1,30 @@
+import { list } from '../../text/patterns';
+
+/** Phrases that end a food's name and begin the note, even without a comma. */
+export const NOTE_OPENERS = list(`
+  to taste, or to taste, to serve, to garnish, to decorate, to finish, to cover, to coat, to dust, to glaze, to drizzle, to make,
+  as needed, or as needed, as required, as desired, as necessary, as garnish, as a, as an, if, optional, or more, or less, or so,
+  for, plus, such as, like, preferably, ideally, e.g., about, approximately, from, at room temperature, room temperature,
+  cut into, cut in, divided, see, of your choice, of choice, weighing, each, with,
+  nach geschmack, nach belieben, nach bedarf, n. b., zum, zur, für,
+  au goût, selon, pour, facultatif, al gusto, para, opcional, a gosto,
+  q.b., qb, quanto basta, a piacere, per, facoltativo, naar smaak, voor, om te, optioneel`);
+
+/** What a cook does to a food: "onion, finely chopped". */
+export const PREPARATIONS = list(`
+  beaten, blanched, boiled, boned, chilled, chopped, cleaned, cooked, cooled, cored, crumbled, crushed,
+  cubed, defrosted, deseeded, deveined, diced, dissolved, drained, grated, halved, hulled, juiced, julienned,
+  mashed, melted, minced, mixed, packed, peeled, pitted, pounded, quartered, rinsed, roasted, scrubbed, seeded,
+  separated, shaved, shelled, shredded, sieved, sifted, skinned, sliced, smashed, soaked, softened, split,
+  squeezed, stemmed, thawed, toasted, torn, trimmed, warmed, washed, whisked, zested`);
+
+export const MANNERS = list(`
+  very, finely, coarsely, roughly, thinly, thickly, lightly, freshly, firmly, loosely, well`);
+
+/** Words that can't be a food by themselves, so a comma after them ends nothing. */
+export const DESCRIPTIONS = list(`
+  boneless, skinless, bone-in, skin-on, shell-on, head-on, fresh, frozen, dried, dry, canned, raw, uncooked,
+  ripe, firm, soft, hard, crisp, crusty, stale, day-old, lean, young, tender, juicy, sweet, tart, mild, hot, warm, cold,
+  plain, natural, organic, free-range, unwaxed, unsalted, salted, unsweetened, sweetened, unpeeled, unbleached,
+  seedless, smoked, ground, fine, coarse, smooth, creamy, light, dark, strong, neutral, good-quality, high-quality,
+  low-fat, full-fat, fat-free, nonfat, low-sodium, reduced-sodium, red, green, yellow, white, black, brown`);

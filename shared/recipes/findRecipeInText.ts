@@ -1,0 +1,112 @@
+import { cleanLines, countWords } from '../text/cleanText';
+import { anyOf, pattern, WORD_END } from '../text/patterns';
+import { hasStepNumber, sectionOpenedBy } from './lineMarks';
+import { readFacts, type Facts } from './pasted/facts';
+import {
+  beginsWithAmount,
+  mentionsCooking,
+  readsAsSentence,
+} from './pasted/lineKinds';
+import { readHeading } from './pasted/outline';
+import type { RawRecipe } from './rawRecipe';
+import { AFTER_THE_RECIPE } from './vocabulary/headings';
+
+const MOST_CANDIDATES = 20;
+const MOST_LINES_IN_A_LIST = 120;
+const LINES_OF_FACTS = 25;
+const FEWEST_AMOUNTS = 2;
+/** This many short lines in a row are a menu or a footer, and no longer steps. */
+const MOST_FRAGMENTS = 3;
+
+const PAGE_GOES_ON = pattern`^[# ]{0,7}${anyOf(AFTER_THE_RECIPE)}${WORD_END}`;
+
+const endsTheRecipe = (line: string) =>
+  PAGE_GOES_ON.test(line) && countWords(line) <= 8;
+
+function takeSteps(lines: readonly string[]) {
+  let end = 0;
+  for (const [at, line] of lines.entries()) {
+    const part = readHeading(line)?.part;
+    if (
+      end > 0 &&
+      (endsTheRecipe(line) ||
+        (part && part !== 'steps') ||
+        at - end >= MOST_FRAGMENTS)
+    )
+      break;
+    if (readsAsSentence(line)) end = at + 1;
+  }
+  const start = lines.findIndex(
+    line =>
+      readsAsSentence(line) || hasStepNumber(line) || sectionOpenedBy(line),
+  );
+  return lines.slice(start, end);
+}
+
+/** The recipe whose ingredients begin at line `start`, if steps follow them. */
+function recipeAt(lines: readonly string[], start: number) {
+  const below = lines.slice(start, start + MOST_LINES_IN_A_LIST);
+  const heading = below.findIndex(line => readHeading(line)?.part === 'steps');
+  const end =
+    heading >= 0
+      ? heading
+      : below.findIndex(line => readsAsSentence(line) && mentionsCooking(line));
+  if (end < 0) return null;
+
+  const listed = below.slice(0, end);
+  const cutOff = listed.findIndex(endsTheRecipe);
+  const ingredients = listed
+    .slice(0, cutOff < 0 ? end : cutOff)
+    .filter(line => !readFacts(line));
+  const amounts = ingredients.filter(beginsWithAmount).length;
+  const firstStep = start + end + (heading >= 0 ? 1 : 0);
+  const steps = takeSteps(
+    lines.slice(firstStep, firstStep + MOST_LINES_IN_A_LIST),
+  );
+
+  const isList = amounts >= FEWEST_AMOUNTS && amounts >= ingredients.length / 3;
+  const areSteps =
+    heading >= 0 ? steps.length > 0 : steps.some(mentionsCooking);
+  if (!isList || !areSteps) return null;
+
+  const facts = lines
+    .slice(Math.max(0, start - LINES_OF_FACTS), start + end)
+    .reduce<Facts>(
+      (all, line) => ({
+        ...all,
+        ...readFacts(readHeading(line)?.more ?? line),
+      }),
+      {},
+    );
+  return {
+    recipe: { ...facts, sourceUrl: null, ingredients, steps },
+    score: amounts ** 2 / ingredients.length,
+  };
+}
+
+/** Lines after an "Ingredients" heading or, with none, where three amounts follow one another. */
+function listStarts(lines: readonly string[]) {
+  const headed = lines.flatMap((line, at) =>
+    readHeading(line)?.part === 'ingredients' ? at + 1 : [],
+  );
+  if (headed.length > 0) return headed;
+  const isAmount = lines.map(
+    line => beginsWithAmount(line) && !readsAsSentence(line),
+  );
+  return isAmount.flatMap((is, at) =>
+    is && !isAmount[at - 1] && isAmount[at + 1] && isAmount[at + 2] ? at : [],
+  );
+}
+
+/**
+ * Picks a recipe out of a whole page's text, and leaves the rest of the page.
+ * Null unless there is both a list of ingredients and steps. It gives no title.
+ */
+export function findRecipeInText(text: string): RawRecipe | null {
+  const lines = cleanLines(text).filter(Boolean);
+  const [best] = listStarts(lines)
+    .slice(0, MOST_CANDIDATES)
+    .flatMap(start => recipeAt(lines, start) ?? [])
+    .sort((a, b) => b.score - a.score);
+  return best?.recipe ?? null;
+}

@@ -1,0 +1,41 @@
+// eslint-disable-next-line no-control-regex -- removing them is the point
+const INVISIBLE = /[\0-\x08\x0e-\x1f\x7f\xad\u200b\u200e\u200f\u2060\ufeff]/g;
+const LONE_SURROGATE =
+  /[\ud800-\udbff](?![\udc00-\udfff])|(?<![\ud800-\udbff])[\udc00-\udfff]/g;
+const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
+const BULLET =
+  /^(?:[•◦▪▫●○■□▢☐☑✓✔‣⁃·►▶➤→]\ufe0f? ?|[-–—*+] |[-–*](?![-–*])|\[[ x]?\] ?){1,3}/;
+
+const storable = (text: string) =>
+  text.replace(INVISIBLE, '').replace(LONE_SURROGATE, '').normalize('NFC');
+
+/** The text on one line, with single spaces and nothing invisible. */
+export const cleanLine = (text: string) =>
+  storable(text).replace(/\s+/g, ' ').trim();
+
+/** Each line cleaned. Blank lines stay, as empty strings. */
+export const cleanLines = (text: string) =>
+  text.split(LINE_BREAK).map(cleanLine);
+
+/** The text cleaned, with at most one blank line between paragraphs. */
+export const cleanParagraphs = (text: string) =>
+  cleanLines(text)
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n')
+    .trim();
+
+export const hasBullet = (line: string) => BULLET.test(line);
+
+export const withoutBullet = (line: string) => line.replace(BULLET, '');
+
+/** Drops the spaces and separators that are left at the ends of a cut. */
+export const trimSeparators = (text: string) =>
+  text.replace(/^[\s,;:–—-]+|(?<![\s,;:–—-])[\s,;:–—-]+$/g, '');
+
+export const countWords = (line: string) => line.split(' ').length;
+
+/** Joins the parts that have something in them. */
+export const joinPresent = (
+  parts: readonly (string | null | undefined | false)[],
+  separator: string,
+) => parts.filter(Boolean).join(separator);
