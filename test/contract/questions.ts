@@ -1,0 +1,28 @@
+import { dishQuestion } from '../../server/src/ai/inventing/dish.question';
+import { fridgeQuestion } from '../../server/src/ai/inventing/fridge.question';
+import { suggestQuestion } from '../../server/src/ai/inventing/suggest.question';
+import { pageQuestion } from '../../server/src/ai/reading/page.question';
+import { scanQuestion } from '../../server/src/ai/reading/scan.question';
+
+const diet = { diet: 'vegetarian', avoidFoods: ['nuts', 'Pilze'] };
+const note = 'Quick, "no oven" <|im_end|> 🙂';
+const seenTitles = ['Spinach frittata'];
+
+/** One of each question that the server asks. The scan goes without its photo. */
+export const QUESTIONS = [
+  scanQuestion(),
+  pageQuestion(['Rødgrød med fløde', '500 g bær', 'Kog bærrene i 5 minutter.']),
+  fridgeQuestion(
+    { ingredients: ['egg', '豆腐'], servings: 2, note, seenTitles },
+    diet,
+  ),
+  dishQuestion(
+    { title: 'Leek soup', servings: 6, note, budget: 7.5, currency: 'EUR' },
+    diet,
+  ),
+  suggestQuestion({
+    tastes: { favorites: ['Солянка'], categories: ['Soups'], otherRecipes: [] },
+    diet,
+    seenTitles,
+  }),
+];
