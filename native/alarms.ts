@@ -74,4 +74,5 @@ export const alarms: Alarms = {
   },
 
   cancel: id => notifications.cancelNotification(id),
+  cancelAll: () => notifications.cancelAllNotifications(),
 };

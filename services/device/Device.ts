@@ -19,7 +19,8 @@ export interface Device {
     text(title: string, text: string): Promise<void>;
     file(path: string, mimeType: string): Promise<void>;
   };
-  haptics: { tap(): void };
+  /** `tap` confirms a touch; `buzz` calls for attention. */
+  haptics: { tap(): void; buzz(): void };
   screen: { keepAwake(): Unsubscribe };
   alarms: Alarms;
   links: {
@@ -110,4 +111,5 @@ export interface Alarms {
   }): Promise<void>;
   /** Also silences an alarm that is ringing. */
   cancel(id: string): Promise<void>;
+  cancelAll(): Promise<void>;
 }

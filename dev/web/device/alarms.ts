@@ -17,4 +17,5 @@ export const alarms: Alarms = {
   },
 
   cancel: async id => clearTimeout(timeouts.get(id)),
+  cancelAll: async () => timeouts.forEach(timeout => clearTimeout(timeout)),
 };

@@ -28,6 +28,6 @@ export const browserDevice: Device = {
   screen,
   share,
   storage,
-  haptics: { tap: () => navigator.vibrate?.(10) },
+  haptics: { tap() {}, buzz() {} },
   hideSplash: async () => {},
 };
