@@ -7,7 +7,7 @@ import {
 } from '../text/cleanText';
 import { cutText } from '../text/cutText';
 import { FRACTION_SIGNS } from '../text/numbers';
-import { packNote } from './qualifiers';
+import { packNote, roleOf } from './qualifiers';
 import { readAmount, type Amount } from './readAmount';
 import { splitFood } from './splitFood';
 
@@ -23,6 +23,7 @@ const NO_AMOUNT = {
   writtenUnit: null,
   qualifiers: [],
 };
+const LABEL = /^(optional|garnish|topping|(?:to|for) [^:]{1,30}): /i;
 const BEFORE_LATE_AMOUNT = new RegExp(
   `(: ?| [-–—] | [x×] ?)(?=[\\d${FRACTION_SIGNS}])|,? (?=[\\d${FRACTION_SIGNS}])`,
   'g',
@@ -40,10 +41,17 @@ function amountFirst(line: string): Parts | null {
     (!food.name || amount.rest.startsWith(','));
   if (!unitIsTheFood) return food.name ? { ...amount, ...food } : null;
   if (amount.quantity === null) return null;
+  const isSize = (text: string) => roleOf(text, null) === 'size';
+  const words = [
+    ...amount.qualifiers.filter(isSize),
+    amount.writtenUnit,
+    amount.rest,
+  ];
   return {
     ...amount,
     writtenUnit: null,
-    ...splitFood(`${amount.writtenUnit} ${amount.rest}`),
+    qualifiers: amount.qualifiers.filter(text => !isSize(text)),
+    ...splitFood(words.join(' ')),
   };
 }
 
@@ -62,6 +70,15 @@ function amountLast(line: string): Parts | null {
   return null;
 }
 
+/** "Optional: 1 tsp thyme" */
+function amountAfterLabel(line: string): Parts | null {
+  const [start, label] = LABEL.exec(line) ?? [];
+  const parts = start ? amountFirst(line.slice(start.length)) : null;
+  return parts?.quantity
+    ? { ...parts, remark: joinPresent([parts.remark, label], ', ') }
+    : null;
+}
+
 /** "pepper to taste" */
 function noAmount(line: string): Parts {
   const food = splitFood(line);
@@ -74,7 +91,11 @@ function noAmount(line: string): Parts {
  */
 export function parseIngredient(text: string): Ingredient {
   const line = withoutBullet(cleanLine(text));
-  const parts = amountFirst(line) ?? amountLast(line) ?? noAmount(line);
+  const parts =
+    amountFirst(line) ??
+    amountLast(line) ??
+    amountAfterLabel(line) ??
+    noAmount(line);
   const { head, overflow } = cutText(parts.name, RECIPE_LIMITS.ingredientName);
   return {
     quantity: parts.quantity,

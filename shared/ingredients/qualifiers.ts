@@ -48,7 +48,7 @@ export const HEDGE = anyOf(HEDGES);
 /** A pattern for "large", "thumb-sized" or "small to medium". */
 export const SIZE = `${ONE_SIZE}(?:(?:,? |-|[ -](?:to|or)[ -])${ONE_SIZE}){0,2}`;
 /** A pattern for "about", "a few" or "finely grated zest and juice of". */
-export const LEAD_IN = `(?:${HEDGE}|${anyOf(VAGUE_COUNTS)}|(?:[${LETTERS}&]{1,20} ){0,5}${anyOf(FRUIT_PARTS)} ${anyOf(FROM)}(?: ${HEDGE})?)`;
+export const LEAD_IN = `(?:${HEDGE}|${anyOf(VAGUE_COUNTS)}|(?:[${LETTERS}&]{1,20} ){0,5}${anyOf(FRUIT_PARTS)} ${anyOf(FROM)}(?: ${HEDGE})?|(?:grated )?(?:juice|zest)(?: and (?:juice|zest))?)`;
 
 const IS_LEAD_IN = pattern`^${LEAD_IN}$`;
 const IS_SIZE = pattern`^${SIZE}$`;

@@ -30,6 +30,7 @@ const DIMENSION = /^[ -](?:thick|long|wide|diameter|square|round|deep)\b/i;
 const ALTERNATIVE = pattern`^ ?(?:[/|=x×]|or |by |-by-) ?(?:${HEDGE} ?)?`;
 const ADDITION = pattern`^(?:, )?${anyOf(PLUS)} ?`;
 const LINK = pattern`^${anyOf(LINKS)}(?: |(?<=['’]))`;
+const RUNS_ON = /^(?:[-'’]| or )/;
 const PART_OF_A_NAME = pattern`^(?: ?[%°]|[-/:.,]\d|-[${LETTERS}]|(?!x )[${LETTERS}]{1,2}(?: |$))`;
 
 const after = (text: string, start: string) =>
@@ -42,7 +43,9 @@ function readMeasures(text: string): Reading {
     const measure = readMeasure(text.slice(next));
     if (!measure || (measure.unit && !isMeasured(measure.unit))) break;
     next += measure.text.length;
-    next += DIMENSION.exec(text.slice(next))?.[0].length ?? 0;
+    if (measure.unit?.kind === 'length') {
+      next += DIMENSION.exec(text.slice(next))?.[0].length ?? 0;
+    }
     if (measure.unit) length = next;
     const isPounds =
       measure.unit?.id === 'pound' || measure.unit?.id === 'pint';
@@ -116,7 +119,7 @@ function withUnit(count: Amount): Amount {
   const sized = withQualifiers(count, readBeforeUnit);
   const rest = sized.rest.replace(TIMES, '').replace(/^(?:of )?an? /, '');
   const found = readUnit(rest);
-  if (!found || /^[-'’]/.test(rest.slice(found.written.length))) {
+  if (!found || RUNS_ON.test(rest.slice(found.written.length))) {
     // With no unit to describe, size words belong to the food: "2 large eggs".
     const last = sized.qualifiers.slice(count.qualifiers.length).pop();
     return last && roleOf(last, null) === 'size'
@@ -157,8 +160,9 @@ function asOneItem(start: Amount, measure: Measure): Amount | null {
     return describesFood ? { ...item, quantity: null } : null;
   }
   const isPlural = /s$/i.test(item.writtenUnit);
-  const fits =
-    item.unit.kind === 'package' || isLength || measure.unit.kind === 'mass';
+  // "3 ounces slab bacon" is no slab of three ounces.
+  const isWeight = measure.unit.kind === 'mass' && !/s$/i.test(measure.text);
+  const fits = item.unit.kind === 'package' || isLength || isWeight;
   return fits && !isPlural && !isMeasured(item.unit) ? item : null;
 }
 

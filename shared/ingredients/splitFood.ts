@@ -1,6 +1,13 @@
 import { readBracket } from '../text/brackets';
 import { joinPresent, trimSeparators } from '../text/cleanText';
-import { anyOf, everywhere, pattern, WORD_END } from '../text/patterns';
+import { NUMERAL } from '../text/numbers';
+import {
+  anyOf,
+  everywhere,
+  LETTERS,
+  pattern,
+  WORD_END,
+} from '../text/patterns';
 import { SIZES } from './vocabulary/amountWords';
 import {
   DESCRIPTIONS,
@@ -26,8 +33,15 @@ const NOT_A_FOOD = new Set([
 // "onion chopped" and "butter melted and cooled", but not "canned chopped tomatoes".
 const TRAILING_PREPARATION = `(?:${anyOf(MANNERS)} ){0,2}${anyOf(PREPARATIONS)}(?=$|[,;.]| \\(| (?:and|in|into|with|to|for|then|fine|thin|\\w{1,12}(?:ly|wise))\\b)`;
 
+// A further amount goes to the note, where it is scaled: "or 1 tsp dried", "45 ml".
+const FURTHER_AMOUNT = `(?:or|and|with|from|oder|ou|o) (?:an? )?(?:${NUMERAL}|one|two)(?![\\d%])|${NUMERAL} ?(?:k?g|ml|oz|lbs?)\\b`;
+
+// The first comma of "chicken, beef or vegetable stock".
+const CHOICE = `(?!${anyOf([...PREPARATIONS, ...MANNERS, ...NOTE_OPENERS, ...DESCRIPTIONS, 'or', 'and', 'either', 'homemade', 'store-bought', 'any'])}${WORD_END})[${LETTERS}'’-]{1,20}`;
+const MORE_CHOICES = pattern`^(?:, ${CHOICE}(?: ${CHOICE}){0,2}){1,4},? or (?!\d)`;
+
 const NAME_END = everywhere(
-  pattern`,(?!\d)|(?<!\d),|[;，([]|: | [-–—+] |—|(?<=[a-z]{4})\. | (?=${anyOf(NOTE_OPENERS)}(?!-)${WORD_END}|${TRAILING_PREPARATION})`,
+  pattern`,(?!\d)|(?<!\d),|[;，([]|: | [-–—+] |—|(?<=[a-z]{4})\. | (?=${anyOf(NOTE_OPENERS)}(?!-)${WORD_END}|${FURTHER_AMOUNT})|(?<!\b(?:and|or)) (?=${TRAILING_PREPARATION})`,
 );
 
 function namesAFood(text: string) {
@@ -39,8 +53,12 @@ function namesAFood(text: string) {
 }
 
 function findNameEnd(text: string) {
+  let choicesEnd = 0;
   for (const { index, 0: mark } of text.matchAll(NAME_END)) {
-    if ('(['.includes(mark) || namesAFood(text.slice(0, index))) return index;
+    if ('(['.includes(mark)) return index;
+    const choices = MORE_CHOICES.exec(text.slice(index));
+    if (choices) choicesEnd = index + choices[0].length;
+    if (index >= choicesEnd && namesAFood(text.slice(0, index))) return index;
   }
   return text.length;
 }

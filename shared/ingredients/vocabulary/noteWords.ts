@@ -2,10 +2,11 @@ import { list } from '../../text/patterns';
 
 /** Phrases that end a food's name and begin the note, even without a comma. */
 export const NOTE_OPENERS = list(`
-  to taste, or to taste, to serve, to garnish, to decorate, to finish, to cover, to coat, to dust, to glaze, to drizzle, to make,
+  to taste, or to taste, to serve, to garnish, to decorate, to finish, to cover, to coat, to dust, to glaze, to drizzle,
+  to grease, to fry, to make, to yield, available, tied, cut lengthwise, cut crosswise, from a, from about,
   as needed, or as needed, as required, as desired, as necessary, as garnish, as a, as an, if, optional, or more, or less, or so,
-  for, plus, such as, like, preferably, ideally, e.g., about, approximately, from, at room temperature, room temperature,
-  cut into, cut in, divided, see, of your choice, of choice, weighing, each, with,
+  for, plus, such as, like, preferably, ideally, e.g., about, approximately, at room temperature, room temperature,
+  cut into, cut in, divided, see, of your choice, of choice, weighing, each,
   nach geschmack, nach belieben, nach bedarf, n. b., zum, zur, für,
   au goût, selon, pour, facultatif, al gusto, para, opcional, a gosto,
   q.b., qb, quanto basta, a piacere, per, facoltativo, naar smaak, voor, om te, optioneel`);
