@@ -1,0 +1,9 @@
+import { useMutation } from '@tanstack/react-query';
+import { useSession } from '../../contexts/SessionContext';
+
+export function useForgotPassword() {
+  const session = useSession();
+  return useMutation({
+    mutationFn: (form: { email: string }) => session.forgotPassword(form),
+  });
+}

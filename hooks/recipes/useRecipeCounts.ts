@@ -1,0 +1,15 @@
+import { useAccount } from '../../contexts/AccountContext';
+import { queryKeys } from '../../services/queryKeys';
+import { useOwnQuery } from '../useOwnQuery';
+
+export function useRecipeCounts() {
+  const { recipes } = useAccount();
+  return useOwnQuery([...queryKeys.recipes, 'counts'], async () => {
+    const all = await recipes.all();
+    return {
+      recipes: all.length,
+      favorites: all.filter(recipe => recipe.favorite).length,
+      public: all.filter(recipe => recipe.visibility === 'public').length,
+    };
+  });
+}

@@ -1,0 +1,111 @@
+import { hasStatus, offlineError } from '../AppError';
+import type { Device, UploadPart } from '../device/Device';
+import { eventReader } from './eventReader';
+import { errorOfReply, send, type ApiRequest } from './send';
+import type { Tokens } from './Tokens';
+import { untilSilent } from './untilSilent';
+
+type Options = Pick<ApiRequest, 'params' | 'signal'>;
+
+interface StreamOptions<Progress> {
+  signal?: AbortSignal;
+  onProgress?: (progress: Progress) => void;
+  onUpload?: (fraction: number) => void;
+}
+
+// Without it axios labels a form as URL-encoded, which Android refuses to send.
+const formHeaders = (data: unknown): Record<string, string> =>
+  data instanceof FormData ? { 'Content-Type': 'multipart/form-data' } : {};
+
+/** Calls the API as one account, until `closed` aborts. */
+export class ApiClient {
+  constructor(
+    private readonly device: Pick<Device, 'apiUrl' | 'files'>,
+    private readonly tokens: Tokens,
+    private readonly closed: AbortSignal,
+  ) {}
+
+  request<Reply>(request: ApiRequest): Promise<Reply> {
+    const headers = { ...formHeaders(request.data), ...request.headers };
+    return this.authorized(bearer =>
+      send(
+        this.device.apiUrl,
+        { ...request, headers: { ...headers, ...bearer } },
+        this.closed,
+      ),
+    );
+  }
+
+  get<Reply>(url: string, options?: Options) {
+    return this.request<Reply>({ ...options, method: 'GET', url });
+  }
+
+  post<Reply = void>(url: string, data?: unknown, options?: Options) {
+    return this.request<Reply>({ ...options, method: 'POST', url, data });
+  }
+
+  put<Reply = void>(url: string, data?: unknown, options?: Options) {
+    return this.request<Reply>({ ...options, method: 'PUT', url, data });
+  }
+
+  patch<Reply = void>(url: string, data?: unknown, options?: Options) {
+    return this.request<Reply>({ ...options, method: 'PATCH', url, data });
+  }
+
+  delete<Reply = void>(url: string, options?: Options) {
+    return this.request<Reply>({ ...options, method: 'DELETE', url });
+  }
+
+  upload<Reply>(url: string, file: UploadPart, options?: Options) {
+    const form = new FormData();
+    form.append('file', file);
+    return this.post<Reply>(url, form, options);
+  }
+
+  /** Posts to a long call, whose heartbeat keeps the connection from counting as silent. */
+  async stream<Result, Progress = unknown>(
+    url: string,
+    data: unknown,
+    { signal, onProgress, onUpload }: StreamOptions<Progress> = {},
+  ): Promise<Result> {
+    const reader = eventReader<Result, Progress>(onProgress);
+    const text = await this.request<string>({
+      method: 'POST',
+      url,
+      data,
+      signal,
+      headers: { Accept: 'text/event-stream' },
+      onUploadProgress: ({ progress }) => onUpload?.(progress ?? 0),
+      onDownloadProgress: reader.onDownloadProgress,
+    });
+    return reader.finish(text);
+  }
+
+  download(url: string, path: string, options?: Pick<Options, 'signal'>) {
+    const { apiUrl, files } = this.device;
+    return this.authorized(headers =>
+      untilSilent([options?.signal, this.closed], async (signal, heard) => {
+        const transfer = { headers, signal, onProgress: heard };
+        const status = await files
+          .download(apiUrl + url, path, transfer)
+          .catch(() => Promise.reject(offlineError()));
+        if (status !== 200) throw errorOfReply(status, null);
+      }),
+    );
+  }
+
+  private async authorized<Reply>(
+    call: (headers: { Authorization: string }) => Promise<Reply>,
+  ) {
+    const callWith = (token: string) =>
+      call({ Authorization: `Bearer ${token}` });
+    const { accessToken } = this.tokens.current;
+    try {
+      return await callWith(accessToken);
+    } catch (error) {
+      if (!hasStatus(error, 401)) throw error;
+      await this.tokens.replace(accessToken);
+      return callWith(this.tokens.current.accessToken);
+    }
+  }
+}

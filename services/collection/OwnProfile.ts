@@ -1,0 +1,55 @@
+import {
+  profileUpdateSchema,
+  type Profile,
+  type ProfileUpdate,
+} from '../../shared/schemas/profile';
+import type { ApiClient } from '../api/ApiClient';
+import { paths } from '../api/paths';
+import type { WriteQueue } from '../queue/WriteQueue';
+import type { Mirror } from '../store/Mirror';
+import { validated } from '../validated';
+import { Watched } from '../Watched';
+import { profileChanges } from './profileChanges';
+
+export class OwnProfile {
+  readonly current: Watched<Profile>;
+
+  constructor(
+    private readonly mirror: Mirror,
+    private readonly queue: WriteQueue,
+    private readonly api: ApiClient,
+  ) {
+    this.current = new Watched(this.withWrites());
+  }
+
+  /** Works offline, but for the username: only the server knows whether one is free. */
+  async update(input: ProfileUpdate) {
+    const { username, ...update } = profileChanges(
+      this.current.get(),
+      validated(profileUpdateSchema, input),
+    );
+    if (username !== undefined) {
+      const profile = await this.api.patch<Profile>(paths.me, { username });
+      await this.mirror.setState({ profile });
+    }
+    if (Object.keys(update).length > 0) {
+      await this.queue.add({ kind: 'updateProfile', update });
+    }
+  }
+
+  reread() {
+    const profile = this.withWrites();
+    const changes = profileChanges(this.current.get(), profile);
+    if (Object.keys(changes).length > 0) this.current.set(profile);
+  }
+
+  private withWrites() {
+    return this.queue
+      .writes()
+      .filter(write => write.kind === 'updateProfile')
+      .reduce<Profile>(
+        (profile, { update }) => ({ ...profile, ...update }),
+        this.mirror.state.profile,
+      );
+  }
+}

@@ -1,0 +1,33 @@
+/** Works through a long list a slice at a time, letting the screen draw in between. */
+export async function inSlices<Item>(
+  items: Item[],
+  size: number,
+  work: (slice: Item[]) => Promise<void>,
+) {
+  for (let start = 0; start < items.length; start += size) {
+    if (start > 0) await new Promise<void>(resume => setTimeout(resume, 0));
+    await work(items.slice(start, start + size));
+  }
+}
+
+/** Runs `task` one at a time. All calls made during a run share one further run. */
+export function coalesced(task: () => Promise<void>) {
+  let running: Promise<void> | null = null;
+  let wanted = false;
+
+  async function runWhileWanted() {
+    try {
+      while (wanted) {
+        wanted = false;
+        await task();
+      }
+    } finally {
+      running = null;
+    }
+  }
+
+  return () => {
+    wanted = true;
+    return (running ??= Promise.resolve().then(runWhileWanted));
+  };
+}

@@ -1,0 +1,174 @@
+import type {
+  ResetPassword,
+  SignedIn,
+  SignIn,
+  SignUp,
+} from '../../shared/schemas/auth';
+import { ApiClient } from '../api/ApiClient';
+import { paths } from '../api/paths';
+import { send } from '../api/send';
+import { Tokens } from '../api/Tokens';
+import { cancelledError, hasCode } from '../AppError';
+import { Watched } from '../Watched';
+import {
+  openAccount,
+  wipeAccount,
+  type Account,
+  type DataDevice,
+} from './openAccount';
+
+interface SessionState {
+  account: Account | null;
+  /** The server ended the last sign-in. Its unsent writes wait for that cook's return. */
+  wasForcedOut: boolean;
+}
+
+/** `wiping` lets the next start finish a wipe that a crash cut short. */
+type KeychainEntry = SignedIn | { wiping: string };
+
+interface SignInInUse {
+  account: Account;
+  tokens: Tokens;
+  ended: AbortController;
+}
+
+/** Who is signed in on this phone. */
+export class Session {
+  readonly state = new Watched<SessionState>({
+    account: null,
+    wasForcedOut: false,
+  });
+
+  private current: SignInInUse | null = null;
+
+  constructor(
+    private readonly device: DataDevice,
+    private readonly phoneTime: () => number = () => Date.now(),
+  ) {}
+
+  /** Opens the account that was last signed in, without the network. */
+  async start() {
+    const secret = await this.device.keychain.read();
+    if (secret === null) return;
+    const entry = JSON.parse(secret) as KeychainEntry;
+    await ('wiping' in entry ? this.wipe(entry.wiping) : this.open(entry));
+  }
+
+  signUp(form: SignUp) {
+    return this.enter(paths.signUp, form);
+  }
+
+  signIn(form: SignIn) {
+    return this.enter(paths.signIn, form);
+  }
+
+  forgotPassword(form: { email: string }) {
+    return this.post<void>(paths.forgotPassword, form);
+  }
+
+  resetPassword(form: ResetPassword) {
+    return this.enter(paths.resetPassword, form);
+  }
+
+  /** Wipes the phone's copy, unsent writes included. It works offline. */
+  async signOut() {
+    const closed = await this.close();
+    if (!closed) return;
+    const { refreshToken } = closed.tokens.current;
+    // If this never arrives the token expires in time, and nobody holds it meanwhile.
+    this.post(paths.signOut, { refreshToken }).catch(() => {});
+    try {
+      await this.wipe(closed.account.id);
+    } finally {
+      this.state.set({ account: null, wasForcedOut: false });
+    }
+  }
+
+  async deleteAccount({ id, api }: Account) {
+    try {
+      await api.delete(paths.me);
+    } catch (error) {
+      // This is how a second try ends when the reply to the first was lost.
+      if (hasCode(error, 'session_ended')) await this.wipe(id);
+      throw error;
+    }
+    // A sync may have met the ended tokens first, and forced a sign-out that wipes nothing.
+    await this.close();
+    await this.wipe(id);
+    this.state.set({ account: null, wasForcedOut: false });
+  }
+
+  /** Stops all of the account's requests and writes, and leaves its data as it is. */
+  async close() {
+    const { current } = this;
+    this.current = null;
+    current?.ended.abort();
+    await current?.account.close();
+    return current;
+  }
+
+  private async enter(url: string, form: object) {
+    const signedIn = await this.post<SignedIn>(url, form);
+    await this.close();
+    await this.remember(signedIn);
+    await this.open(signedIn);
+  }
+
+  private async open(signedIn: SignedIn) {
+    const ended = new AbortController();
+    const tokens = new Tokens(signedIn, refreshToken =>
+      this.refresh(refreshToken, ended.signal),
+    );
+    const api = new ApiClient(this.device, tokens, ended.signal);
+    const account = await openAccount(
+      this.device,
+      api,
+      signedIn.profile,
+      this.phoneTime,
+    );
+    this.current = { account, tokens, ended };
+    this.state.set({ account, wasForcedOut: false });
+  }
+
+  private async refresh(refreshToken: string, ended: AbortSignal) {
+    try {
+      const signedIn = await this.post<SignedIn>(
+        paths.refresh,
+        { refreshToken },
+        ended,
+      );
+      if (ended.aborted) throw cancelledError();
+      await this.remember(signedIn);
+      return signedIn;
+    } catch (error) {
+      // Only the server's own word ends a sign-in: no timeout, 5xx or lost reply does.
+      if (hasCode(error, 'session_ended')) await this.forceOut();
+      throw error;
+    }
+  }
+
+  private async forceOut() {
+    await this.close();
+    await this.device.keychain.clear();
+    this.state.set({ account: null, wasForcedOut: true });
+  }
+
+  private async wipe(accountId: string) {
+    await this.remember({ wiping: accountId });
+    await wipeAccount(this.device, accountId);
+    await this.device.keychain.clear();
+  }
+
+  private remember(entry: KeychainEntry) {
+    return this.device.keychain.write(JSON.stringify(entry));
+  }
+
+  private post<Reply>(url: string, data: object, signal?: AbortSignal) {
+    return send<Reply>(this.device.apiUrl, {
+      method: 'POST',
+      url,
+      data,
+      signal,
+    });
+  }
+}
