@@ -24,8 +24,8 @@ export type TabParams = {
 export type StackParams = {
   SignIn: undefined;
   SignUp: undefined;
-  ForgotPassword: { email: string };
-  ResetPassword: { email: string };
+  RequestCode: { email: string };
+  EnterCode: { email: string };
 
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   RecipeDetail: { recipeId: string };

@@ -12,6 +12,7 @@ export const textClass = {
   warning: 'text-warning',
   info: 'text-info',
   'on-fill': 'text-on-fill',
+  'on-camera': 'text-on-camera',
 };
 
 export type Tone = keyof typeof textClass;

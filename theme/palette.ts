@@ -1,3 +1,10 @@
+// The camera is dark in both themes.
+const camera = {
+  camera: '#120D0B',
+  'camera-glass': '#120D0BB3',
+  'on-camera': '#FFFDFA',
+};
+
 // Every text colour keeps a contrast of 4.5 on all three surfaces and all five tints.
 const light = {
   canvas: '#FBF6EF',
@@ -20,6 +27,7 @@ const light = {
   control: '#8C7E73',
   separator: '#E5DCD0',
   scrim: '#00000066',
+  ...camera,
 };
 
 export type Palette = typeof light;
@@ -47,6 +55,7 @@ const dark: Palette = {
   control: '#8A7B6F',
   separator: '#3D322B',
   scrim: '#000000A6',
+  ...camera,
 };
 
 export const palettes = { light, dark };
