@@ -32,7 +32,8 @@ export function saveMenu(
       stamps[part] = nextStamp(stamps[part], now);
     }
   }
-  const updatedAt = new Date(now).toISOString();
+  const savedAt = Math.max(now, Date.parse(menu.updatedAt));
+  const updatedAt = new Date(savedAt).toISOString();
   return {
     kind: 'saveMenu',
     menuId: menu.id,

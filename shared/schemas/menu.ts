@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { itemAt, MEAL_TYPES, slotKey, slotsOf, type Slot } from '../menus/slots';
+import {
+  itemAt,
+  MEAL_TYPES,
+  slotKey,
+  slotsOf,
+  type Slot,
+} from '../menus/slots';
 import { toMinor } from '../money/money';
 import {
   currencySchema,

@@ -45,7 +45,7 @@ export const FOODS_BY_AISLE = {
     venison, hen, bass, bream, calamari, clam, cod, crab, fish, flounder,
     haddock, hake, halibut, herring, langoustine, lobster, mackerel, mussel,
     octopus, oyster, plaice, pollock, prawn, salmon, scallop, seafood, shrimp,
-    snapper, sole, squid, tilapia, trout, turbot, tuna fillet`,
+    skate, snapper, sole, squid, tilapia, trout, turbot, tuna fillet, caviar`,
 
   dairy: `brie, burrata, butter, camembert, cheddar, cheese, cream, creme,
     crema, egg, emmental, feta, fontina, ghee, gorgonzola, gouda, gruyere,
@@ -98,12 +98,13 @@ export const FOODS_BY_AISLE = {
     yeast`,
 
   frozen: `dough, edamame, filo, phyllo, fish finger, gelato, ice, ice cream,
-    pastry, pea, petit pois, pie crust, pie shell, sorbet, whipped topping`,
+    pastry, pea, petit pois, crust, pie shell, sorbet, whipped topping`,
 
   drinks: `ale, amaretto, beer, bitter, bourbon, brandy, calvados, campari,
     champagne, cider, coconut water, coffee, cognac, cointreau, cola, cordial,
     espresso, gin, grenadine, juice, kirsch, lager, lemonade, liqueur, madeira,
-    marnier, marsala, mineral water, soda water, sparkling water, tonic water,
+    marnier, marsala, mineral water, spring water,
+    soda water, sparkling water, tonic water,
     port, prosecco, rum, sake, seltzer, sherry, soda, stout, tea, tequila,
     triple sec, vermouth, vodka, whiskey, whisky, wine`,
 };
