@@ -32,10 +32,12 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-export interface ErrorBody {
-  statusCode: number;
-  code: string;
-  message: string;
+export const errorBodySchema = z.object({
+  statusCode: z.int(),
+  code: z.string(),
+  message: z.string(),
   /** The path of the refused input, such as `ingredients.2.name`. */
-  field?: string;
-}
+  field: z.string().optional(),
+});
+
+export type ErrorBody = z.infer<typeof errorBodySchema>;

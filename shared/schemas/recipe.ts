@@ -136,7 +136,7 @@ export const recipeSchema = draftSchema.extend({
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
   revision: z.int(),
-  /** Names the save that made this version. Present when the reader is the owner. */
+  /** Names the save that made this version. */
   lastWriteId: idSchema.optional(),
   favorite: z.boolean(),
   rating: z.object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { categorySchema } from './category';
-import { idSchema } from './common';
+import { idSchema, timestampSchema } from './common';
 import { menuSchema } from './menu';
 import { profileSchema } from './profile';
 import { recipeSchema } from './recipe';
@@ -17,6 +17,8 @@ export const syncPageSchema = z.object({
   more: z.boolean(),
   /** The server was restored since the cursor was made, so this page starts over. */
   restarted: z.boolean(),
+  /** The server's time, by which a phone corrects its own. */
+  now: timestampSchema,
 });
 
 export type SyncPage = z.infer<typeof syncPageSchema>;

@@ -1,0 +1,55 @@
+import { Global, Module } from '@nestjs/common';
+import { ConfigService } from '@nestjs/config';
+import { APP_INTERCEPTOR } from '@nestjs/core';
+import { TypeOrmModule, type TypeOrmModuleOptions } from '@nestjs/typeorm';
+import type { Settings } from '../settings/settings';
+import { connectionUrl } from './connection-url';
+import { Database } from './database';
+import { ExpirySweep } from './expiry.sweep';
+import { prepareDatabase } from './prepare-database';
+import { SnakeNamingStrategy } from './snake-naming.strategy';
+import { TransactionInterceptor } from './transaction.interceptor';
+
+async function poolOptions(
+  config: ConfigService<Settings, true>,
+): Promise<TypeOrmModuleOptions> {
+  const url = config.get('DATABASE_URL', { infer: true });
+  return {
+    type: 'postgres',
+    url: connectionUrl(url, {
+      // Connections start unprivileged, so a query that misses its transaction sees nothing.
+      role: await prepareDatabase(url),
+      search_path: 'public',
+      // The policies inflate cost estimates, and compiling then takes longer than the query.
+      jit: 'off',
+      statement_timeout: '60s',
+      // Frees the locks of an instance that vanished.
+      idle_in_transaction_session_timeout: '30s',
+    }),
+    applicationName: 'ladlebook',
+    poolSize: config.get('DATABASE_POOL_SIZE', { infer: true }),
+    connectTimeoutMS: 10_000,
+    extra: { keepAlive: true, query_timeout: 65_000 },
+    installExtensions: false,
+    namingStrategy: new SnakeNamingStrategy(),
+    autoLoadEntities: true,
+    toRetry: () => false,
+  };
+}
+
+@Global()
+@Module({
+  imports: [
+    TypeOrmModule.forRootAsync({
+      inject: [ConfigService],
+      useFactory: poolOptions,
+    }),
+  ],
+  providers: [
+    Database,
+    ExpirySweep,
+    { provide: APP_INTERCEPTOR, useClass: TransactionInterceptor },
+  ],
+  exports: [Database],
+})
+export class DatabaseModule {}

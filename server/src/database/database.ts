@@ -1,0 +1,158 @@
+import { AsyncLocalStorage } from 'node:async_hooks';
+import { Injectable, Logger } from '@nestjs/common';
+import {
+  DataSource,
+  type EntityManager,
+  type EntityTarget,
+  type ObjectLiteral,
+} from 'typeorm';
+import { ApiError } from '../common/api-error';
+import { NoConnectionError } from './database-errors';
+
+type Work<Result> = () => Promise<Result>;
+
+interface Transaction {
+  manager: EntityManager;
+  /** Null on the privileged path. */
+  userId: string | null;
+  afterCommit: Work<unknown>[];
+}
+
+interface Access {
+  /** Refuses with a 401 unless this sign-in is still live. */
+  sessionId?: string;
+}
+
+interface WriteAccess extends Access {
+  /**
+   * Recipes through which the work reaches other cooks' sync: one that it rates,
+   * or one that it deletes and others may have copied.
+   */
+  reaching?: string[];
+}
+
+/**
+ * The only way to PostgreSQL. Queries join the transaction that their caller is in,
+ * which for most routes is the request's. Outside of one, they see no rows.
+ */
+@Injectable()
+export class Database {
+  private readonly current = new AsyncLocalStorage<Transaction>();
+  private readonly logger = new Logger(Database.name);
+
+  constructor(private readonly source: DataSource) {}
+
+  get manager(): EntityManager {
+    return this.current.getStore()?.manager ?? this.source.manager;
+  }
+
+  repository<Entity extends ObjectLiteral>(entity: EntityTarget<Entity>) {
+    return this.manager.getRepository(entity);
+  }
+
+  /** The rows that a statement selects or returns. */
+  async rows<Row>(sql: string, parameters: unknown[] = []): Promise<Row[]> {
+    const { queryRunner } = this.manager;
+    if (!queryRunner) throw new Error('A query ran outside a transaction');
+    const { records } = await queryRunner.query(sql, parameters, true);
+    return records as Row[];
+  }
+
+  /** For a statement that always gives a row. */
+  async one<Row>(sql: string, parameters?: unknown[]): Promise<Row> {
+    const [row] = await this.rows<Row>(sql, parameters);
+    if (!row) throw new Error('A query gave no row');
+    return row;
+  }
+
+  /** Runs `work` under the row-level policies, as this user. */
+  readAs<Result>(
+    userId: string,
+    work: Work<Result>,
+    { sessionId }: Access = {},
+  ) {
+    return this.asUser(userId, work, { sessionId });
+  }
+
+  /** Like `readAs`, but first locks the user's sync counter, so their writes take turns. */
+  writeAs<Result>(
+    userId: string,
+    work: Work<Result>,
+    access: WriteAccess = {},
+  ) {
+    return this.asUser(userId, work, { reaching: [], ...access });
+  }
+
+  /** Runs `work` past the policies. Only for signing in, rate limits and sweeps. */
+  privileged<Result>(work: Work<Result>): Promise<Result> {
+    return this.transact(null, async () => {
+      await this.rows('SET LOCAL ROLE NONE');
+      return work();
+    });
+  }
+
+  /** Runs privileged `work`, unless another instance is running the sweep of this name. */
+  sweep(name: string, work: Work<unknown>): Promise<void> {
+    return this.privileged(async () => {
+      const { locked } = await this.one<{ locked: boolean }>(
+        'SELECT pg_try_advisory_xact_lock(hashtext($1)) AS locked',
+        [`sweep ${name}`],
+      );
+      if (locked) await work();
+    });
+  }
+
+  /** Runs `work` once the transaction has committed, before the reply. A failure is only logged. */
+  afterCommit(work: Work<unknown>) {
+    const transaction = this.current.getStore();
+    if (!transaction) throw new Error('There is no transaction to wait for');
+    transaction.afterCommit.push(work);
+  }
+
+  private asUser<Result>(
+    userId: string,
+    work: Work<Result>,
+    { sessionId, reaching }: WriteAccess,
+  ): Promise<Result> {
+    if (this.current.getStore()?.userId === userId) return work();
+    return this.transact(userId, async () => {
+      // One round trip: the last two functions do nothing when given null.
+      const { live } = await this.one<{ live: boolean | null }>(
+        `SELECT set_config('app.user_id', $1, true),
+           session_is_live($2) AS live, lock_sync_counters($3)`,
+        [userId, sessionId, reaching],
+      );
+      if (live === false) throw ApiError.sessionEnded();
+      return work();
+    });
+  }
+
+  private async transact<Result>(
+    userId: string | null,
+    work: Work<Result>,
+  ): Promise<Result> {
+    if (this.current.getStore()) {
+      // Under load, each would hold one connection while it waits for another.
+      throw new Error(
+        'A transaction was opened inside another: see @OwnTransactions',
+      );
+    }
+    const afterCommit: Work<unknown>[] = [];
+    const runner = this.source.createQueryRunner();
+    await runner.connect().catch((cause: unknown) => {
+      throw new NoConnectionError(cause);
+    });
+    const result = await runner.manager
+      .transaction(manager =>
+        this.current.run({ manager, userId, afterCommit }, work),
+      )
+      .finally(() => runner.release());
+
+    for (const task of afterCommit) {
+      await task().catch((err: unknown) =>
+        this.logger.error({ err }, 'Work after a commit failed'),
+      );
+    }
+    return result;
+  }
+}

@@ -1,0 +1,66 @@
+import { Injectable } from '@nestjs/common';
+import type { PublicProfile } from '../../../../shared/schemas/profile';
+import type { Recipe } from '../../../../shared/schemas/recipe';
+import { ApiError } from '../../common/api-error';
+import { Database } from '../../database/database';
+import { RecipeEntity } from '../entities/recipe.entity';
+import { RECIPE_COLUMNS } from './recipe-columns';
+
+const BATCH_SIZE = 200;
+
+@Injectable()
+export class RecipeReader {
+  constructor(private readonly db: Database) {}
+
+  /** A recipe of the reader's own or a friend's. What may not be read is a 404. */
+  async get(readerId: string, id: string): Promise<Recipe> {
+    const [recipe] = await this.db.rows<Recipe>(
+      `SELECT ${RECIPE_COLUMNS} FROM recipes r WHERE r.id = $1`,
+      [id],
+    );
+    if (!recipe) throw ApiError.notFound('Recipe');
+    if (recipe.ownerId !== readerId)
+      recipe.owner = await this.profileOf(recipe.ownerId);
+    if (recipe.copiedFromId && !(await this.canRead(recipe.copiedFromId))) {
+      recipe.copiedFromId = null;
+    }
+    return recipe;
+  }
+
+  canRead(id: string): Promise<boolean> {
+    return this.db.repository(RecipeEntity).existsBy({ id });
+  }
+
+  /** The owner's recipes of these ids, in the same order. */
+  own(ownerId: string, ids: string[]): Promise<Recipe[]> {
+    return this.db.rows<Recipe>(
+      `SELECT ${RECIPE_COLUMNS}
+       FROM unnest($2::uuid[]) WITH ORDINALITY AS wanted (id, place)
+       JOIN recipes r ON r.id = wanted.id AND r.owner_id = $1
+       ORDER BY wanted.place`,
+      [ownerId, ids],
+    );
+  }
+
+  /** A whole collection, oldest first. Outside a transaction, each batch opens a short one. */
+  async *collection(ownerId: string): AsyncGenerator<Recipe> {
+    const all = await this.db.readAs(ownerId, () =>
+      this.db.rows<{ id: string }>(
+        'SELECT id FROM recipes WHERE owner_id = $1 ORDER BY created_at, id',
+        [ownerId],
+      ),
+    );
+    for (let start = 0; start < all.length; start += BATCH_SIZE) {
+      const ids = all.slice(start, start + BATCH_SIZE).map(({ id }) => id);
+      yield* await this.db.readAs(ownerId, () => this.own(ownerId, ids));
+    }
+  }
+
+  private async profileOf(cookId: string) {
+    const { profile } = await this.db.one<{ profile: PublicProfile }>(
+      'SELECT public_profile($1) AS profile',
+      [cookId],
+    );
+    return profile;
+  }
+}

@@ -1,0 +1,67 @@
+import type { Visibility } from '../../../../shared/schemas/recipe';
+import type { RecipeEntity } from '../entities/recipe.entity';
+
+/** The version that a write says it builds on. */
+interface Base {
+  baseRevision?: number | null;
+  baseWriteId?: string | null;
+}
+
+export interface Verdict {
+  wins: boolean;
+  /** Unnamed where a client leaves it to the times alone. */
+  base: 'current' | 'stale' | 'unnamed';
+}
+
+/** A time in the future counts as now, so that a fast clock doesn't win for ever. */
+export const clampToNow = (time?: string) =>
+  new Date(Math.min(time ? Date.parse(time) : Infinity, Date.now()));
+
+export const latest = (a: Date, b: Date) => (a > b ? a : b);
+
+/** A write on the current version always wins. Otherwise the later one does. */
+export function judge(stored: RecipeEntity, write: Base, time: Date): Verdict {
+  const base = baseOf(stored, write);
+  return { base, wins: base === 'current' || time >= stored.updatedAt };
+}
+
+function baseOf(
+  stored: RecipeEntity,
+  { baseRevision, baseWriteId }: Base,
+): Verdict['base'] {
+  if (baseWriteId)
+    return baseWriteId === stored.lastWriteId ? 'current' : 'stale';
+  if (baseRevision == null) return 'unnamed';
+  return baseRevision >= stored.contentRevision &&
+    baseRevision <= stored.revision
+    ? 'current'
+    : 'stale';
+}
+
+/** Publishing must not undo a hiding that came later and that its sender hadn't seen. */
+export const mayPublish = (
+  stored: RecipeEntity,
+  { baseRevision }: Base,
+  time: Date,
+) =>
+  baseRevision === stored.revision ||
+  !stored.hiddenAt ||
+  time >= stored.hiddenAt;
+
+/** Whether a winning save also gets the visibility that it asks for. */
+export function maySetVisibility(
+  stored: RecipeEntity,
+  write: Base & { visibility?: Visibility },
+  time: Date,
+): boolean {
+  const base = baseOf(stored, write);
+  const missedSwitch =
+    base === 'current' &&
+    !write.baseWriteId &&
+    write.baseRevision !== stored.revision;
+  if (missedSwitch) return false;
+  return (
+    write.visibility === 'private' ||
+    (base !== 'stale' && mayPublish(stored, write, time))
+  );
+}

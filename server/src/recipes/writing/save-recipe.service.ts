@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { Injectable } from '@nestjs/common';
+import type { Recipe, RecipeWrite } from '../../../../shared/schemas/recipe';
+import { CategoriesService } from '../../categories/categories.service';
+import { ApiError } from '../../common/api-error';
+import { Database } from '../../database/database';
+import { violatedConstraint } from '../../database/database-errors';
+import { SyncLog } from '../../sync/sync-log.service';
+import { RecipeEntity } from '../entities/recipe.entity';
+import { RecipeReader } from '../reading/recipe-reader.service';
+import { clampToNow, judge, latest, maySetVisibility } from './conflicts';
+import { isSameDraft, LostVersionsService } from './lost-versions.service';
+import { RecipeStore } from './recipe-store.service';
+import { visibilityChanges } from './visibility.service';
+
+@Injectable()
+export class SaveRecipeService {
+  constructor(
+    private readonly db: Database,
+    private readonly log: SyncLog,
+    private readonly reader: RecipeReader,
+    private readonly store: RecipeStore,
+    private readonly lostVersions: LostVersionsService,
+    private readonly categories: CategoriesService,
+  ) {}
+
+  /** Resolves to the stored recipe, which is another version if this write lost. */
+  async save(ownerId: string, id: string, write: RecipeWrite): Promise<Recipe> {
+    const isReplay = await this.log.isReplay(ownerId, write.writeId);
+    const stored = await this.db
+      .repository(RecipeEntity)
+      .findOneBy({ id, ownerId });
+    try {
+      if (!stored) await this.create(ownerId, id, write, isReplay);
+      else if (!isReplay) await this.update(stored, write);
+    } catch (error) {
+      throw explain(error);
+    }
+    return this.reader.get(ownerId, id);
+  }
+
+  private async create(
+    ownerId: string,
+    id: string,
+    write: RecipeWrite,
+    isReplay: boolean,
+  ) {
+    const updatedAt = clampToNow(write.updatedAt);
+    const tombstone = await this.log.tombstone(ownerId, 'recipe', id);
+    if (tombstone && (isReplay || updatedAt <= tombstone.deletedAt)) {
+      throw new ApiError(410, 'recipe_deleted', 'This recipe has been deleted');
+    }
+    await this.store.create(ownerId, [
+      {
+        id,
+        draft: write,
+        categoryIds: write.categoryIds,
+        visibility: tombstone ? 'private' : write.visibility,
+        revision: (tombstone?.lastRevision ?? 0) + 1,
+        lastWriteId: write.writeId,
+        createdAt: clampToNow(write.createdAt),
+        updatedAt,
+      },
+    ]);
+  }
+
+  private async update(stored: RecipeEntity, write: RecipeWrite) {
+    const time = clampToNow(write.updatedAt);
+    const { wins, base } = judge(stored, write, time);
+    if (base === 'current')
+      return this.apply(stored, write, time, { withContent: true });
+
+    const rival = await this.reader.get(stored.ownerId, stored.id);
+    const differs = !isSameDraft(rival, write);
+    if (differs && !wins) await this.lostVersions.keep(rival, write, time);
+    if (differs && wins && base === 'stale')
+      await this.lostVersions.keep(rival, rival, stored.updatedAt);
+    if (wins) await this.apply(stored, write, time, { withContent: differs });
+  }
+
+  private async apply(
+    stored: RecipeEntity,
+    write: RecipeWrite,
+    time: Date,
+    { withContent }: { withContent: boolean },
+  ) {
+    const { id, ownerId } = stored;
+    const changes = {
+      // A slow clock must not move the time back, or an older edit could then win.
+      updatedAt: latest(time, stored.updatedAt),
+      ...(maySetVisibility(stored, write, time) &&
+        visibilityChanges(stored, write.visibility, time)),
+    };
+    if (withContent) {
+      await this.store.replace(stored, write, {
+        ...changes,
+        revision: stored.revision + 1,
+        contentRevision: stored.revision + 1,
+        lastWriteId: write.writeId ?? randomUUID(),
+      });
+    } else {
+      await this.db.repository(RecipeEntity).update({ id }, changes);
+    }
+    if (write.categoryIds)
+      await this.categories.refile(ownerId, id, write.categoryIds);
+  }
+}
+
+function explain(error: unknown): unknown {
+  const constraint = violatedConstraint(error) ?? '';
+  // The id is taken by a recipe of someone else's.
+  if (constraint === 'recipes_pkey') return ApiError.notFound('Recipe');
+  const photoMissing = (field: string) =>
+    new ApiError(
+      422,
+      'media_missing',
+      'The photo is no longer on the server',
+      field,
+    );
+  if (constraint.endsWith('_photo_fkey')) return photoMissing('photoUrl');
+  if (constraint.endsWith('_source_image_fkey'))
+    return photoMissing('sourceImageUrl');
+  return error;
+}
