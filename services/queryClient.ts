@@ -3,8 +3,6 @@ import { queryKeys } from './queryKeys';
 import type { Account } from './session/openAccount';
 import type { Topic } from './store/topics';
 
-export const shelfKey = (name: string) => [...queryKeys.own, 'shelf', name];
-
 /** Nothing pauses while offline: own data needs no network, and the rest fails with a message. */
 export const createQueryClient = () =>
   new QueryClient({
@@ -19,7 +17,7 @@ export const createQueryClient = () =>
   });
 
 function keysOf(topic: Topic): QueryKey[] {
-  if (typeof topic === 'object') return [shelfKey(topic.shelf)];
+  if (typeof topic === 'object') return [queryKeys.shelf(topic.shelf)];
   return topic === 'recipes'
     ? [queryKeys.recipes, queryKeys.categories]
     : [queryKeys[topic]];

@@ -7,7 +7,7 @@ import { useOwnQuery } from '../useOwnQuery';
 export function useCategories() {
   const { categories, recipes } = useAccount();
   const names = useOwnQuery(queryKeys.categories, () => categories.all());
-  const counts = useOwnQuery([...queryKeys.categories, 'counts'], async () => {
+  const counts = useOwnQuery(queryKeys.categoryCounts, async () => {
     const byCategory: Record<string, number> = {};
     for (const { categoryIds } of await recipes.all()) {
       for (const id of categoryIds) byCategory[id] = (byCategory[id] ?? 0) + 1;

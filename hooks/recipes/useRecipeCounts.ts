@@ -4,7 +4,7 @@ import { useOwnQuery } from '../useOwnQuery';
 
 export function useRecipeCounts() {
   const { recipes } = useAccount();
-  return useOwnQuery([...queryKeys.recipes, 'counts'], async () => {
+  return useOwnQuery(queryKeys.recipeCounts, async () => {
     const all = await recipes.all();
     return {
       recipes: all.length,

@@ -16,15 +16,11 @@ export function useRecipeList(filter: RecipeFilter = {}) {
   const { recipes } = useAccount();
   const { search, categoryId, favorites, visibility, sort } = filter;
   const newest = useOwnQuery(
-    queryKeys.recipeList({ part: 'newest' }),
+    queryKeys.newestRecipes,
     () => recipes.newest(),
     AS_GIVEN,
   );
-  const all = useOwnQuery(
-    queryKeys.recipeList({ part: 'all' }),
-    () => recipes.all(),
-    AS_GIVEN,
-  );
+  const all = useOwnQuery(queryKeys.allRecipes, () => recipes.all(), AS_GIVEN);
 
   // While a large collection is still being read, its first screenful is already right.
   const source = all.data ?? (isWholeList(filter) ? newest.data : undefined);

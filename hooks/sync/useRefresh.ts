@@ -9,13 +9,13 @@ export function useRefresh() {
   const { sync } = useAccount();
   const [refreshing, setRefreshing] = useState(false);
 
-  function refresh() {
+  async function refresh() {
     setRefreshing(true);
-    const timer = setTimeout(() => setRefreshing(false), LONGEST_SPIN_MS);
-    void sync.now().then(() => {
-      clearTimeout(timer);
-      setRefreshing(false);
-    });
+    await Promise.race([
+      sync.now(),
+      new Promise<void>(giveUp => setTimeout(giveUp, LONGEST_SPIN_MS)),
+    ]);
+    setRefreshing(false);
   }
 
   return { refreshing, refresh };

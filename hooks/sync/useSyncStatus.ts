@@ -1,6 +1,8 @@
 import { useAccount } from '../../contexts/AccountContext';
 import { useWatched } from '../useWatched';
 
+export type SyncStatus = ReturnType<typeof useSyncStatus>;
+
 export function useSyncStatus() {
   const { sync, queue, isLoaded } = useAccount();
   const entries = useWatched(queue.entries);

@@ -1,3 +1,4 @@
 export type SyncParams = {
   SyncStatus: undefined;
+  LostVersion: { recipeId: string; versionId: string };
 };

@@ -48,7 +48,8 @@ export class Session {
 
   /** Opens the account that was last signed in, without the network. */
   async start() {
-    const secret = await this.device.keychain.read();
+    // Android can lose the key. Signing in again then finds the store as it was.
+    const secret = await this.device.keychain.read().catch(() => null);
     if (secret === null) return;
     const entry = JSON.parse(secret) as KeychainEntry;
     await ('wiping' in entry ? this.wipe(entry.wiping) : this.open(entry));

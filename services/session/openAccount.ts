@@ -29,8 +29,12 @@ export type DataDevice = Pick<
 
 export type Account = Awaited<ReturnType<typeof openAccount>>;
 
-/** Names both the account's key-value store and its folder. */
-const homeOf = (accountId: string) => `account-${accountId}`;
+const placesOf = (accountId: string) => ({
+  folder: `account-${accountId}`,
+  mirrorStore: `mirror-${accountId}`,
+  // Apart from the mirror, because adding or removing a key costs more in a large store.
+  localStore: `local-${accountId}`,
+});
 
 /** Puts together everything that belongs to one signed-in cook. No part is shared with another account. */
 export async function openAccount(
@@ -43,18 +47,22 @@ export async function openAccount(
   const lastChange = new Watched<Topic>('profile');
   const announce = (topic: Topic) => lastChange.set(topic);
 
-  const records = await Records.open(device.storage.open(homeOf(id)));
-  const [mirror, queue] = await Promise.all([
-    Mirror.open(records, announce, signedInAs),
-    WriteQueue.open(records, announce),
+  const { folder, mirrorStore, localStore } = placesOf(id);
+  const [mirrored, local] = await Promise.all([
+    Records.open(device.storage.open(mirrorStore)),
+    Records.open(device.storage.open(localStore)),
   ]);
-  const shelves = new Shelves(records, announce);
+  const [mirror, queue] = await Promise.all([
+    Mirror.open(mirrored, announce, signedInAs),
+    WriteQueue.open(local, announce),
+  ]);
+  const shelves = new Shelves(local, announce);
   const clock = new Clock(mirror, phoneTime);
 
   const profile = new OwnProfile(mirror, queue, api);
   lastChange.subscribe(topic => topic === 'profile' && profile.reread());
 
-  const files = new PhotoFiles(device.files, `${homeOf(id)}/photos`, records);
+  const files = new PhotoFiles(device.files, `${folder}/photos`, local);
   const photos = new Photos(files, api);
   const photoCache = new PhotoCache(files, api, mirror, async () => [
     ...photos.recent,
@@ -72,6 +80,7 @@ export async function openAccount(
     void photoCache.catchUp();
   });
   queue.entries.subscribe(() => {
+    announce('queue');
     if (queue.waiting().length > 0) sync.ifConnected();
   });
   const stopWatching = device.network.watch(connected =>
@@ -81,7 +90,7 @@ export async function openAccount(
   return {
     id,
     /** For files that must go when the cook signs out. */
-    folder: homeOf(id),
+    folder,
     api,
     recipes: new Recipes(new RecipeView(mirror, queue), queue, clock),
     categories: new Categories(mirror, queue),
@@ -96,15 +105,17 @@ export async function openAccount(
     onChange: lastChange.subscribe,
     /** Whether the collection has ever been pulled whole. */
     isLoaded: () => mirror.state.loaded,
-    close() {
+    async close() {
       stopWatching();
       sync.stop();
-      return records.close();
+      await Promise.all([mirrored.close(), local.close()]);
     },
   };
 }
 
 export async function wipeAccount(device: DataDevice, accountId: string) {
-  await device.storage.open(homeOf(accountId)).clear();
-  await device.files.remove(homeOf(accountId));
+  const { folder, mirrorStore, localStore } = placesOf(accountId);
+  await device.storage.open(mirrorStore).clear();
+  await device.storage.open(localStore).clear();
+  await device.files.remove(folder);
 }

@@ -1,4 +1,5 @@
 /** A part of the account's data that screens watch. Categories count as `recipes`. */
-export type Topic = 'recipes' | 'menus' | 'profile' | { shelf: string };
+export type Topic =
+  'recipes' | 'menus' | 'profile' | 'queue' | { shelf: string };
 
 export type Announce = (topic: Topic) => void;

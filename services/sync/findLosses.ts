@@ -17,50 +17,41 @@ type Restored = Pick<SyncPage, 'recipes' | 'categories' | 'menus' | 'profile'>;
 const byId = <Row extends { id: string }>(rows: Row[]) =>
   new Map(rows.map(row => [row.id, row]));
 
-/** Saves on no base: the later version wins, and the server keeps the other to be restored. */
+/** Saves on no base: the latest version wins, and the server keeps the others to be restored. */
 function versionRescues(held: Recipe, restored?: Recipe): Write[] {
-  const save = (draft: Draft, rest: Omit<RecipeWrite, keyof Draft>): Write => ({
+  const kept = byId(restored?.lostVersions ?? []);
+  const forgotten = held.lostVersions.filter(({ id }) => !kept.has(id));
+  if (forgotten.length === 0 && held.lastWriteId === restored?.lastWriteId) {
+    return [];
+  }
+
+  const save = (draft: Draft, time: number, writeId?: string): Write => ({
     kind: 'saveRecipe',
     recipeId: held.id,
-    save: { ...draftSchema.parse(draft), ...rest, baseRevision: 0 },
+    save: {
+      ...draftSchema.parse(draft),
+      categoryIds: held.categoryIds,
+      createdAt: held.createdAt,
+      updatedAt: new Date(time).toISOString(),
+      baseRevision: 0,
+      writeId,
+    },
   });
-  const rescues: Write[] = [];
-
-  if (held.lastWriteId !== restored?.lastWriteId) {
-    rescues.push(
-      save(held, {
-        visibility: restored ? undefined : held.visibility,
-        categoryIds: held.categoryIds,
-        createdAt: held.createdAt,
-        updatedAt: held.updatedAt,
-        writeId: held.lastWriteId,
-      }),
-    );
-  }
-  const kept = byId(restored?.lostVersions ?? []);
-  for (const { id, draft, updatedAt } of held.lostVersions) {
-    if (kept.has(id)) continue;
-    const losingTime = Math.min(
-      Date.parse(updatedAt),
-      Date.parse(held.updatedAt) - 1,
-    );
-    rescues.push(
-      save(draft, {
-        updatedAt: new Date(losingTime).toISOString(),
-        writeId: id,
-      }),
-    );
-  }
-  return rescues;
+  const heldTime = Date.parse(held.updatedAt);
+  return [
+    ...forgotten.map(({ id, draft, updatedAt }) =>
+      save(draft, Math.min(Date.parse(updatedAt), heldTime - 1), id),
+    ),
+    save(held, heldTime, held.lastWriteId),
+  ];
 }
 
-/** Marks carry no time, so one is only put back, never taken off, and nothing is made public. */
+/** Marks carry no time, so one is put back but never taken off, and what the server hides stays hidden. */
 function markRescues(held: Recipe, restored?: Recipe): Write[] {
-  const recipeId = held.id;
+  const { id: recipeId, visibility } = held;
   const rescues: Write[] = [];
-  if (held.visibility === 'private' && restored?.visibility === 'public') {
-    const change = { visibility: held.visibility };
-    rescues.push({ kind: 'setVisibility', recipeId, change });
+  if (visibility === 'public' ? !restored : restored?.visibility === 'public') {
+    rescues.push({ kind: 'setVisibility', recipeId, change: { visibility } });
   }
   if (held.favorite && !restored?.favorite) {
     rescues.push({ kind: 'setFavorite', recipeId, favorite: true });
@@ -114,6 +105,9 @@ export async function findLosses(mirror: Mirror, restored: Restored) {
   }
 
   // Friends must not see a hidden recipe while the rest is sent.
-  const hides = (write: Write) => Number(write.kind === 'setVisibility');
+  const hides = (write: Write) =>
+    Number(
+      write.kind === 'setVisibility' && write.change.visibility === 'private',
+    );
   return { rescues: rescues.sort((a, b) => hides(b) - hides(a)), absent };
 }

@@ -1,0 +1,10 @@
+import { useMutation } from '@tanstack/react-query';
+import { useAccount } from '../../contexts/AccountContext';
+import type { UnsentChange } from '../../services/collection/unsentChanges';
+
+export function useDiscardChange() {
+  const { queue } = useAccount();
+  return useMutation({
+    mutationFn: ({ entries }: UnsentChange) => queue.remove(entries),
+  });
+}
