@@ -1,0 +1,38 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import { useToast } from '../../components/overlays/Toast';
+import { useAccount } from '../../contexts/AccountContext';
+import type { CaptureJob, CaptureKind } from '../../services/ai/captureRunners';
+import { messageOf } from '../../services/AppError';
+
+interface Options<Kind extends CaptureKind> {
+  /** Needed only where several jobs of a kind can run. */
+  id?: string;
+  /** Called when the job is done and the screen is in front, in either order. */
+  onDone?: (result: NonNullable<CaptureJob<Kind>['result']>) => void;
+}
+
+export function useAiJob<Kind extends CaptureKind>(
+  kind: Kind,
+  { id = kind, onDone }: Options<Kind> = {},
+) {
+  const { aiJobs } = useAccount();
+  const toast = useToast();
+  const job = useSyncExternalStore(aiJobs.all.subscribe, () =>
+    aiJobs.all.get().find(each => each.id === id),
+  ) as CaptureJob<Kind> | undefined;
+
+  const ready = useIsFocused() && job?.state === 'done';
+  const deliver = useEffectEvent(() => job?.result && onDone?.(job.result));
+  useEffect(() => {
+    if (ready) deliver();
+  }, [ready]);
+
+  const explain = (error: unknown) => toast(messageOf(error));
+  return {
+    job,
+    start: (input: CaptureJob<Kind>['input']) =>
+      aiJobs.start({ id, kind, input }).catch(explain),
+    remove: () => void aiJobs.remove(id).catch(explain),
+  };
+}
