@@ -3,32 +3,32 @@ import type { Files } from '../services/device/Device';
 import { newId } from '../services/newId';
 import { inCache, inDocuments, move, removeIfPresent } from './fileSystem';
 
-const STALL_MS = 20_000;
+const LOOK_EVERY_MS = 2000;
 
-/** On Android the library waits forever for the rest of a file. */
-function watchForStall(path: string, onStall: () => void) {
+/** The library reports no progress for a reply of unknown length, such as an export. */
+function watchGrowth(path: string, onGrowth: () => void) {
   let lastSize = 0;
-  async function check() {
+  async function look() {
     const { size } = await BlobUtil.fs.stat(path).catch(() => ({ size: 0 }));
-    if (size === lastSize) onStall();
+    if (size > lastSize) onGrowth();
     lastSize = size;
   }
-  const interval = setInterval(() => void check(), STALL_MS);
+  const interval = setInterval(() => void look(), LOOK_EVERY_MS);
   return () => clearInterval(interval);
 }
 
 export const download: Files['download'] = async (
   url,
   path,
-  { headers, signal },
+  { headers, signal, onProgress },
 ) => {
   // The library also writes error replies and half files, so it writes elsewhere first.
   const partial = inCache(`${newId()}.download`);
   const request = BlobUtil.config({ path: partial }).fetch('GET', url, headers);
   const cancel = () => void request.cancel();
-  const stopWatching = watchForStall(partial, cancel);
-  signal?.addEventListener('abort', cancel);
-  if (signal?.aborted) cancel();
+  const stopWatching = watchGrowth(partial, onProgress);
+  signal.addEventListener('abort', cancel);
+  if (signal.aborted) cancel();
 
   try {
     const { status } = (await request).info();
@@ -36,7 +36,7 @@ export const download: Files['download'] = async (
     return status;
   } finally {
     stopWatching();
-    signal?.removeEventListener('abort', cancel);
+    signal.removeEventListener('abort', cancel);
     await removeIfPresent(partial);
   }
 };

@@ -15,6 +15,11 @@ body {
   flex-direction: column;
 }
 
+/* On a phone, a multi-line field grows with its text. */
+textarea {
+  field-sizing: content;
+}
+
 /* A covered screen must keep its size, or its list mounts every row. */
 [aria-hidden='true'][style*='display: none'] {
   display: flex !important;

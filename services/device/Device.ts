@@ -51,6 +51,13 @@ export interface KeyValueStore {
 /** What `FormData.append` takes as a file on this device. */
 export type UploadPart = Blob | { uri: string; name: string; type: string };
 
+interface DownloadOptions {
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  /** Called as bytes arrive. */
+  onProgress: () => void;
+}
+
 /** Paths are relative to the app's documents, which move between app updates. */
 export interface Files {
   /** Moves a photo from the camera or the gallery to `path`. */
@@ -62,7 +69,7 @@ export interface Files {
   download(
     url: string,
     path: string,
-    options: { headers: Record<string, string>; signal?: AbortSignal },
+    options: DownloadOptions,
   ): Promise<number>;
   /** The names of what is directly in the folder; none if there is no such folder. */
   list(folder: string): Promise<string[]>;

@@ -19,6 +19,16 @@ async function writeFile(path: string, response: Response) {
   urisByPath.delete(path);
 }
 
+function reportingProgress(response: Response, onProgress: () => void) {
+  const reporter = new TransformStream({
+    transform(chunk, controller) {
+      onProgress();
+      controller.enqueue(chunk);
+    },
+  });
+  return new Response(response.body!.pipeThrough(reporter), response);
+}
+
 export const files: Files = {
   async keep(uri, path) {
     await writeFile(path, await fetch(uri));
@@ -40,9 +50,11 @@ export const files: Files = {
     return new File([content], 'photo.jpg', { type: 'image/jpeg' });
   },
 
-  async download(url, path, options) {
+  async download(url, path, { onProgress, ...options }) {
     const response = await fetch(url, options);
-    if (response.status === 200) await writeFile(path, response);
+    if (response.status === 200) {
+      await writeFile(path, reportingProgress(response, onProgress));
+    }
     return response.status;
   },
 
