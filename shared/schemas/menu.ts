@@ -26,6 +26,8 @@ export const MENU_LIMITS = {
   shoppingEdits: 1000,
 } as const;
 
+export const SHOPPING_LIST_FULL = `A shopping list can have at most ${MENU_LIMITS.shoppingEdits} items`;
+
 /** Orders the changes to one part of a menu: see `shared/menus/stamps.ts`. */
 export const stampSchema = z.int().nonnegative().max(Date.UTC(9999, 0));
 
@@ -70,7 +72,7 @@ const shoppingItemSchema = z.object({
 });
 
 /** What the cook did to one line. The list is built from the meals and these. */
-const shoppingEditSchema = shoppingItemSchema.extend({
+export const shoppingEditSchema = shoppingItemSchema.extend({
   removed: z.boolean(),
   /** What the meals needed when the line was ticked. The tick lapses if they come to need more. */
   covers: z
@@ -127,7 +129,7 @@ const stampsSchema = z.record(
   stampSchema,
 );
 const shoppingListOf = <Line extends z.ZodType>(line: Line) =>
-  z.array(line).max(MENU_LIMITS.shoppingEdits, 'The shopping list is full');
+  z.array(line).max(MENU_LIMITS.shoppingEdits, SHOPPING_LIST_FULL);
 
 export const menuSaveSchema = menuDetailsSchema
   .extend({

@@ -10,6 +10,8 @@ import {
 } from './menu';
 import { draftSchema } from './recipe';
 
+export const DECLINED_LIMIT = 10;
+
 const { people, currency, days, mealTypes, preferMine, note } =
   menuDetailsSchema.shape;
 
@@ -42,7 +44,7 @@ export const replaceRequestSchema = wishesSchema.extend({
   /** Only meals that cost less than those they replace come back. */
   cheaper: z.boolean().default(false),
   /** Dishes that the cook has already swapped away. */
-  declined: z.array(draftSchema.shape.title).max(20).default([]),
+  declined: z.array(draftSchema.shape.title).max(DECLINED_LIMIT).default([]),
 });
 
 export const planSchema = z.object({

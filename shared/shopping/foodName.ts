@@ -60,7 +60,7 @@ const TAP_WATER = new RegExp(
 
 /** The name as it goes on the list: "finely chopped fresh parsley" is parsley. */
 export function shoppingName(name: string): string {
-  const bare = name.replace(IDLE_WORD, '').replace(/\s+/g, ' ');
+  const bare = name.replace(IDLE_PHRASE, '').replace(/\s+/g, ' ');
   return trimSeparators(bare) || name;
 }
 
