@@ -6,6 +6,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { RecipeFilter } from '../services/search/listRecipes';
 import type { CaptureParams } from './params/capture';
 import type { CookParams } from './params/cook';
 import type { EditorParams } from './params/editor';
@@ -15,7 +16,7 @@ import type { SyncParams } from './params/sync';
 import type { TransferParams } from './params/transfer';
 
 export type TabParams = {
-  Recipes: { categoryId?: string } | undefined;
+  Recipes: RecipeFilter | undefined;
   Menus: undefined;
   Friends: undefined;
   Profile: undefined;

@@ -5,6 +5,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, TAB_BAR_CLEARANCE } from '../../theme/measures';
 import { usePalette } from '../../theme/usePalette';
 
+// On a connection that hangs the refresh goes on, but the spinner doesn't.
+const LONGEST_SPIN_MS = 4000;
+
 export type Refresh = () => Promise<unknown>;
 
 /** What every scrolling page shares: gutters, room at the bottom and pull to refresh. */
@@ -17,6 +20,7 @@ export function useScrollProps(onRefresh?: Refresh) {
   function refresh() {
     const stop = () => setRefreshing(false);
     setRefreshing(true);
+    setTimeout(stop, LONGEST_SPIN_MS);
     onRefresh?.().then(stop, stop);
   }
 

@@ -8,6 +8,7 @@ import {
 } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { messageOf } from '../../services/AppError';
 import { shadows } from '../../theme/shadows';
 import { Text } from '../base/Text';
 
@@ -18,6 +19,12 @@ const ToastContext = createContext<(message: string) => void>(() => {});
 
 /** Shows a passing message. What the cook must act on belongs in a `Banner`. */
 export const useToast = () => use(ToastContext);
+
+/** Options for a one-tap mutation, which has no form to show its failure in. */
+export function useToastOnError() {
+  const toast = useToast();
+  return { onError: (error: unknown) => toast(messageOf(error)) };
+}
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const { bottom } = useSafeAreaInsets();

@@ -1,0 +1,125 @@
+import Lightbulb from 'lucide-react-native/icons/lightbulb';
+import { Fragment, useMemo, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useProfile } from '../../hooks/profile/useProfile';
+import { displayRecipe } from '../../shared/recipes/displayRecipe';
+import { RECIPE_LIMITS, type Draft } from '../../shared/schemas/recipe';
+import { Icon } from '../base/Icon';
+import { Text } from '../base/Text';
+import { Stepper } from '../controls/Stepper';
+import { Card, RowsCard } from '../layout/Card';
+import { Section } from '../layout/Section';
+import { IngredientLine } from './IngredientLine';
+import { UnitSegments } from './UnitSegments';
+
+interface Props {
+  recipe: Draft;
+  servings?: number;
+  /** Given, the scaler shows above the ingredients. */
+  onScale?: (servings: number) => void;
+}
+
+/** Ingredients, steps and tips, in the units that the cook prefers. */
+export function RecipeBody({
+  recipe,
+  servings = recipe.servings,
+  onScale,
+}: Props) {
+  const { unitSystem } = useProfile();
+  const { yieldText, ingredients, steps } = useMemo(
+    () => displayRecipe(recipe, { servings, unitSystem }),
+    [recipe, servings, unitSystem],
+  );
+
+  return (
+    <>
+      {onScale && (
+        <Card className="gap-3">
+          <Stepper
+            label="Servings"
+            hint={yieldText}
+            value={servings}
+            max={RECIPE_LIMITS.servings}
+            onChange={onScale}
+          />
+          {ingredients.length > 0 && <UnitSegments />}
+        </Card>
+      )}
+      <Groups title="Ingredients" groups={ingredients}>
+        {items => (
+          <RowsCard>
+            {items.map(item => (
+              <View key={item.index} className="py-3">
+                <IngredientLine ingredient={item} />
+              </View>
+            ))}
+          </RowsCard>
+        )}
+      </Groups>
+      <Groups title="Steps" groups={steps}>
+        {items =>
+          items.map(step => <NumberedStep key={step.index} {...step} />)
+        }
+      </Groups>
+      {recipe.tips ? <Tips text={recipe.tips} /> : null}
+    </>
+  );
+}
+
+interface GroupsProps<Item> {
+  title: string;
+  groups: { title: string | null; items: Item[] }[];
+  children: (items: Item[]) => ReactNode;
+}
+
+function Groups<Item>({ title, groups, children }: GroupsProps<Item>) {
+  if (groups.length === 0) return null;
+  return (
+    <Section title={title}>
+      {groups.map((group, position) => (
+        <Fragment key={position}>
+          {group.title ? (
+            <Text
+              role="heading"
+              variant="overline"
+              tone="accent"
+              className="pt-1"
+            >
+              {group.title}
+            </Text>
+          ) : null}
+          {children(group.items)}
+        </Fragment>
+      ))}
+    </Section>
+  );
+}
+
+function NumberedStep({ index, text }: { index: number; text: string }) {
+  return (
+    <View className="flex-row items-start gap-3 pb-1">
+      <View className="min-w-7 items-center rounded-full bg-accent px-1.5 py-[5px]">
+        <Text variant="smallLabel" tone="on-fill">
+          {index + 1}
+        </Text>
+      </View>
+      <Text selectable className="min-w-0 flex-1 pt-0.5">
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+function Tips({ text }: { text: string }) {
+  return (
+    <View className="gap-2 rounded-card bg-warning-tint p-4">
+      <View className="flex-row items-center gap-2">
+        <Icon glyph={Lightbulb} size={18} tone="warning" />
+        <Text role="heading" variant="cardTitle">
+          Tips
+        </Text>
+      </View>
+      <Text selectable>{text}</Text>
+    </View>
+  );
+}

@@ -1,0 +1,114 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useDerivedValue,
+  withSpring,
+} from 'react-native-reanimated';
+import { Icon, type Glyph } from '../components/base/Icon';
+import { Text } from '../components/base/Text';
+import { Touchable } from '../components/base/Touchable';
+import { shadows } from '../theme/shadows';
+import type { TabParams } from './types';
+
+const ICONS: Record<keyof TabParams, Glyph> = {
+  Recipes: BookOpen,
+  Menus: CalendarDays,
+  Friends: UsersRound,
+  Profile: CircleUserRound,
+};
+
+const SPRING = { duration: 220, dampingRatio: 0.85 };
+// As in the platforms' own tab bars, labels keep their size when text is enlarged.
+const fixedSize = { fontSize: 12, lineHeight: 16 };
+
+export function TabCapsule({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps) {
+  const { index: activeIndex, routes } = state;
+  const share = 100 / routes.length;
+  const position = useDerivedValue(() => withSpring(activeIndex, SPRING));
+  const pill = useAnimatedStyle(() => ({ left: `${position.get() * share}%` }));
+
+  function open({ key, name }: (typeof routes)[number]) {
+    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View
+      pointerEvents="box-none"
+      className="absolute inset-x-gutter items-center"
+      style={{ bottom: Math.max(insets.bottom, 12) }}
+    >
+      <View
+        className="w-full max-w-dialog rounded-[32px] border border-separator bg-surface p-1.5"
+        style={shadows.floating}
+      >
+        <View role="tablist" className="flex-row">
+          <Animated.View
+            style={[
+              { position: 'absolute', height: '100%', width: `${share}%` },
+              pill,
+            ]}
+          >
+            <View className="flex-1 rounded-[26px] bg-accent" />
+          </Animated.View>
+          {routes.map((route, index) => {
+            const active = index === activeIndex;
+            const tone = active ? 'on-fill' : 'muted';
+            const badge = descriptors[route.key]?.options.tabBarBadge;
+            return (
+              <Touchable
+                key={route.key}
+                role="tab"
+                aria-selected={active}
+                aria-label={
+                  badge ? `${route.name}, ${badge} waiting` : route.name
+                }
+                onPress={() => open(route)}
+                className="flex-1 items-center gap-0.5 py-[7px]"
+              >
+                <Icon
+                  glyph={ICONS[route.name as keyof TabParams]}
+                  tone={tone}
+                />
+                <Text
+                  variant="caption"
+                  tone={tone}
+                  allowFontScaling={false}
+                  style={fixedSize}
+                >
+                  {route.name}
+                </Text>
+                {badge ? <Count value={badge} /> : null}
+              </Touchable>
+            );
+          })}
+        </View>
+      </View>
+    </View>
+  );
+}
+
+function Count({ value }: { value: string | number }) {
+  return (
+    <View className="absolute left-1/2 top-0 ml-1 min-w-5 items-center rounded-full border-2 border-surface bg-danger px-1">
+      <Text
+        variant="caption"
+        tone="on-fill"
+        allowFontScaling={false}
+        style={fixedSize}
+      >
+        {value}
+      </Text>
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ErrorBoundary } from 'react-error-boundary';
+import { CrashState } from '../components/states/CrashState';
+import { ProfileScreen } from '../screens/profile/ProfileScreen';
+import { RecipesScreen } from '../screens/recipes/RecipesScreen';
+import { useOpenSentLinks } from './SentLinks';
+import { TabCapsule } from './TabCapsule';
+import type { TabParams } from './types';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+export function Tabs() {
+  useOpenSentLinks();
+  return (
+    <Tab.Navigator
+      tabBar={props => <TabCapsule {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => (
+        <ErrorBoundary FallbackComponent={CrashState}>{children}</ErrorBoundary>
+      )}
+    >
+      <Tab.Screen name="Recipes" component={RecipesScreen} />
+      <Tab.Screen name="Profile" component={ProfileScreen} />
+    </Tab.Navigator>
+  );
+}

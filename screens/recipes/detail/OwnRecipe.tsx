@@ -1,0 +1,87 @@
+import ChefHat from 'lucide-react-native/icons/chef-hat';
+import Lock from 'lucide-react-native/icons/lock';
+import Pencil from 'lucide-react-native/icons/pencil';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import { useState } from 'react';
+import { Badge } from '../../../components/base/Badge';
+import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
+import { Card } from '../../../components/layout/Card';
+import { useToastOnError } from '../../../components/overlays/Toast';
+import { VisibilitySwitch } from '../../../components/recipe/VisibilitySwitch';
+import { useAccount } from '../../../contexts/AccountContext';
+import { useCategories } from '../../../hooks/categories/useCategories';
+import { useSetFavorite } from '../../../hooks/recipes/useSetFavorite';
+import { useSetRating } from '../../../hooks/recipes/useSetRating';
+import { useSetVisibility } from '../../../hooks/recipes/useSetVisibility';
+import { useStack } from '../../../navigation/types';
+import type { Recipe } from '../../../shared/schemas/recipe';
+import { LostVersions } from '../../sync/LostVersions';
+import { DeleteButton } from './DeleteButton';
+import { RecipePage } from './RecipePage';
+
+const VISIBILITY_BADGES = {
+  private: <Badge icon={Lock} label="Private" />,
+  public: <Badge icon={UsersRound} label="Public" hue="success" />,
+};
+
+export function OwnRecipe({ recipe }: { recipe: Recipe }) {
+  const { id } = recipe;
+  const stack = useStack();
+  const { sync } = useAccount();
+  const setFavorite = useSetFavorite();
+  const setRating = useSetRating();
+  const setVisibility = useSetVisibility();
+  const toastOnError = useToastOnError();
+  const [chosenServings, setServings] = useState<number>();
+  const servings = chosenServings ?? recipe.servings;
+  const filedUnder = useCategories()
+    .data?.filter(category => recipe.categoryIds.includes(category.id))
+    .map(category => category.name);
+
+  return (
+    <RecipePage
+      recipe={recipe}
+      servings={servings}
+      overline={filedUnder?.join(' · ')}
+      badges={VISIBILITY_BADGES[recipe.visibility]}
+      notices={<LostVersions recipe={recipe} />}
+      onScale={setServings}
+      onFavorite={favorite =>
+        setFavorite.mutate({ id, favorite }, toastOnError)
+      }
+      onRate={stars => setRating.mutate({ id, stars }, toastOnError)}
+      onRefresh={() => sync.now()}
+      headerActions={
+        <>
+          <IconButton
+            icon={Pencil}
+            label="Edit"
+            onPress={() => stack.navigate('Editor', { recipeId: id })}
+          />
+          <DeleteButton recipe={recipe} />
+        </>
+      }
+      footer={
+        recipe.steps.length > 0 && (
+          <Button
+            label="Start cooking"
+            icon={ChefHat}
+            onPress={() =>
+              stack.navigate('CookMode', { recipeId: id, servings })
+            }
+          />
+        )
+      }
+    >
+      <Card>
+        <VisibilitySwitch
+          value={recipe.visibility}
+          onChange={visibility =>
+            setVisibility.mutate({ id, visibility }, toastOnError)
+          }
+        />
+      </Card>
+    </RecipePage>
+  );
+}

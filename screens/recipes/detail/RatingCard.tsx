@@ -1,0 +1,75 @@
+import Star from 'lucide-react-native/icons/star';
+import pluralize from 'pluralize';
+import { View } from 'react-native';
+import { Icon } from '../../../components/base/Icon';
+import { Text } from '../../../components/base/Text';
+import { Touchable } from '../../../components/base/Touchable';
+import { Button } from '../../../components/controls/Button';
+import { Card } from '../../../components/layout/Card';
+import { useDevice } from '../../../contexts/DeviceContext';
+import type { Recipe } from '../../../shared/schemas/recipe';
+
+const STARS = [1, 2, 3, 4, 5];
+
+interface Props {
+  rating: Recipe['rating'];
+  /** Null clears the rating. */
+  onRate: (stars: number | null) => void;
+}
+
+export function RatingCard({
+  rating: { mine, average, count },
+  onRate,
+}: Props) {
+  const { haptics } = useDevice();
+
+  function rate(stars: number | null) {
+    haptics.tap();
+    onRate(stars);
+  }
+
+  return (
+    <Card className="gap-1">
+      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+        <Text variant="label">{mine ? 'Your rating' : 'Rate this recipe'}</Text>
+        <Text variant="small">
+          {average === null
+            ? 'No ratings yet'
+            : `Average ${average.toFixed(1)} · ${pluralize('rating', count, true)}`}
+        </Text>
+      </View>
+      <View className="-mb-1.5 flex-row flex-wrap items-center justify-between">
+        <View role="radiogroup" aria-label="Rating" className="-ml-2 flex-row">
+          {STARS.map(stars => {
+            const lit = stars <= (mine ?? 0);
+            return (
+              <Touchable
+                key={stars}
+                role="radio"
+                aria-label={pluralize('star', stars, true)}
+                aria-checked={stars === mine}
+                className="items-center justify-center"
+                onPress={() => rate(stars)}
+              >
+                <Icon
+                  glyph={Star}
+                  size={28}
+                  tone={lit ? 'accent' : 'control'}
+                  filled={lit}
+                />
+              </Touchable>
+            );
+          })}
+        </View>
+        {mine !== null && (
+          <Button
+            label="Clear"
+            aria-label="Clear rating"
+            variant="link"
+            onPress={() => rate(null)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

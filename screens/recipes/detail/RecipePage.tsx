@@ -1,0 +1,79 @@
+import Heart from 'lucide-react-native/icons/heart';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Text } from '../../../components/base/Text';
+import { IconButton } from '../../../components/controls/IconButton';
+import { BackHeader } from '../../../components/layout/Headers';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import type { Refresh } from '../../../components/layout/useScrollProps';
+import { RecipeCover } from '../../../components/pictures/RecipePicture';
+import { RecipeBody } from '../../../components/recipe/RecipeBody';
+import { RecipeFacts } from '../../../components/recipe/RecipeFacts';
+import type { Recipe } from '../../../shared/schemas/recipe';
+import { RatingCard } from './RatingCard';
+import { Sources } from './Sources';
+
+interface Props {
+  recipe: Recipe;
+  servings: number;
+  overline?: string;
+  badges?: ReactNode;
+  notices?: ReactNode;
+  headerActions?: ReactNode;
+  footer?: ReactNode;
+  /** Cards that follow the rating. */
+  children?: ReactNode;
+  onScale: (servings: number) => void;
+  onFavorite: (favorite: boolean) => void;
+  onRate: (stars: number | null) => void;
+  onRefresh: Refresh;
+}
+
+/** What the owner and a friend both see of a recipe. */
+export function RecipePage({ recipe, servings, overline, ...props }: Props) {
+  const { favorite } = recipe;
+  return (
+    <Screen
+      footer={props.footer}
+      header={
+        <BackHeader>
+          <IconButton
+            icon={Heart}
+            label="Favorite"
+            role="checkbox"
+            aria-checked={favorite}
+            filled={favorite}
+            tone={favorite ? 'accent' : 'strong'}
+            onPress={() => props.onFavorite(!favorite)}
+          />
+          {props.headerActions}
+        </BackHeader>
+      }
+    >
+      <ScrollBody onRefresh={props.onRefresh}>
+        {props.notices}
+        <RecipeCover recipe={recipe} />
+        <View className="gap-1">
+          {overline ? (
+            <Text variant="overline" tone="accent">
+              {overline}
+            </Text>
+          ) : null}
+          <Text role="heading" variant="title" selectable className="pb-2.5">
+            {recipe.title}
+          </Text>
+          <RecipeFacts recipe={recipe}>{props.badges}</RecipeFacts>
+        </View>
+        <RecipeBody
+          recipe={recipe}
+          servings={servings}
+          onScale={props.onScale}
+        />
+        <Sources recipe={recipe} />
+        <RatingCard rating={recipe.rating} onRate={props.onRate} />
+        {props.children}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,56 @@
+import { useScrollToTop } from '@react-navigation/native';
+import type { FlashListRef } from '@shopify/flash-list';
+import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { ListBody } from '../../../components/layout/ListBody';
+import { RecipeRow } from '../../../components/recipe/RecipeRow';
+import { ErrorState } from '../../../components/states/ErrorState';
+import { useAccount } from '../../../contexts/AccountContext';
+import { useRecipeList } from '../../../hooks/recipes/useRecipeList';
+import { useStack } from '../../../navigation/types';
+import { messageOf } from '../../../services/AppError';
+import type { RecipeFilter } from '../../../services/search/listRecipes';
+import type { RecipeSummary } from '../../../shared/schemas/recipe';
+
+const Row = memo(function Row({ recipe }: { recipe: RecipeSummary }) {
+  const stack = useStack();
+  return (
+    <RecipeRow
+      recipe={recipe}
+      onPress={() => stack.navigate('RecipeDetail', { recipeId: recipe.id })}
+    />
+  );
+});
+
+const renderRow = ({ item }: { item: RecipeSummary }) => <Row recipe={item} />;
+const idOf = (recipe: RecipeSummary) => recipe.id;
+
+interface Props {
+  filter: RecipeFilter;
+  search: string;
+  empty: ReactElement;
+}
+
+export function RecipeList({ filter, search, empty }: Props) {
+  const list = useRef<FlashListRef<RecipeSummary>>(null);
+  const { sync } = useAccount();
+  const own = useRecipeList({ ...filter, search });
+  const recipes = useMemo(() => own.data, [own.data]);
+
+  useScrollToTop(list);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filter, search]);
+
+  if (own.error)
+    return <ErrorState message={messageOf(own.error)} onRetry={own.refetch} />;
+  return (
+    <ListBody
+      ref={list}
+      data={recipes}
+      renderItem={renderRow}
+      keyExtractor={idOf}
+      ListEmptyComponent={recipes && empty}
+      onRefresh={() => sync.now()}
+    />
+  );
+}
