@@ -1,0 +1,48 @@
+import BellRing from 'lucide-react-native/icons/bell-ring';
+import { View } from 'react-native';
+import { IconDisc } from '../../components/base/IconDisc';
+import { Text } from '../../components/base/Text';
+import { Button } from '../../components/controls/Button';
+import { useChangeTimer } from '../../hooks/cook/useChangeTimer';
+import { useRinging } from '../../hooks/cook/useRinging';
+import type { Timer } from '../../services/cooking/timer';
+import { formatLength, timerName } from '../../services/cooking/timerWords';
+import { shadows } from '../../theme/shadows';
+
+export function RingingCard({ timer }: { timer: Timer }) {
+  useRinging(`Time’s up for ${timer.recipeTitle}`);
+  const { mutate: change } = useChangeTimer(timer);
+
+  return (
+    <View
+      role="alert"
+      className="w-full max-w-dialog gap-4 rounded-3xl border-2 border-accent bg-surface p-4"
+      style={shadows.floating}
+    >
+      <View className="flex-row items-center gap-3.5">
+        <IconDisc icon={BellRing} size={56} />
+        <View className="flex-1">
+          <Text variant="headline">Time’s up</Text>
+          <Text variant="label" numberOfLines={1}>
+            {timer.recipeTitle}
+          </Text>
+          <Text variant="small">{timerName(timer)}</Text>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <Button
+          label={`${formatLength(timer.extraSeconds)} more`}
+          variant="outline"
+          className="grow"
+          onPress={() => change('extend')}
+        />
+        <Button
+          label="Stop timer"
+          variant="dark"
+          className="grow"
+          onPress={() => change('stop')}
+        />
+      </View>
+    </View>
+  );
+}

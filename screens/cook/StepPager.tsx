@@ -1,0 +1,67 @@
+import { useLayoutEffect, useRef, type ReactNode } from 'react';
+import { View, type ScrollView } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withSequence,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+
+const TURNING_DRAG = 64;
+const FADED_AT = 240;
+const SETTLE = { duration: 200 };
+
+export interface PagingProps {
+  at: number;
+  count: number;
+  onGoTo: (position: number) => void;
+}
+
+/** A page that scrolls down, and turns when it is swiped sideways. */
+export function StepPager({
+  at,
+  count,
+  onGoTo,
+  children,
+}: PagingProps & { children: ReactNode }) {
+  const scroller = useRef<ScrollView>(null);
+  const shown = useRef(at);
+  const shift = useSharedValue(0);
+  const slide = useAnimatedStyle(() => ({
+    opacity: Math.max(0, 1 - Math.abs(shift.get()) / FADED_AT),
+    transform: [{ translateX: shift.get() }],
+  }));
+
+  useLayoutEffect(() => {
+    const entry = Math.sign(at - shown.current) * TURNING_DRAG;
+    shown.current = at;
+    scroller.current?.scrollTo({ y: 0, animated: false });
+    shift.set(
+      withSequence(withTiming(entry, { duration: 0 }), withTiming(0, SETTLE)),
+    );
+  }, [at, shift]);
+
+  const swipe = Gesture.Pan()
+    .activeOffsetX([-16, 16])
+    .failOffsetY([-24, 24])
+    .onUpdate(({ translationX }) => shift.set(translationX / 2))
+    .onEnd(({ translationX }, completed) => {
+      const target = at - Math.sign(translationX);
+      const turns = completed && Math.abs(translationX) > TURNING_DRAG;
+      if (turns && target >= 0 && target < count) scheduleOnRN(onGoTo, target);
+      else shift.set(withTiming(0, SETTLE));
+    });
+
+  return (
+    <ScrollBody ref={scroller}>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={[{ flexGrow: 1 }, slide]}>
+          <View className="gap-6 pt-4">{children}</View>
+        </Animated.View>
+      </GestureDetector>
+    </ScrollBody>
+  );
+}
