@@ -20,12 +20,16 @@ export const STYLES = [...LUNCHES, ...DINNERS, ...SWEETS];
 
 const listed = (names: string[]) => new Intl.ListFormat('en-GB').format(names);
 
+/** A style brings its own staples. */
 const extrasOf = (style: Style, foods: Food[]) =>
-  foods.filter(({ name }) => !style.base.some(line => mentions(line, name)));
+  foods.filter(
+    ({ name, kind }) =>
+      kind !== 'staple' && !style.base.some(line => mentions(line, name)),
+  );
 
 export function dishOf(style: Style, foods: Food[]): Dish {
   const stars = extrasOf(style, foods)
-    .filter(({ kind }) => kind !== 'staple')
+    .filter(({ kind }) => kind !== 'side')
     .slice(0, 2)
     .map(({ name }) => pluralize.singular(name).slice(0, 40));
   const title = `${listed(stars) || 'simple'} ${style.name}`;
@@ -54,7 +58,7 @@ export function recipeOf(dish: Dish, servings: number, diet: Diet): Invention {
     title,
     servings,
     ingredients: ingredients.filter(line => !findForbidden([line], diet)),
-    steps: [...style.steps, 'Serve with the {staple}.'].flatMap(step =>
+    steps: [...style.steps, 'Serve with the {side}.'].flatMap(step =>
       fillIn(step, foods),
     ),
     prepMin: 5 + 5 * Math.min(foods.length, 3),

@@ -1,7 +1,14 @@
 import pluralize from 'pluralize';
 
 type Kind =
-  'vegetable' | 'leaf' | 'protein' | 'egg' | 'cheese' | 'fruit' | 'staple';
+  | 'vegetable'
+  | 'leaf'
+  | 'protein'
+  | 'egg'
+  | 'cheese'
+  | 'fruit'
+  | 'side'
+  | 'staple';
 
 export interface Food {
   name: string;
@@ -80,19 +87,21 @@ const SHELVES: Record<Kind, Row[]> = {
     ['strawberries', 75, 0.7, 'halved'],
     ['chocolate', 20, 0.3, 'chopped'],
   ],
+  side: [
+    ['bread', 50, 0.2],
+    ['yogurt', 40, 0.15],
+    ['lemons', 0.25, 0.1, 'in wedges'],
+  ],
   staple: [
     ['rice', 75, 0.15],
     ['pasta', 100, 0.2],
     ['noodles', 75, 0.3],
-    ['bread', 50, 0.2],
     ['flour', 50, 0.05],
     ['milk', 50, 0.05],
     ['butter', 10, 0.1],
     ['cream', 40, 0.2],
-    ['yogurt', 40, 0.15],
     ['onions', 0.25, 0.05, 'chopped'],
     ['garlic', 10, 0.05, 'crushed'],
-    ['lemons', 0.25, 0.1],
   ],
 };
 
@@ -123,6 +132,13 @@ export const foodsIn = (text: string) =>
       found.findIndex(({ name }) => mentions(name, food.name)) === index,
   );
 
+const AMOUNT = /^((half|an?|some|leftover|bit|of|g|[\d½¼]+g?) )+/i;
+
 /** A food that isn't on the shelves is cooked as a vegetable. */
 export const foodCalled = (name: string): Food =>
-  foodsIn(name)[0] ?? { name, kind: 'vegetable', amount: 100, price: 0.5 };
+  foodsIn(name)[0] ?? {
+    name: name.replace(AMOUNT, ''),
+    kind: 'vegetable',
+    amount: 100,
+    price: 0.5,
+  };

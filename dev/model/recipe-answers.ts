@@ -17,7 +17,9 @@ function fridge(data: FridgeData, random: Random) {
   const foods = data.fridge.map(foodCalled);
   const sweet =
     foods.some(({ kind }) => kind === 'fruit') &&
-    foods.every(({ kind }) => ['fruit', 'egg', 'staple'].includes(kind));
+    foods.every(({ kind }) =>
+      ['fruit', 'egg', 'side', 'staple'].includes(kind),
+    );
   const used = foods.filter(({ kind }) => (kind === 'fruit') === sweet);
   const buildsOnFridge = ({ style }: Dish) =>
     Number(foods.some(({ name }) => mentions(style.base[0]!, name)));

@@ -1,4 +1,15 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module';
+import { AiController } from './ai.controller';
+import { Inventor } from './inventing/inventor.service';
+import { TastesService } from './inventing/tastes.service';
+import { ModelModule } from './model/model.module';
+import { PageReader } from './reading/page-reader.service';
 
-@Module({})
+@Module({
+  imports: [ModelModule, MediaModule],
+  controllers: [AiController],
+  providers: [Inventor, PageReader, TastesService],
+  exports: [ModelModule, PageReader, TastesService],
+})
 export class AiModule {}

@@ -31,10 +31,6 @@ export class ModelService {
     return !(this.model instanceof NoModel);
   }
 
-  assertAvailable() {
-    if (!this.available) throw modelError('no_model');
-  }
-
   /** How many more tokens of data or picture the question has room for. */
   roomLeft<Answer>(question: Question<Answer>): number {
     return this.freeTokens(question) - 2 * question.answerTokens;
@@ -45,7 +41,6 @@ export class ModelService {
     question: Question<Answer>,
     { userId, signal, report }: ModelCall,
   ): Promise<Answer> {
-    this.assertAvailable();
     const maxTokens = this.answerLimit(question);
     const meter = new ProgressMeter(question.answerTokens, report);
 
@@ -87,6 +82,7 @@ export class ModelService {
   }
 
   private freeTokens<Answer>(question: Question<Answer>): number {
+    if (!this.available) throw modelError('no_model');
     const { instructions, data } = toPrompt(question);
     const used = estimateTokens(instructions) + estimateDataTokens(data);
     return this.model.contextTokens - used - SPARE_TOKENS;
