@@ -1,0 +1,133 @@
+import { Controller } from 'react-hook-form';
+import { Button } from '../../components/controls/Button';
+import { FormField } from '../../components/fields/FormField';
+import { Card } from '../../components/layout/Card';
+import { BackHeader } from '../../components/layout/Headers';
+import { Screen } from '../../components/layout/Screen';
+import { ScrollBody } from '../../components/layout/ScrollBody';
+import { Section } from '../../components/layout/Section';
+import { useToast } from '../../components/overlays/Toast';
+import { VisibilitySwitch } from '../../components/recipe/VisibilitySwitch';
+import { ErrorBanner } from '../../components/states/ErrorBanner';
+import { useDraftKeeper } from '../../hooks/editor/useDraftKeeper';
+import type { EditorStart } from '../../hooks/editor/useEditorStart';
+import { useLatePagePhoto } from '../../hooks/editor/usePagePhoto';
+import { useRecipeForm } from '../../hooks/editor/useRecipeForm';
+import { useSaveRecipe } from '../../hooks/recipes/useSaveRecipe';
+import { useStack } from '../../navigation/types';
+import type { CheckedRecipe } from '../../services/editor/recipeForm';
+import { DiscardGuard } from './DiscardGuard';
+import { EditorNotices } from './EditorNotices';
+import { CategoriesField } from './fields/CategoriesField';
+import { PhotoField } from './fields/PhotoField';
+import { ServingsAndTimes } from './fields/ServingsAndTimes';
+import { TitleField } from './fields/TitleField';
+import { PinnedNote } from './note/PinnedNote';
+import { PasteRecipe } from './PasteRecipe';
+import { RowList } from './rows/RowList';
+
+interface Props {
+  start: EditorStart;
+  notice?: string;
+  fridge?: boolean;
+  paste?: boolean;
+}
+
+/** The form. It watches no value itself, so typing re-renders only the field typed in. */
+export function Editor({ start, notice, fridge, paste }: Props) {
+  const { recipeId, base, values, origin } = start;
+  const navigation = useStack();
+  const toast = useToast();
+  const form = useRecipeForm(values);
+  const keeper = useDraftKeeper(form, start);
+  const saveRecipe = useSaveRecipe();
+  const addLatePhoto = useLatePagePhoto();
+
+  async function leaveForRecipe(imageUrl: string | null) {
+    await keeper.forget();
+    if (base) navigation.popTo('RecipeDetail', { recipeId });
+    else navigation.replace('RecipeDetail', { recipeId });
+    if (imageUrl)
+      await addLatePhoto(recipeId, imageUrl).catch(() =>
+        toast('Saved without the page’s photo'),
+      );
+  }
+
+  function save({
+    visibility,
+    categoryIds,
+    imageUrl,
+    ...draft
+  }: CheckedRecipe) {
+    saveRecipe.mutate(
+      { id: recipeId, draft, base, visibility, categoryIds },
+      { onSuccess: () => void leaveForRecipe(imageUrl) },
+    );
+  }
+
+  const failure = saveRecipe.error ?? keeper.error;
+  return (
+    <Screen
+      header={
+        <BackHeader closes title={base ? 'Edit recipe' : 'New recipe'}>
+          <Button
+            compact
+            label="Save"
+            disabled={saveRecipe.isPending || saveRecipe.isSuccess}
+            onPress={form.handleSubmit(save)}
+          />
+        </BackHeader>
+      }
+      footer={failure ? <ErrorBanner error={failure} /> : null}
+    >
+      {values.sourceImageUrl ? (
+        <PinnedNote photo={values.sourceImageUrl} startsOpen={!base} />
+      ) : null}
+      <ScrollBody>
+        <EditorNotices
+          form={form}
+          notice={notice}
+          fridge={fridge}
+          resumesEdit={origin === 'resumed' && base !== null}
+        />
+        <TitleField form={form} />
+        <PhotoField form={form} recipeId={recipeId}>
+          {!base && <PasteRecipe form={form} startsOpen={paste} />}
+        </PhotoField>
+        <ServingsAndTimes form={form} />
+        <RowList form={form} list="ingredients" />
+        <RowList form={form} list="steps" />
+        <Section title="Tips">
+          <FormField
+            multiline
+            hideLabel
+            control={form.control}
+            name="tips"
+            label="Tips"
+            placeholder="What you would tell someone making it for the first time"
+          />
+        </Section>
+        <CategoriesField form={form} />
+        <FormField
+          control={form.control}
+          name="sourceUrl"
+          label="Source link"
+          placeholder="https://"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+        />
+        <Card>
+          <Controller
+            control={form.control}
+            name="visibility"
+            render={({ field }) => (
+              <VisibilitySwitch value={field.value} onChange={field.onChange} />
+            )}
+          />
+        </Card>
+      </ScrollBody>
+      <DiscardGuard form={form} start={start} keeper={keeper} />
+    </Screen>
+  );
+}

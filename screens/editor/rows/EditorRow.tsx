@@ -1,0 +1,148 @@
+import clsx from 'clsx';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { memo, useState } from 'react';
+import { useController } from 'react-hook-form';
+import { TextInput, View, type TextInputKeyPressEvent } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { Text } from '../../../components/base/Text';
+import { IconButton } from '../../../components/controls/IconButton';
+import type { RecipeForm } from '../../../hooks/editor/useRecipeForm';
+import type { RowActions } from '../../../hooks/editor/useRows';
+import { lineOf } from '../../../services/editor/ingredientParts';
+import { editRow, isBlank, type ListName } from '../../../services/editor/rows';
+import { usePalette } from '../../../theme/usePalette';
+import { DragHandle } from './DragHandle';
+import { IngredientFields } from './IngredientFields';
+import { LIST_WORDS } from './listWords';
+import { ParsedLine } from './ParsedLine';
+import { RowTools } from './RowTools';
+import { useDraggableRow, type Reordering } from './useReordering';
+
+interface Props {
+  form: RecipeForm;
+  list: ListName;
+  index: number;
+  isLast: boolean;
+  /** Its place among the list's items, or among its headings, from 1. */
+  number: number;
+  actions: RowActions;
+  reordering: Reordering;
+}
+
+export const EditorRow = memo(function EditorRow({
+  form,
+  list,
+  index,
+  isLast,
+  number,
+  actions,
+  reordering,
+}: Props) {
+  const palette = usePalette();
+  const [isFocused, setFocused] = useState(false);
+  const [isOpen, setOpen] = useState(false);
+  const { gesture, style, onLayout } = useDraggableRow(reordering, index);
+  const {
+    field: { ref, value: row, onChange },
+    fieldState: { error },
+  } = useController({ control: form.control, name: `${list}.${index}.row` });
+
+  function type(text: string) {
+    const [changed, ...added] = editRow(list, row, text);
+    onChange(changed);
+    if (added.length === 0) return;
+    const next = form.getValues(list)[index + 1]?.row;
+    if (next && isBlank(next) && added.every(isBlank)) actions.focus(index + 1);
+    else actions.add(index + 1, added);
+  }
+
+  function removeIfEmpty(event: TextInputKeyPressEvent) {
+    if (event.nativeEvent.key !== 'Backspace' || row.text || index === 0)
+      return;
+    event.preventDefault();
+    actions.focus(index - 1);
+    actions.remove(index);
+  }
+
+  const { item, firstPlaceholder } = LIST_WORDS[list];
+  const label = row.isHeading ? `Section ${number}` : `${item} ${number}`;
+  const placeholder =
+    number === 1 ? firstPlaceholder : `Next ${item.toLowerCase()}`;
+
+  return (
+    <Animated.View style={style} onLayout={onLayout}>
+      <View
+        className={clsx(
+          'border-b border-separator',
+          isFocused || isOpen ? 'bg-canvas' : 'bg-surface',
+        )}
+      >
+        <View className="flex-row items-start">
+          <DragHandle
+            gesture={gesture}
+            stepNumber={list === 'steps' && !row.isHeading ? number : null}
+          />
+          <View className="flex-1">
+            <TextInput
+              ref={ref}
+              multiline
+              scrollEnabled={false}
+              aria-label={label}
+              placeholder={row.isHeading ? 'Section name' : placeholder}
+              placeholderTextColor={palette.muted}
+              cursorColor={palette.accent}
+              autoCapitalize={
+                list === 'ingredients' && !row.isHeading ? 'none' : 'sentences'
+              }
+              textAlignVertical="top"
+              className={clsx(
+                'min-h-12 px-0 py-[13px] text-md outline-none',
+                row.isHeading
+                  ? 'font-serif text-accent'
+                  : 'font-sans text-strong',
+              )}
+              value={row.text}
+              onChangeText={type}
+              onKeyPress={removeIfEmpty}
+              onFocus={() => setFocused(true)}
+              onBlur={() => setFocused(false)}
+            />
+            {row.parts && !isOpen && <ParsedLine parts={row.parts} />}
+            {error && (
+              <Text
+                role="alert"
+                variant="smallLabel"
+                tone="danger"
+                className="pb-2.5"
+              >
+                {error.message}
+              </Text>
+            )}
+          </View>
+          <IconButton
+            icon={isOpen ? ChevronUp : Ellipsis}
+            label={`Options for ${label.toLowerCase()}`}
+            aria-expanded={isOpen}
+            tone="muted"
+            className="mt-0.5"
+            onPress={() => setOpen(!isOpen)}
+          />
+        </View>
+        {isOpen && (
+          <View className="gap-3 px-3.5 pb-2">
+            {list === 'ingredients' && !row.isHeading && (
+              <IngredientFields
+                parts={row.parts}
+                onChange={parts =>
+                  onChange({ ...row, parts, text: lineOf(parts) })
+                }
+              />
+            )}
+            <RowTools {...{ row, index, isLast, actions }} />
+          </View>
+        )}
+      </View>
+    </Animated.View>
+  );
+});

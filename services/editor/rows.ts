@@ -1,0 +1,95 @@
+import { formatIngredient } from '../../shared/ingredients/formatIngredient';
+import { sectionOpenedBy } from '../../shared/recipes/lineMarks';
+import { joinSteps } from '../../shared/recipes/pasted/joinSteps';
+import { tidyIngredients, tidySteps } from '../../shared/recipes/tidyLists';
+import {
+  RECIPE_LIMITS,
+  type Ingredient,
+  type Step,
+} from '../../shared/schemas/recipe';
+import { cleanLine, cleanLines } from '../../shared/text/cleanText';
+import { cutIntoPieces } from '../../shared/text/cutText';
+import { partsOf, readLine, type IngredientParts } from './ingredientParts';
+
+export type ListName = 'ingredients' | 'steps';
+
+/** A line of the Editor's ingredients or steps. A heading opens a section. */
+export interface Row {
+  text: string;
+  isHeading: boolean;
+  /** What an ingredient's text stands for. */
+  parts?: IngredientParts;
+}
+
+export const blankRow = (isHeading = false): Row => ({ text: '', isHeading });
+
+export const isBlank = ({ text, parts }: Row) =>
+  !text.trim() && !parts?.quantity.trim();
+
+/** A recipe's list as rows, with a heading wherever the section changes. */
+export const rowsOf = (items: readonly (Ingredient | Step)[]): Row[] =>
+  items.flatMap((item, at) => {
+    const row =
+      'text' in item
+        ? { text: item.text, isHeading: false }
+        : {
+            text: formatIngredient(item),
+            isHeading: false,
+            parts: partsOf(item),
+          };
+    const opensSection = item.section !== (items[at - 1]?.section ?? null);
+    return opensSection
+      ? [{ text: item.section ?? '', isHeading: true }, row]
+      : row;
+  });
+
+export const withText = (
+  list: ListName,
+  { isHeading, parts }: Row,
+  text: string,
+): Row =>
+  list === 'ingredients' && !isHeading && text
+    ? { text, isHeading, parts: readLine(text, parts) }
+    : { text, isHeading };
+
+function pastedRows(list: ListName, text: string) {
+  if (list === 'ingredients') return rowsOf(tidyIngredients([text]));
+  return rowsOf(
+    tidySteps(joinSteps(cleanLines(text))).flatMap(({ text, section }) =>
+      cutIntoPieces(text, RECIPE_LIMITS.stepText).map(piece => ({
+        text: piece,
+        section,
+      })),
+    ),
+  );
+}
+
+const countBreaks = (text: string) => text.split('\n').length - 1;
+
+/**
+ * The rows that a row becomes when its text changes: itself, two after the
+ * return key, or one for each pasted line. Breaks that a step came with stay.
+ */
+export function editRow(list: ListName, row: Row, text: string): Row[] {
+  const newBreaks = countBreaks(text) - countBreaks(row.text);
+  if (newBreaks <= 0) return [withText(list, row, text)];
+
+  let changeAt = 0;
+  while (text[changeAt] === row.text[changeAt]) changeAt++;
+  const breakAt = text.indexOf('\n', changeAt);
+  const [above, below] = [text.slice(0, breakAt), text.slice(breakAt + 1)];
+
+  if (newBreaks > 1 || !row.text.endsWith(below)) {
+    const rows = row.isHeading
+      ? [{ ...row, text: above }, ...pastedRows(list, below)]
+      : pastedRows(list, text);
+    return rows.length > 0 ? rows : [blankRow()];
+  }
+
+  const heading = sectionOpenedBy(cleanLine(above));
+  const kept = above === row.text ? row : withText(list, row, above.trim());
+  return [
+    heading ? { text: heading, isHeading: true } : kept,
+    withText(list, blankRow(), below.trim()),
+  ];
+}
