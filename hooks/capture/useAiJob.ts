@@ -1,9 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
-import { useToast } from '../../components/overlays/Toast';
+import { useToastOnError } from '../../components/overlays/Toast';
 import { useAccount } from '../../contexts/AccountContext';
 import type { CaptureJob, CaptureKind } from '../../services/ai/captureRunners';
-import { messageOf } from '../../services/AppError';
 
 interface Options<Kind extends CaptureKind> {
   /** Needed only where several jobs of a kind can run. */
@@ -17,7 +16,7 @@ export function useAiJob<Kind extends CaptureKind>(
   { id = kind, onDone }: Options<Kind> = {},
 ) {
   const { aiJobs } = useAccount();
-  const toast = useToast();
+  const { onError } = useToastOnError();
   const job = useSyncExternalStore(aiJobs.all.subscribe, () =>
     aiJobs.all.get().find(each => each.id === id),
   ) as CaptureJob<Kind> | undefined;
@@ -28,11 +27,10 @@ export function useAiJob<Kind extends CaptureKind>(
     if (ready) deliver();
   }, [ready]);
 
-  const explain = (error: unknown) => toast(messageOf(error));
   return {
     job,
     start: (input: CaptureJob<Kind>['input']) =>
-      aiJobs.start({ id, kind, input }).catch(explain),
-    remove: () => void aiJobs.remove(id).catch(explain),
+      aiJobs.start({ id, kind, input }).catch(onError),
+    remove: () => void aiJobs.remove(id).catch(onError),
   };
 }

@@ -1,5 +1,6 @@
 export type CaptureParams = {
-  ScanNote: undefined;
-  FromLink: { url?: string } | undefined;
+  /** `jobId` returns to a note or a link that is already being read. */
+  ScanNote: { jobId?: string } | undefined;
+  FromLink: { url?: string; jobId?: string } | undefined;
   Fridge: undefined;
 };

@@ -11,7 +11,11 @@ interface Link {
   again?: boolean;
 }
 
-type LinkResult = { draft: CapturedDraft } | { duplicateOf: string };
+/** The page's recipe, or else the id of the saved recipe that came from it. */
+interface LinkResult {
+  draft?: CapturedDraft;
+  duplicateOf?: string;
+}
 
 export const linkRunner =
   (api: ApiClient, recipes: Recipes) =>

@@ -1,23 +1,19 @@
 import { UNREADABLE_NOTE } from '../../shared/schemas/ai';
-import { tidyRecipe } from '../../shared/recipes/tidyRecipe';
 import type { CapturedDraft } from '../../shared/schemas/recipe';
 import type { ApiClient } from '../api/ApiClient';
 import { paths } from '../api/paths';
 import { hasCode, hasStatus, messageOf } from '../AppError';
 import type { Photos } from '../photos/Photos';
 import type { RunOptions } from './AiJobs';
+import { blankDraft } from './blankDraft';
 
 interface ScannedNote {
   draft: CapturedDraft;
   notice?: string;
 }
 
-/** An empty draft with the note attached, for the cook to type in. */
-export const blankNote = (photo: string): CapturedDraft => ({
-  ...tidyRecipe({ sourceType: 'scan', sourceImageUrl: photo }),
-  title: '',
-  servingsAssumed: false,
-});
+export const blankNote = (photo: string) =>
+  blankDraft({ sourceType: 'scan', sourceImageUrl: photo });
 
 /** The model never got to the note, so asking again may well work. */
 const wasNotRead = (error: unknown) =>

@@ -1,0 +1,59 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { newId } from '../../services/newId';
+import { pickLink } from '../../shared/links/pickLink';
+import type { CapturedDraft } from '../../shared/schemas/recipe';
+import { useAiJob } from './useAiJob';
+
+const NOT_A_LINK = 'Enter a link that starts with http:// or https://';
+
+/** Text that was shared or pasted shrinks to the link in it. */
+const linkOrText = (text: string) =>
+  (/\S\s+\S|\Shttps?:/.test(text) && pickLink(text)) || text;
+
+export function useLinkImport(
+  opened: { url?: string; jobId?: string },
+  onDraft: (draft: CapturedDraft) => void,
+) {
+  const [id] = useState(opened.jobId ?? newId);
+  const { job, start, remove } = useAiJob('link', {
+    id,
+    onDone({ draft }) {
+      if (!draft) return;
+      onDraft(draft);
+      remove();
+    },
+  });
+  const [text, setText] = useState(
+    job?.input.url ?? linkOrText(opened.url ?? ''),
+  );
+  const [problem, setProblem] = useState<string>();
+
+  // Only a job that is still at work outlives the screen: the cook has seen the others.
+  const leave = useEffectEvent(() => {
+    if (job && job.state !== 'pending') remove();
+  });
+  useEffect(() => () => leave(), []);
+
+  function submit(again: boolean) {
+    const url = pickLink(text);
+    if (!url) return setProblem(NOT_A_LINK);
+    Keyboard.dismiss();
+    return start({ url, again });
+  }
+
+  return {
+    job,
+    text,
+    problem,
+    duplicateOf: job?.result?.duplicateOf,
+    change: (typed: string) => {
+      setText(linkOrText(typed));
+      setProblem(undefined);
+      if (job) remove();
+    },
+    submit: () => submit(false),
+    addAnother: () => submit(true),
+    cancel: remove,
+  };
+}

@@ -1,0 +1,37 @@
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useAccount } from '../../contexts/AccountContext';
+import { SUGGESTIONS } from '../../services/ai/suggest';
+import type { Idea } from '../../shared/schemas/ai';
+import { useOnline } from '../sync/useOnline';
+import { useShelfRecord } from '../useShelf';
+import { useAiJob } from './useAiJob';
+
+/** The kept suggestions. Only the first ones are fetched without being asked for. */
+export function useSuggestions() {
+  const { aiJobs } = useAccount();
+  const { data: ideas } = useShelfRecord<Idea[]>(
+    SUGGESTIONS.shelf,
+    SUGGESTIONS.id,
+  );
+  const { job, start, remove } = useAiJob('suggest', {
+    onDone() {
+      remove();
+      // Recipes written for the old suggestions go with them.
+      for (const { id, kind } of aiJobs.all.get()) {
+        if (kind === 'suggestedRecipe') void aiJobs.remove(id);
+      }
+    },
+  });
+
+  const asked = useRef(job?.state === 'pending');
+  const wanted = useOnline() && ideas === null;
+  const askOnce = useEffectEvent(() => {
+    if (!asked.current) void start(null);
+    asked.current = true;
+  });
+  useEffect(() => {
+    if (wanted) askOnce();
+  }, [wanted]);
+
+  return { ideas: ideas ?? [], job, renew: () => start(null), cancel: remove };
+}

@@ -1,0 +1,86 @@
+import Sparkles from 'lucide-react-native/icons/sparkles';
+import { Keyboard } from 'react-native';
+import { Button } from '../../../components/controls/Button';
+import { BackHeader } from '../../../components/layout/Headers';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { Banner } from '../../../components/states/Banner';
+import { useAiJob } from '../../../hooks/capture/useAiJob';
+import { useFridge } from '../../../hooks/capture/useFridge';
+import { useLeftoversForm } from '../../../hooks/capture/useLeftoversForm';
+import { useOnline } from '../../../hooks/sync/useOnline';
+import { useStack } from '../../../navigation/types';
+import type { Fridge } from '../../../services/ai/fridge';
+import type { Draft } from '../../../shared/schemas/recipe';
+import { AiProgressView } from '../AiProgressView';
+import { EarlierIdeas } from './EarlierIdeas';
+import { LeftoversFields } from './LeftoversFields';
+import { OwnMatches } from './OwnMatches';
+
+export function FridgeScreen() {
+  const { data, isPending } = useFridge();
+  return isPending ? null : <FridgeForm last={data} />;
+}
+
+function FridgeForm({ last }: { last?: Fridge | null }) {
+  const stack = useStack();
+  const online = useOnline();
+  const open = (draft: Draft) =>
+    stack.navigate('Editor', { draft, fridge: true });
+  const { job, start, remove } = useAiJob('fridge', {
+    onDone({ draft }) {
+      remove();
+      open(draft);
+    },
+  });
+  const form = useLeftoversForm(job?.input ?? last?.leftovers);
+
+  function generate() {
+    const leftovers = form.validate();
+    if (!leftovers) return;
+    Keyboard.dismiss();
+    return start(leftovers);
+  }
+
+  const footer =
+    job?.state === 'pending' ? (
+      <AiProgressView
+        label="Inventing a recipe…"
+        progress={job.progress}
+        onCancel={remove}
+      />
+    ) : (
+      <>
+        {job?.error ? <Banner title={job.error} /> : null}
+        <Button
+          label={online ? 'Generate recipe' : 'Needs connection'}
+          icon={online ? Sparkles : undefined}
+          disabled={!online}
+          onPress={generate}
+        />
+      </>
+    );
+
+  const header = (
+    <BackHeader title="From my fridge">
+      {form.foods.length > 1 && (
+        <Button
+          label="Clear"
+          variant="link"
+          className="px-2"
+          onPress={form.clear}
+        />
+      )}
+    </BackHeader>
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <ScrollBody>
+        <LeftoversFields form={form} />
+        <OwnMatches foods={form.entry.chips} />
+        {last && <EarlierIdeas ideas={last.ideas} onOpen={open} />}
+      </ScrollBody>
+    </Screen>
+  );
+}

@@ -1,0 +1,126 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { ScrollView, View } from 'react-native';
+import { Text } from '../../../components/base/Text';
+import { Chip } from '../../../components/controls/Chip';
+import { Stepper } from '../../../components/controls/Stepper';
+import { ChipField } from '../../../components/fields/ChipField';
+import { TextField } from '../../../components/fields/TextField';
+import { RowsCard } from '../../../components/layout/Card';
+import { LinkRow } from '../../../components/layout/LinkRow';
+import type { LeftoversForm } from '../../../hooks/capture/useLeftoversForm';
+import { useProfile } from '../../../hooks/profile/useProfile';
+import { useStack } from '../../../navigation/types';
+import { type Diet, findForbidden } from '../../../shared/diet/findForbidden';
+import { FRIDGE_LIMITS } from '../../../shared/schemas/ai';
+
+const OFTEN_LEFT = [
+  'eggs',
+  'cheese',
+  'tomatoes',
+  'potatoes',
+  'chicken',
+  'rice',
+  'carrots',
+  'mushrooms',
+  'pasta',
+];
+
+const describe = ({ diet, avoidFoods }: Diet) =>
+  [diet, ...avoidFoods.map(food => `no ${food}`)].filter(Boolean).join(', ');
+
+export function LeftoversFields({ form }: { form: LeftoversForm }) {
+  const stack = useStack();
+  const { foods, note, errors, change } = form;
+  const profile = useProfile();
+  const isAvoided = (food: string) =>
+    !!findForbidden([food], { ...profile, note });
+  const leftOut = form.entry.chips.filter(isAvoided);
+  const offered = OFTEN_LEFT.filter(
+    food =>
+      !isAvoided(food) &&
+      !form.entry.chips.some(chip => food.startsWith(chip.toLowerCase())),
+  );
+
+  return (
+    <>
+      <View className="gap-1">
+        <ChipField
+          label="What do you have left?"
+          placeholder="Add an ingredient"
+          value={form.entry}
+          error={errors.ingredients?.[0]}
+          onChange={entry => change({ entry })}
+        />
+        {leftOut.length > 0 && (
+          <Text role="status" variant="small" tone="warning">
+            Left out to suit your diet: {leftOut.join(', ')}
+          </Text>
+        )}
+        <QuickAdd
+          foods={offered}
+          onAdd={food =>
+            change({
+              entry: { ...form.entry, chips: [...form.entry.chips, food] },
+            })
+          }
+        />
+      </View>
+      <RowsCard>
+        <View className="py-2.5">
+          <Stepper
+            label="Servings"
+            value={form.servings}
+            max={FRIDGE_LIMITS.servings}
+            onChange={servings => change({ servings })}
+          />
+        </View>
+        <LinkRow
+          title="Diet and foods to avoid"
+          detail={describe(profile) || 'None set'}
+          onPress={() => stack.navigate('FoodPreferences')}
+        />
+      </RowsCard>
+      <TextField
+        label="Note (optional)"
+        placeholder="Vegetarian, quick, no oven…"
+        value={note}
+        error={errors.note?.[0]}
+        enterKeyHint="done"
+        onChangeText={text => change({ note: text })}
+      />
+    </>
+  );
+}
+
+function QuickAdd({
+  foods,
+  onAdd,
+}: {
+  foods: string[];
+  onAdd: (food: string) => void;
+}) {
+  return (
+    <View className="-mx-gutter pt-1">
+      <Text variant="caption" className="px-gutter">
+        Quick add
+      </Text>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View className="flex-row gap-2 px-gutter">
+          {foods.map(food => (
+            <Chip
+              key={food}
+              label={food}
+              aria-label={`Add ${food}`}
+              icon={Plus}
+              onPress={() => onAdd(food)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,32 @@
+import { Image, StyleSheet, View } from 'react-native';
+import { usePhotoUri } from '../../../hooks/photos/usePhotoUri';
+
+interface Props {
+  photo: string;
+  /** How far down the reading line is, from 0 to 1. */
+  readTo?: number;
+}
+
+export function NotePreview({ photo, readTo }: Props) {
+  const uri = usePhotoUri(photo);
+  return (
+    <View className="min-h-52 grow overflow-hidden rounded-card bg-inset">
+      {uri && (
+        <Image
+          aria-label="Your note"
+          source={{ uri }}
+          resizeMode="contain"
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {readTo ? (
+        <View
+          className="border-b-2 border-accent"
+          style={{ height: `${readTo * 100}%` }}
+        >
+          <View className="flex-1 bg-accent opacity-10" />
+        </View>
+      ) : null}
+    </View>
+  );
+}

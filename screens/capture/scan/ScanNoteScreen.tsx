@@ -1,0 +1,86 @@
+import { useState } from 'react';
+import { Button } from '../../../components/controls/Button';
+import { BackHeader } from '../../../components/layout/Headers';
+import { Card } from '../../../components/layout/Card';
+import { Screen } from '../../../components/layout/Screen';
+import { ScrollBody } from '../../../components/layout/ScrollBody';
+import { Banner } from '../../../components/states/Banner';
+import { useAccount } from '../../../contexts/AccountContext';
+import { useAiJob } from '../../../hooks/capture/useAiJob';
+import type { ScreenProps } from '../../../navigation/types';
+import { blankNote } from '../../../services/ai/scan';
+import { newId } from '../../../services/newId';
+import { AiProgressView } from '../AiProgressView';
+import { CameraView } from '../camera/CameraView';
+import { FreeToLeave } from '../FreeToLeave';
+import { NeedsConnection } from '../NeedsConnection';
+import { NotePreview } from './NotePreview';
+
+export function ScanNoteScreen({ navigation, route }: ScreenProps<'ScanNote'>) {
+  const { photos } = useAccount();
+  const [id, setId] = useState(route.params?.jobId ?? newId);
+  const { job, start, remove } = useAiJob('scan', { id, onDone: openEditor });
+
+  function openEditor(params: ScreenProps<'Editor'>['route']['params']) {
+    navigation.replace('Editor', params);
+    remove();
+  }
+
+  if (!job) {
+    return (
+      <CameraView
+        title="Scan note"
+        hint="Lay the note flat, in good light, and fill the frame"
+        notice={
+          <NeedsConnection message="Take the photo now, and it is read once you’re online." />
+        }
+        onPhoto={async uri => start({ photo: await photos.keep(uri) })}
+        onClose={() => navigation.goBack()}
+      />
+    );
+  }
+
+  const typeItIn = (
+    <Button
+      label="Type it in"
+      variant="link"
+      onPress={() => openEditor({ draft: blankNote(job.input.photo) })}
+    />
+  );
+  return (
+    <Screen header={<BackHeader title="Scan note" />}>
+      <ScrollBody>
+        <NotePreview photo={job.input.photo} readTo={job.progress?.fraction} />
+        {job.state === 'failed' ? (
+          <Banner title="Couldn’t send the photo" message={job.error}>
+            <Button
+              label="Try again"
+              variant="link"
+              onPress={() => start(job.input)}
+            />
+            {typeItIn}
+            <Button label="Discard" variant="link" onPress={remove} />
+          </Banner>
+        ) : (
+          <>
+            <Card>
+              <AiProgressView
+                label="Reading handwriting…"
+                progress={job.progress}
+                onCancel={remove}
+              />
+            </Card>
+            <FreeToLeave>
+              <Button
+                label="Scan another"
+                variant="link"
+                onPress={() => setId(newId())}
+              />
+              {typeItIn}
+            </FreeToLeave>
+          </>
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}
