@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import request from 'supertest';
 import type { SignedIn } from '../../shared/schemas/auth';
 import type { Recipe } from '../../shared/schemas/recipe';
+import type { SyncPage } from '../../shared/schemas/sync';
 
 export const PASSWORD = 'a long enough password';
 
@@ -61,5 +62,24 @@ export async function signUp(url: string, displayName = 'Test Cook') {
       if (!saved.ok) throw new Error(`The recipe wasn't saved: ${saved.text}`);
       return saved.body;
     },
+  };
+}
+
+/** Follows `GET /sync` to its end, and joins the pages. */
+export async function pull(
+  client: ReturnType<typeof apiClient>,
+  query: { cursor?: string; limit?: number } = {},
+): Promise<SyncPage> {
+  const page: SyncPage = (await client.get('/sync').query(query).expect(200))
+    .body;
+  if (!page.more) return page;
+  const rest = await pull(client, { ...query, cursor: page.cursor });
+  return {
+    ...rest,
+    restarted: page.restarted,
+    recipes: [...page.recipes, ...rest.recipes],
+    categories: [...page.categories, ...rest.categories],
+    menus: [...page.menus, ...rest.menus],
+    deleted: [...page.deleted, ...rest.deleted],
   };
 }

@@ -1,0 +1,252 @@
+import { randomUUID } from 'node:crypto';
+import { recipeWrite } from '../../../test/cooks';
+import { startTestServer } from '../../../test/test-server';
+
+let server, cook, original, path;
+beforeAll(async () => {
+  server = await startTestServer();
+  cook = await server.signUp();
+});
+beforeEach(async () => {
+  original = await cook.saveRecipe({ title: 'Original', updatedAt: at(10) });
+  path = `/recipes/${original.id}`;
+});
+afterAll(() => server.close());
+
+const at = hour => new Date(Date.UTC(2025, 0, 1, hour)).toISOString();
+const edit = (title, hour, fields = {}) =>
+  cook.saveRecipe({
+    id: original.id,
+    title,
+    updatedAt: at(hour),
+    baseRevision: 1,
+    ...fields,
+  });
+const stored = async () => (await cook.get(path).expect(200)).body;
+const setVisibility = async (visibility, fields = {}) =>
+  (
+    await cook
+      .put(`${path}/visibility`)
+      .send({ visibility, ...fields })
+      .expect(200)
+  ).body;
+const versions = ({ title, lostVersions }) => [
+  title,
+  ...lostVersions.map(({ draft }) => draft.title),
+];
+
+describe('two edits of one version', () => {
+  test.each([
+    ['in order', [11, 12]],
+    ['out of order', [12, 11]],
+  ])('the later wins and the other is kept, arriving %s', async (_, hours) => {
+    for (const hour of hours) await edit(`At ${hour}`, hour);
+
+    const recipe = await stored();
+    expect(versions(recipe)).toEqual(['At 12', 'At 11']);
+    expect(recipe.lostVersions[0].updatedAt).toBe(at(11));
+  });
+
+  test('the lost version can be restored and dismissed', async () => {
+    await edit('Original', 11, { steps: [{ text: 'A new step' }] });
+    const {
+      revision,
+      lostVersions: [lost],
+    } = await edit('Original', 12, { tips: 'A tip' });
+
+    await edit('Original', 13, { ...lost.draft, baseRevision: revision });
+    await cook.delete(`${path}/lost-versions/${lost.id}`).expect(204);
+
+    expect(await stored()).toMatchObject({
+      steps: [{ text: 'A new step' }],
+      tips: null,
+      lostVersions: [],
+    });
+  });
+
+  test('the same edit twice is no conflict', async () => {
+    await edit('Same', 11);
+    expect(await edit('Same', 12)).toMatchObject({
+      revision: 2,
+      lostVersions: [],
+    });
+  });
+
+  test('a loser that is sent again is kept once', async () => {
+    await edit('Winner', 12);
+    await edit('Loser', 11);
+    expect(versions(await edit('Loser', 11))).toEqual(['Winner', 'Loser']);
+  });
+
+  test('a friend sees no lost versions', async () => {
+    const friend = await server.signUp();
+    await server.befriend(cook, friend);
+    await edit('Secret', 11);
+    await edit('Shown', 12);
+    await setVisibility('public');
+
+    expect(versions((await friend.get(path)).body)).toEqual(['Shown']);
+  });
+});
+
+describe('a named base write', () => {
+  test('lets a phone queue edits without knowing their revisions', async () => {
+    const writeId = randomUUID();
+    await edit('First', 11, { writeId, baseWriteId: original.lastWriteId });
+
+    expect(
+      versions(await edit('Second', 12, { baseWriteId: writeId })),
+    ).toEqual(['Second']);
+  });
+
+  test('is stale if it lost', async () => {
+    const writeId = randomUUID();
+    await edit('Other phone', 12);
+    await edit('First', 11, { writeId, baseWriteId: original.lastWriteId });
+
+    expect(
+      versions(
+        await edit('Second', 13, { baseWriteId: writeId, baseRevision: 2 }),
+      ),
+    ).toEqual(['Second', 'Other phone', 'First']);
+  });
+});
+
+test('without a base, an older write loses and is kept', async () => {
+  expect(versions(await edit('Older', 9, { baseRevision: undefined }))).toEqual(
+    ['Original', 'Older'],
+  );
+});
+
+test('a replayed write changes nothing', async () => {
+  const writeId = randomUUID();
+  const inFuture = { writeId, updatedAt: '2999-01-01T00:00:00Z' };
+  await edit('First', 11, inFuture);
+  const second = await edit('Second', 12, { baseRevision: 2 });
+
+  expect(await edit('First', 11, inFuture)).toEqual(second);
+});
+
+test('one write sent many times at once is applied once', async () => {
+  const writeId = randomUUID();
+  await Promise.all([1, 2, 3, 4].map(() => edit('Once', 11, { writeId })));
+  expect(await stored()).toMatchObject({ revision: 2, lostVersions: [] });
+});
+
+describe('a wrong clock', () => {
+  test("that is slow doesn't lose its own edit", async () => {
+    expect(versions(await edit('Slow', 1))).toEqual(['Slow']);
+  });
+
+  test("that is fast doesn't win for ever", async () => {
+    await edit('Fast', 0, { updatedAt: '2999-01-01T00:00:00Z' });
+    const recipe = await edit('Right', 0, {
+      updatedAt: new Date().toISOString(),
+    });
+    expect(versions(recipe)).toEqual(['Right', 'Fast']);
+  });
+});
+
+describe('visibility', () => {
+  test('a current edit can publish, and one that is silent changes nothing', async () => {
+    await edit('Shared', 11, { visibility: 'public' });
+    expect(await edit('Still', 12, { baseRevision: 2 })).toMatchObject({
+      visibility: 'public',
+    });
+  });
+
+  test("a stale edit wins but can't publish", async () => {
+    await edit('Other phone', 11);
+    expect(await edit('Stale', 12, { visibility: 'public' })).toMatchObject({
+      title: 'Stale',
+      visibility: 'private',
+    });
+  });
+
+  test.each([2, undefined])(
+    "an edit from before a hiding doesn't undo it (base %s)",
+    async baseRevision => {
+      await setVisibility('public');
+      await setVisibility('private');
+
+      expect(
+        await edit('Edited', 11, { baseRevision, visibility: 'public' }),
+      ).toMatchObject({
+        title: 'Edited',
+        visibility: 'private',
+        lostVersions: [],
+      });
+    },
+  );
+
+  test("a publishing that waited offline doesn't undo a later hiding", async () => {
+    await setVisibility('public', { updatedAt: at(12) });
+    const { revision } = await setVisibility('private', { updatedAt: at(13) });
+
+    const late = await setVisibility('public', {
+      updatedAt: at(11),
+      baseRevision: 1,
+    });
+    const informed = await setVisibility('public', {
+      updatedAt: at(11),
+      baseRevision: revision,
+    });
+    expect([late.visibility, informed.visibility]).toEqual([
+      'private',
+      'public',
+    ]);
+  });
+
+  test('a replayed publishing changes nothing', async () => {
+    const writeId = randomUUID();
+    await setVisibility('public', { writeId });
+    await setVisibility('private');
+    expect(await setVisibility('public', { writeId })).toMatchObject({
+      visibility: 'private',
+    });
+  });
+});
+
+describe('a deletion', () => {
+  const remove = (hour, query = {}) =>
+    cook
+      .delete(path)
+      .query({ deletedAt: at(hour), baseRevision: 1, ...query })
+      .expect(204);
+  const tryEdit = hour =>
+    cook.put(path).send(recipeWrite({ updatedAt: at(hour), baseRevision: 1 }));
+
+  test('beats an earlier edit', async () => {
+    await remove(12);
+    expect((await tryEdit(11)).body).toMatchObject({
+      statusCode: 410,
+      code: 'recipe_deleted',
+    });
+    await cook.get(path).expect(404);
+  });
+
+  test('is undone by a later edit, as private, and its replay changes nothing', async () => {
+    const writeId = randomUUID();
+    await remove(12, { writeId });
+    await edit('Back', 13, { visibility: 'public' });
+    await remove(14, { writeId });
+
+    expect(await stored()).toMatchObject({
+      title: 'Back',
+      visibility: 'private',
+      revision: 2,
+    });
+  });
+
+  test('loses to a later edit that arrived first', async () => {
+    await edit('Later', 13);
+    await remove(12);
+    expect((await stored()).title).toBe('Later');
+  });
+
+  test('by a second phone beats an edit made between the two', async () => {
+    await remove(11);
+    await remove(13);
+    await tryEdit(12).expect(410);
+  });
+});
