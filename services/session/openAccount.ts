@@ -1,4 +1,6 @@
 import type { Profile } from '../../shared/schemas/profile';
+import { AiJobs } from '../ai/AiJobs';
+import { captureRunners } from '../ai/captureRunners';
 import type { ApiClient } from '../api/ApiClient';
 import { Categories } from '../collection/Categories';
 import { Menus } from '../collection/Menus';
@@ -10,6 +12,7 @@ import { PhotoCache } from '../photos/PhotoCache';
 import { PhotoFiles } from '../photos/PhotoFiles';
 import { photosNamedIn } from '../photos/photoNames';
 import { Photos } from '../photos/Photos';
+import { openPlanning } from '../planning/openPlanning';
 import { WriteQueue } from '../queue/WriteQueue';
 import { Mirror } from '../store/Mirror';
 import { Records } from '../store/Records';
@@ -59,6 +62,8 @@ export async function openAccount(
   const shelves = new Shelves(local, announce);
   const clock = new Clock(mirror, phoneTime);
 
+  const recipes = new Recipes(new RecipeView(mirror, queue), queue, clock);
+  const menus = new Menus(mirror, queue);
   const profile = new OwnProfile(mirror, queue, api);
   lastChange.subscribe(topic => topic === 'profile' && profile.reread());
 
@@ -83,6 +88,15 @@ export async function openAccount(
     announce('queue');
     if (queue.waiting().length > 0) sync.ifConnected();
   });
+
+  const [aiJobs, { menuBook, planner }] = await Promise.all([
+    AiJobs.open(
+      shelves.open('aiJobs'),
+      sync,
+      captureRunners({ api, photos, recipes, shelves }),
+    ),
+    openPlanning({ api, menus, shelves, clock, sync, announce }),
+  ]);
   const stopWatching = device.network.watch(connected =>
     sync.setConnected(connected),
   );
@@ -92,9 +106,12 @@ export async function openAccount(
     /** For files that must go when the cook signs out. */
     folder,
     api,
-    recipes: new Recipes(new RecipeView(mirror, queue), queue, clock),
+    recipes,
     categories: new Categories(mirror, queue),
-    menus: new Menus(mirror, queue),
+    menus,
+    menuBook,
+    planner,
+    aiJobs,
     profile,
     photos,
     photoCache,
@@ -106,6 +123,7 @@ export async function openAccount(
     /** Whether the collection has ever been pulled whole. */
     isLoaded: () => mirror.state.loaded,
     async close() {
+      planner.stop();
       stopWatching();
       sync.stop();
       await Promise.all([mirrored.close(), local.close()]);
