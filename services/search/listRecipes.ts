@@ -30,7 +30,7 @@ export function listRecipes(recipes: ListedRecipe[], filter: RecipeFilter) {
       (!visibility || recipe.visibility === visibility),
   );
   if (sort !== 'newest') chosen.sort(ORDERS[sort]);
-  return searchRecipes(chosen, search ?? '');
+  return searchRecipes(chosen, search ?? '', recipes);
 }
 
 export const isWholeList = ({ sort = 'newest', ...limits }: RecipeFilter) =>

@@ -21,9 +21,13 @@ const matches = (recipe: ListedRecipe, matcher: Matcher) =>
  * title, the earlier; equals keep their order. The words were folded when each
  * recipe was stored, so a scan is quick and there is no index to build.
  */
-export function searchRecipes(recipes: ListedRecipe[], query: string) {
+export function searchRecipes(
+  recipes: ListedRecipe[],
+  query: string,
+  wholeCollection: ListedRecipe[],
+) {
   const matchers = searchNeedles(query).map(needle =>
-    matcherFor(needle, recipes),
+    matcherFor(needle, wholeCollection),
   );
   if (matchers.length === 0) {
     const symbols = query.trim();

@@ -1,0 +1,162 @@
+import { serverSays } from '../../test/device/FaultyNetwork';
+import {
+  phonesFixture,
+  syncInTurn,
+  until,
+} from '../../test/device/phonesFixture';
+import { newCook, type TestPhone } from '../../test/device/TestPhone';
+import { paths } from '../api/paths';
+
+const fixture = phonesFixture();
+
+async function expireAccessToken(phone: TestPhone) {
+  const entry = JSON.parse(phone.device.secret);
+  phone.device.secret = JSON.stringify({ ...entry, accessToken: 'expired' });
+  await phone.restart();
+}
+
+async function phoneFullOfData() {
+  const phones = await fixture.twoPhones();
+  await phones.a.add({ title: 'Unsent', photoUrl: await phones.a.takePhoto() });
+  await phones.a.account.shelves.open('drafts').put('one', { title: 'Draft' });
+  return phones;
+}
+
+test('signing in names a wrong password, a taken address and being offline', async () => {
+  const cook = newCook();
+  await fixture.phone(cook);
+  const { session, network } = await fixture.signedOutPhone();
+
+  await expect(
+    session.signIn({ ...cook, password: 'not it at all' }),
+  ).rejects.toMatchObject({ code: 'wrong_credentials' });
+  await expect(session.signUp(cook)).rejects.toMatchObject({
+    code: 'email_taken',
+  });
+  network.treat('', 'dropRequest');
+  await expect(session.signIn(cook)).rejects.toThrow('offline');
+  expect(session.state.get()).toEqual({ account: null, wasForcedOut: false });
+});
+
+describe('an expired access token', () => {
+  test('is refreshed once for all the requests that meet it', async () => {
+    const phone = await fixture.phone();
+    await expireAccessToken(phone);
+    const { api, id } = phone.account;
+    const replies = await Promise.all([1, 2, 3].map(() => api.get(paths.sync)));
+    expect(replies).toMatchObject(Array(3).fill({ profile: { id } }));
+    expect(phone.network.count('POST /auth/refresh')).toBe(1);
+  });
+
+  test.each([
+    ['a lost reply', 'dropReply'],
+    ['a lost request', 'dropRequest'],
+    ['a 500', serverSays(500, 'internal')],
+    ['a 503', serverSays(503, 'unavailable')],
+    ['a proxy’s 401', { status: 401, body: 'Sign in to the Wi-Fi' }],
+  ])('signs nobody out when the refresh meets %s', async (_name, fate) => {
+    const { a, b } = await fixture.twoPhones();
+    await a.add({ title: 'Queued' });
+    await expireAccessToken(a);
+    a.network.treat('POST /auth/refresh', fate, 1);
+    await a.sync();
+    expect(a.unsent).toHaveLength(1);
+
+    await a.restart();
+    await syncInTurn(a, b);
+    expect(await b.titles()).toContain('Queued');
+  });
+});
+
+test('a forced sign-out keeps unsent writes, for that account alone', async () => {
+  const { a, b, cook } = await phoneFullOfData();
+  await a.account.categories.save({ name: 'Family secrets' });
+  const password = 'a brand new password';
+  await b.account.api.post(paths.changePassword, {
+    currentPassword: cook.password,
+    newPassword: password,
+  });
+  await a.sync();
+  expect(a.session.state.get()).toEqual({ account: null, wasForcedOut: true });
+  await a.restart();
+  expect(a.account).toBeNull();
+
+  await a.session.signUp(newCook());
+  expect(await a.account.categories.all()).toEqual([]);
+  expect(await a.account.shelves.everything()).toEqual([]);
+  await a.sync();
+  expect(await a.titles()).toEqual([]);
+  await a.session.signOut();
+
+  await a.session.signIn({ ...cook, password });
+  await syncInTurn(a, b);
+  expect(await b.titles()).toContain('Unsent');
+});
+
+describe('a chosen sign-out', () => {
+  test('wipes the phone, and ends the sign-in on the server', async () => {
+    const { a } = await phoneFullOfData();
+    const { accessToken } = JSON.parse(a.device.secret);
+    await a.session.signOut();
+    expect(a.device.contents()).toBe('');
+
+    const ask = () =>
+      fixture.server.signedOut
+        .get(paths.sync)
+        .auth(accessToken, { type: 'bearer' });
+    await until(async () => (await ask()).status === 401);
+  });
+
+  test('doesn’t wait for a connection that hangs, and nothing is stored after it', async () => {
+    const { a } = await phoneFullOfData();
+    const { shelves, sync } = a.account;
+    a.network.treat('', 'hang');
+    const syncing = sync.now();
+    await a.session.signOut();
+    await syncing;
+    await expect(shelves.open('drafts').put('late', {})).rejects.toThrow();
+    expect(a.device.contents()).toBe('');
+  });
+
+  test('is finished at the next start if the app dies during it', async () => {
+    const { a } = await phoneFullOfData();
+    a.device.writesLeft = 1;
+    await expect(a.session.signOut()).rejects.toThrow();
+    await a.restart();
+    expect(a.account).toBeNull();
+    expect(a.device.contents()).toBe('');
+  });
+});
+
+describe('deleting the account', () => {
+  test('wipes the phone', async () => {
+    const { a } = await phoneFullOfData();
+    await a.session.deleteAccount(a.account);
+    expect(a.session.state.get()).toEqual({
+      account: null,
+      wasForcedOut: false,
+    });
+    expect(a.device.contents()).toBe('');
+  });
+
+  test('wipes nothing while offline, and all on a second try after a lost reply', async () => {
+    const { a } = await phoneFullOfData();
+    a.network.treat('DELETE', 'dropReply', 1);
+    await expect(a.session.deleteAccount(a.account)).rejects.toThrow('offline');
+    expect(await a.titles()).toContain('Unsent');
+
+    await expect(a.session.deleteAccount(a.account)).rejects.toMatchObject({
+      code: 'session_ended',
+    });
+    expect(a.device.contents()).toBe('');
+  });
+});
+
+test('a keychain that outlived the store, as on a reinstall, fetches everything again', async () => {
+  const { a } = await fixture.twoPhones({ title: 'On the server' });
+  a.device.stores.clear();
+  await a.restart();
+  expect(a.account.isLoaded()).toBe(false);
+  await a.sync();
+  expect(await a.titles()).toEqual(['On the server']);
+});

@@ -1,0 +1,117 @@
+import { serverSays } from '../../test/device/FaultyNetwork';
+import { phonesFixture, syncInTurn } from '../../test/device/phonesFixture';
+import { unsentChanges } from '../collection/unsentChanges';
+
+const fixture = phonesFixture();
+const TOO_LARGE = serverSays(413, 'too_large', 'That recipe is too large');
+
+test('a refused write is kept with its reason, and blocks no other', async () => {
+  const { a, b, id } = await fixture.twoPhones({
+    title: 'Old',
+    visibility: 'public',
+  });
+  await a.edit(id, { title: 'Refused' });
+  await a.account.recipes.setVisibility(id, 'private');
+  await a.add({ title: 'Behind it' });
+  a.network.treat(`PUT /recipes/${id}`, TOO_LARGE, 1);
+  await a.sync();
+  await a.restart();
+  await syncInTurn(a, b);
+
+  expect(await unsentChanges(a.account)).toMatchObject([
+    {
+      title: 'Refused',
+      summary: 'Recipe saved',
+      refusal: 'That recipe is too large',
+    },
+  ]);
+  expect(await a.titles()).toEqual(['Behind it', 'Refused']);
+  expect(await b.titles()).toEqual(['Behind it', 'Old']);
+  expect((await b.recipe(id)).visibility).toBe('private');
+});
+
+describe('a refused edit', () => {
+  async function refusedEdit() {
+    const { a, id } = await fixture.twoPhones({ title: 'Old' });
+    await a.edit(id, { title: 'Refused', tips: 'Typed with care' });
+    a.network.treat('PUT', TOO_LARGE, 1);
+    await a.sync();
+    return { a, id };
+  }
+
+  test('is replaced by its fix, with no conflict', async () => {
+    const { a, id } = await refusedEdit();
+    await a.edit(id, { title: 'Fixed' });
+    await a.sync();
+    expect(a.unsent).toEqual([]);
+    expect(await a.recipe(id)).toMatchObject({
+      title: 'Fixed',
+      tips: 'Typed with care',
+      lostVersions: [],
+    });
+  });
+
+  test('can be tried again', async () => {
+    const { a } = await refusedEdit();
+    await a.account.queue.retry(a.unsent);
+    await a.sync();
+    expect(a.unsent).toEqual([]);
+    expect(await a.titles()).toEqual(['Refused']);
+  });
+
+  test('can be discarded', async () => {
+    const { a } = await refusedEdit();
+    await a.account.queue.remove(a.unsent);
+    expect(await a.titles()).toEqual(['Old']);
+  });
+});
+
+test('all that was done to a refused new recipe arrives with its fix', async () => {
+  const { a, b } = await fixture.twoPhones();
+  const cakes = await a.account.categories.save({ name: 'Cakes' });
+  const settings = { visibility: 'public', categoryIds: [cakes.id] };
+  const id = await a.add(settings);
+  await a.account.recipes.setFavorite(id, true);
+  await a.account.recipes.setRating(id, 2);
+  a.network.treat(`PUT /recipes/${id}`, TOO_LARGE, 1);
+  await a.sync();
+
+  await a.edit(id, { title: 'Fixed', ...settings });
+  await a.account.recipes.setRating(id, 5);
+  await syncInTurn(a, b);
+  expect(a.unsent).toEqual([]);
+  expect(await b.recipe(id)).toMatchObject({
+    ...settings,
+    favorite: true,
+    rating: { mine: 5 },
+  });
+});
+
+test('renaming a category to a name that another phone took is refused, and can be fixed', async () => {
+  const { a, b } = await fixture.twoPhones();
+  const { id } = await a.account.categories.save({ name: 'Soups' });
+  await syncInTurn(a, b);
+  await b.account.categories.save({ name: 'Stews' });
+  await a.account.categories.save({ id, name: 'Stews' });
+  await syncInTurn(b, a);
+  expect(a.unsent).toMatchObject([
+    { refusal: expect.stringContaining('already') },
+  ]);
+
+  await a.account.categories.save({ id, name: 'Broths' });
+  await a.sync();
+  expect(a.unsent).toEqual([]);
+});
+
+test('a write that keeps crashing the server is set aside after three tries', async () => {
+  const { a, b, id } = await fixture.twoPhones({ title: 'Old' });
+  await a.edit(id, { title: 'Poison' });
+  await a.add({ title: 'Behind it' });
+  a.network.treat(`PUT /recipes/${id}`, serverSays(500, 'internal', 'Oops'));
+
+  await syncInTurn(a, a);
+  expect(a.account.queue.refused()).toEqual([]);
+  await syncInTurn(a, b);
+  expect(a.unsent).toMatchObject([{ refusal: 'Oops' }]);
+  expect(await b.titles()).toEqual(['Behind it', 'Old']);
+});
