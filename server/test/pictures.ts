@@ -1,4 +1,7 @@
+import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
+import type { StoredPhoto } from '../../shared/schemas/media';
+import type { Cook } from './cooks';
 
 const RED = { r: 220, g: 30, b: 30 };
 const BLUE = { r: 30, g: 30, b: 220 };
@@ -16,4 +19,25 @@ export async function isUpright(bytes: Buffer) {
     .toBuffer({ resolveWithObject: true });
   const isRed = (x: number) => data[x * info.channels] > 150;
   return isRed(0) && isRed(info.width - 1);
+}
+
+export async function uploadPhoto(
+  cook: Cook,
+  bytes?: Buffer,
+): Promise<StoredPhoto> {
+  const file = bytes ?? (await picture().jpeg().toBuffer());
+  const { body } = await cook
+    .post('/media')
+    .attach('file', file, 'photo.jpg')
+    .expect(201);
+  return body;
+}
+
+/** The names of the files that a disk store holds for these photos. */
+export async function filesOf(
+  { mediaDir }: { mediaDir: string },
+  ...photos: { id: string }[]
+) {
+  const names = await readdir(mediaDir, { recursive: true });
+  return names.filter(name => photos.some(({ id }) => name.includes(id)));
 }

@@ -29,6 +29,11 @@ export const cookProfileSchema = publicProfileSchema.extend({
   recipeCount: z.int().optional(),
 });
 
+export const recipeCopySchema = z.object({
+  /** For the copy. Made by the client, so that asking again after a lost reply copies once. */
+  id: idSchema.optional(),
+});
+
 export type FriendRequest = z.infer<typeof friendRequestSchema>;
 export type FriendshipAnswer = z.infer<typeof friendshipAnswerSchema>;
 export type Friendship = z.infer<typeof friendshipSchema>;

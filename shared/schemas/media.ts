@@ -7,6 +7,8 @@ export const PHOTO_LIMITS = {
   longEdge: 2000,
 } as const;
 
+export const photoSizeSchema = z.enum(['full', 'thumb']);
+
 export const storedPhotoSchema = z.object({
   id: idSchema,
   /** Relative to the API. */
@@ -14,3 +16,4 @@ export const storedPhotoSchema = z.object({
 });
 
 export type StoredPhoto = z.infer<typeof storedPhotoSchema>;
+export type PhotoSize = z.infer<typeof photoSizeSchema>;

@@ -1,4 +1,4 @@
-import { SqlMigration } from './sql-migration';
+import { AS_OWNER, SqlMigration } from './sql-migration';
 
 export class Media1799400000004 extends SqlMigration {
   protected readonly sql = `
@@ -16,5 +16,18 @@ export class Media1799400000004 extends SqlMigration {
     ALTER TABLE profiles ADD CONSTRAINT profiles_avatar_fkey
       FOREIGN KEY (id, avatar_id) REFERENCES media (owner_id, id);
     CREATE INDEX ON profiles (avatar_id) WHERE avatar_id IS NOT NULL;
+
+    -- Files can't go in the same transaction as their row. They are listed here until they
+    -- are gone, so that a crash or an outage of the store leaves none behind.
+    CREATE TABLE discarded_media (id uuid PRIMARY KEY);
+    ALTER TABLE discarded_media ENABLE ROW LEVEL SECURITY;
+
+    CREATE FUNCTION list_discarded_media() RETURNS trigger LANGUAGE plpgsql ${AS_OWNER} AS $$
+    BEGIN
+      INSERT INTO discarded_media SELECT id FROM deleted ON CONFLICT DO NOTHING;
+      RETURN NULL;
+    END $$;
+    CREATE TRIGGER list_discarded AFTER DELETE ON media REFERENCING OLD TABLE AS deleted
+      FOR EACH STATEMENT EXECUTE FUNCTION list_discarded_media();
   `;
 }
