@@ -11,6 +11,7 @@ import { CrashState } from './components/states/CrashState';
 import { DataProvider } from './contexts/DataProvider';
 import { AppNavigation } from './navigation/AppNavigation';
 import { SentLinkProvider } from './navigation/SentLinks';
+import { TimerAlarm } from './screens/cook/TimerAlarm';
 import type { Device } from './services/device/Device';
 
 export function App({ device }: { device: Device }) {
@@ -28,6 +29,7 @@ export function App({ device }: { device: Device }) {
               <SentLinkProvider links={device.links}>
                 <DataProvider device={device}>
                   <AppNavigation />
+                  <TimerAlarm />
                 </DataProvider>
               </SentLinkProvider>
             </ToastProvider>

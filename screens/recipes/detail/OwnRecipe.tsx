@@ -1,6 +1,7 @@
 import ChefHat from 'lucide-react-native/icons/chef-hat';
 import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
+import Share2 from 'lucide-react-native/icons/share-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState } from 'react';
 import { Badge } from '../../../components/base/Badge';
@@ -11,11 +12,13 @@ import { useToastOnError } from '../../../components/overlays/Toast';
 import { VisibilitySwitch } from '../../../components/recipe/VisibilitySwitch';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useCategories } from '../../../hooks/categories/useCategories';
+import { useShareRecipe } from '../../../hooks/cook/useShareRecipe';
 import { useSetFavorite } from '../../../hooks/recipes/useSetFavorite';
 import { useSetRating } from '../../../hooks/recipes/useSetRating';
 import { useSetVisibility } from '../../../hooks/recipes/useSetVisibility';
 import { useStack } from '../../../navigation/types';
 import type { Recipe } from '../../../shared/schemas/recipe';
+import { RunningTimers } from '../../cook/RunningTimers';
 import { LostVersions } from '../../sync/LostVersions';
 import { DeleteButton } from './DeleteButton';
 import { RecipePage } from './RecipePage';
@@ -32,6 +35,7 @@ export function OwnRecipe({ recipe }: { recipe: Recipe }) {
   const setFavorite = useSetFavorite();
   const setRating = useSetRating();
   const setVisibility = useSetVisibility();
+  const share = useShareRecipe();
   const toastOnError = useToastOnError();
   const [chosenServings, setServings] = useState<number>();
   const servings = chosenServings ?? recipe.servings;
@@ -45,7 +49,12 @@ export function OwnRecipe({ recipe }: { recipe: Recipe }) {
       servings={servings}
       overline={filedUnder?.join(' · ')}
       badges={VISIBILITY_BADGES[recipe.visibility]}
-      notices={<LostVersions recipe={recipe} />}
+      notices={
+        <>
+          <RunningTimers />
+          <LostVersions recipe={recipe} />
+        </>
+      }
       onScale={setServings}
       onFavorite={favorite =>
         setFavorite.mutate({ id, favorite }, toastOnError)
@@ -54,6 +63,11 @@ export function OwnRecipe({ recipe }: { recipe: Recipe }) {
       onRefresh={() => sync.now()}
       headerActions={
         <>
+          <IconButton
+            icon={Share2}
+            label="Share"
+            onPress={() => share(recipe, servings)}
+          />
           <IconButton
             icon={Pencil}
             label="Edit"

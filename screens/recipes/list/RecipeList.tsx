@@ -10,6 +10,7 @@ import { useStack } from '../../../navigation/types';
 import { messageOf } from '../../../services/AppError';
 import type { RecipeFilter } from '../../../services/search/listRecipes';
 import type { RecipeSummary } from '../../../shared/schemas/recipe';
+import { InProgress } from './InProgress';
 
 const Row = memo(function Row({ recipe }: { recipe: RecipeSummary }) {
   const stack = useStack();
@@ -49,6 +50,7 @@ export function RecipeList({ filter, search, empty }: Props) {
       data={recipes}
       renderItem={renderRow}
       keyExtractor={idOf}
+      ListHeaderComponent={InProgress}
       ListEmptyComponent={recipes && empty}
       onRefresh={() => sync.now()}
     />

@@ -1,0 +1,35 @@
+// The server needs decorator metadata, which Playwright's compiler doesn't write.
+import type { Script } from '../../server/test/scripted-model';
+import {
+  startTestServer,
+  type TestServer,
+} from '../../server/test/test-server';
+
+const commandsOf = (server: TestServer) => ({
+  url: () => server.url,
+  sql: server.sql,
+  befriend: server.befriend,
+  nextMail: (to: string) => server.mailer.next(to),
+  scriptModel: (...scripts: Script[]) => server.model.script(...scripts),
+  resetModel: () => server.model.reset(),
+  modelRequests: () => server.model.requests,
+  runningModelCalls: () => server.model.running,
+});
+
+export type Commands = ReturnType<typeof commandsOf>;
+
+const starting = startTestServer();
+
+process.on('message', async ({ id, name, args }) => {
+  const commands = commandsOf(await starting);
+  try {
+    process.send?.({ id, result: await commands[name](...args) });
+  } catch (error) {
+    process.send?.({ id, error: String(error) });
+  }
+});
+
+process.once('disconnect', async () => {
+  await (await starting).close();
+  process.exit();
+});

@@ -1,0 +1,14 @@
+import { memo } from 'react';
+import { View } from 'react-native';
+import { RunningTimers } from '../../cook/RunningTimers';
+import { UnsavedDrafts } from '../../editor/UnsavedDrafts';
+
+/** What the cook has left unfinished. Usually nothing. */
+export const InProgress = memo(function InProgress() {
+  return (
+    <View className="gap-2 pt-1">
+      <RunningTimers />
+      <UnsavedDrafts />
+    </View>
+  );
+});
