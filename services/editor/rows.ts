@@ -1,13 +1,14 @@
 import { formatIngredient } from '../../shared/ingredients/formatIngredient';
 import { sectionOpenedBy } from '../../shared/recipes/lineMarks';
 import { joinSteps } from '../../shared/recipes/pasted/joinSteps';
+import { pastedLines } from '../../shared/recipes/pasted/pastedLines';
 import { tidyIngredients, tidySteps } from '../../shared/recipes/tidyLists';
 import {
   RECIPE_LIMITS,
   type Ingredient,
   type Step,
 } from '../../shared/schemas/recipe';
-import { cleanLine, cleanLines } from '../../shared/text/cleanText';
+import { cleanLine } from '../../shared/text/cleanText';
 import { cutIntoPieces } from '../../shared/text/cutText';
 import { partsOf, readLine, type IngredientParts } from './ingredientParts';
 
@@ -55,7 +56,7 @@ export const withText = (
 function pastedRows(list: ListName, text: string) {
   if (list === 'ingredients') return rowsOf(tidyIngredients([text]));
   return rowsOf(
-    tidySteps(joinSteps(cleanLines(text))).flatMap(({ text, section }) =>
+    tidySteps(joinSteps(pastedLines(text))).flatMap(({ text, section }) =>
       cutIntoPieces(text, RECIPE_LIMITS.stepText).map(piece => ({
         text: piece,
         section,

@@ -1,7 +1,7 @@
 import type { Ingredient } from '../schemas/recipe';
 import { formatAmount } from './formatIngredient';
 import { roundScaled } from './formatQuantity';
-import { replaceMeasures } from './measures';
+import { findMeasures, replaceMeasures } from './measures';
 import { measureIn, packNote, unpackNote, type Qualifier } from './qualifiers';
 import { findUnit, inflectUnit, type Unit } from './units';
 
@@ -42,12 +42,15 @@ function roundToMark(value: number, unit: string) {
   const marks = (unit === 'cup' ? [1, 2, 4, 3] : [1, 2, 4]).map(
     parts => Math.round(value * parts) / parts,
   );
-  const tolerance = Math.min(value * 0.06, 0.25);
-  return (
-    marks.find(mark => Math.abs(mark - value) <= tolerance) ??
-    roundScaled(value)
+  const miss = (mark: number) => Math.abs(mark - value);
+  const nearest = marks.reduce((best, mark) =>
+    miss(mark) < miss(best) ? mark : best,
   );
+  return miss(nearest) <= value * 0.06 ? nearest : roundScaled(value);
 }
+
+const isOfSystem = (unit: Unit | null, system: MeasuringSystem) =>
+  unit?.system === system && unit.kind !== 'length';
 
 const isForeign = (unit: Unit | null, system: MeasuringSystem): unit is Unit =>
   Boolean(unit?.system && unit.system !== system);
@@ -77,20 +80,75 @@ function convert(
 
 /** Converts the weights and volumes in running text, unless it gives both systems. */
 export function convertWords(text: string, system: MeasuringSystem) {
-  let givesBoth = false;
-  const converted = replaceMeasures(text, ({ quantity, quantityMax, unit }) => {
-    givesBoth ||= unit?.system === system && unit.kind !== 'length';
+  if (findMeasures(text).some(({ unit }) => isOfSystem(unit, system)))
+    return text;
+  return replaceMeasures(text, ({ quantity, quantityMax, unit }) => {
     const amount =
       isForeign(unit, system) && convert(quantity, quantityMax, unit, system);
     return amount ? formatAmount(amount) : null;
   });
-  return givesBoth ? text : converted;
 }
 
-/** The qualifier's measure, if it holds nothing else. */
-function soleMeasure({ text }: Qualifier) {
-  const measure = measureIn(text);
-  return measure && text.endsWith(measure.text) ? measure : null;
+/** The first weight or volume of that system in "2 sticks/226 g". */
+function measureOfSystem({ role, text }: Qualifier, system: MeasuringSystem) {
+  // "About 3 cups chopped" or "150 g cooked" measures something else.
+  const measures = role === 'secondMeasure' ? findMeasures(text) : [];
+  const isPlain = measures.some(({ end }) => end === text.length);
+  return isPlain
+    ? measures.find(({ unit }) => isOfSystem(unit, system))
+    : undefined;
+}
+
+/** The amount in the other system, and the qualifiers that it has taken in or given up. */
+function convertAmount(
+  ingredient: Ingredient,
+  qualifiers: Qualifier[],
+  system: MeasuringSystem,
+) {
+  const { quantity, quantityMax } = ingredient;
+  const unit = findUnit(ingredient.unit);
+  if (!quantity || !isForeign(unit, system)) return null;
+
+  const additions = qualifiers.filter(
+    ({ role, text }) =>
+      role === 'addition' && measureIn(text)?.unit?.kind === unit.kind,
+  );
+  const others = qualifiers.filter(qualifier => !additions.includes(qualifier));
+
+  for (const qualifier of others) {
+    const given = measureOfSystem(qualifier, system);
+    if (!given) continue;
+    const text = [
+      formatAmount(ingredient),
+      ...additions.map(addition => addition.text),
+    ].join(' ');
+    return {
+      amount: {
+        quantity: given.quantity,
+        quantityMax: given.quantityMax,
+        unit: given.writtenUnit,
+      },
+      qualifiers: others.map(other =>
+        other === qualifier ? { ...other, text } : other,
+      ),
+    };
+  }
+
+  const added = additions
+    .map(({ text }) => measureIn(text))
+    .reduce(
+      (sum, measure) =>
+        sum +
+        ((measure?.quantity ?? 0) * (measure?.unit?.factor ?? 0)) / unit.factor,
+      0,
+    );
+  const amount = convert(
+    quantity + added,
+    quantityMax && quantityMax + added,
+    unit,
+    system,
+  );
+  return amount && { amount, qualifiers: others };
 }
 
 /**
@@ -103,60 +161,15 @@ export function convertIngredient(
 ): Ingredient {
   const unit = findUnit(ingredient.unit);
   const { qualifiers, remark } = unpackNote(ingredient.note, unit);
-  const noteWithout = (used: Qualifier[], ...added: string[]) =>
-    packNote(
-      qualifiers
-        .filter(qualifier => !used.includes(qualifier))
-        .map(({ role, text }) =>
-          role === 'itemSize' ? convertWords(text, system) : text,
-        )
-        .concat(added),
+  const converted = convertAmount(ingredient, qualifiers, system);
+  return {
+    ...ingredient,
+    ...converted?.amount,
+    note: packNote(
+      (converted?.qualifiers ?? qualifiers).map(({ role, text }) =>
+        role === 'itemSize' ? convertWords(text, system) : text,
+      ),
       unit?.system === system ? remark : convertWords(remark, system),
-    );
-
-  const { quantity, quantityMax } = ingredient;
-  const unchanged = { ...ingredient, note: noteWithout([]) };
-  if (!quantity || !isForeign(unit, system)) return unchanged;
-
-  const additions = qualifiers.filter(
-    qualifier =>
-      qualifier.role === 'addition' &&
-      soleMeasure(qualifier)?.unit?.kind === unit.kind,
-  );
-  for (const qualifier of qualifiers) {
-    const own =
-      qualifier.role === 'secondMeasure' ? soleMeasure(qualifier) : null;
-    if (own?.unit?.system !== system || own.unit.kind === 'length') continue;
-    const asWritten = [
-      formatAmount(ingredient),
-      ...additions.map(({ text }) => text),
-    ].join(' ');
-    return {
-      ...ingredient,
-      quantity: own.quantity,
-      quantityMax: own.quantityMax,
-      unit: own.writtenUnit,
-      note: noteWithout([qualifier, ...additions], asWritten),
-    };
-  }
-
-  const added = additions
-    .map(soleMeasure)
-    .reduce(
-      (sum, measure) =>
-        sum +
-        (measure?.unit
-          ? (measure.quantity * measure.unit.factor) / unit.factor
-          : 0),
-      0,
-    );
-  const amount = convert(
-    quantity + added,
-    quantityMax && quantityMax + added,
-    unit,
-    system,
-  );
-  return amount
-    ? { ...ingredient, ...amount, note: noteWithout(additions) }
-    : unchanged;
+    ),
+  };
 }

@@ -8,13 +8,18 @@ const FORMS = new Map(
   ]),
 );
 
+const formsOf = (noun: string) =>
+  FORMS.get(noun) ?? FORMS.get(noun.toLowerCase());
+
+export const isCountedFood = (noun: string) => formsOf(noun) !== undefined;
+
 /** "large egg" for 1 and "large eggs" for 2. A name that we can't be sure of stays. */
 export function inflectFood(name: string, quantity: number) {
   const words = name.split(' ');
   // What is counted in "leg of lamb" is the leg.
   const at = words.includes('of') ? words.indexOf('of') - 1 : words.length - 1;
   const noun = words[at] ?? '';
-  const forms = FORMS.get(noun) ?? FORMS.get(noun.toLowerCase());
+  const forms = formsOf(noun);
   if (forms) words[at] = formFor(forms, quantity, noun);
   return words.join(' ');
 }

@@ -25,6 +25,8 @@ const LEADING_NUMBER = pattern`^(?!${anyOf(NOT_AMOUNTS)})(${NUMBER})( dozen\b)?`
 const LEADING_JOINER = pattern`^${RANGE_JOINER}`;
 const GAP_BEFORE_UNIT = /^(?: ?[-‐‑–] ?| )?/;
 const COMPOUND_WORD = pattern`^[-'’][${LETTERS}]`;
+// "40 C" is warm water, not forty cups.
+const TEMPERATURE = /[2-9]\d ?C$/;
 const NUMERAL_START = new RegExp(
   `(?<![${LETTERS}\\d#]|\\d[.,])[\\d${FRACTION_SIGNS}]`,
   'g',
@@ -85,6 +87,19 @@ export function readMeasure(text: string): Measure | null {
   };
 }
 
+/** Each measure in running text that begins with a numeral. */
+export function findMeasures(text: string) {
+  const found: (Measure & { start: number; end: number })[] = [];
+  let end = 0;
+  for (const { index: start } of text.matchAll(NUMERAL_START)) {
+    const measure = start >= end && readMeasure(text.slice(start));
+    if (!measure) continue;
+    end = start + measure.text.length;
+    if (!TEMPERATURE.test(measure.text)) found.push({ ...measure, start, end });
+  }
+  return found;
+}
+
 /** Rewrites each measure in running text. Where `rewrite` gives null, it stays. */
 export function replaceMeasures(
   text: string,
@@ -92,12 +107,9 @@ export function replaceMeasures(
 ) {
   let result = '';
   let done = 0;
-  for (const { index } of text.matchAll(NUMERAL_START)) {
-    const measure = index >= done && readMeasure(text.slice(index));
-    if (!measure) continue;
-    const end = index + measure.text.length;
-    const rewritten = rewrite(measure, text.slice(0, index), text.slice(end));
-    result += text.slice(done, index) + (rewritten ?? measure.text);
+  for (const { start, end, ...measure } of findMeasures(text)) {
+    const rewritten = rewrite(measure, text.slice(0, start), text.slice(end));
+    result += text.slice(done, start) + (rewritten ?? measure.text);
     done = end;
   }
   return result + text.slice(done);

@@ -7,8 +7,9 @@ import {
 } from '../text/cleanText';
 import { cutText } from '../text/cutText';
 import { FRACTION_SIGNS } from '../text/numbers';
+import { isCountedFood } from './inflectFood';
 import { packNote, roleOf } from './qualifiers';
-import { readAmount, type Amount } from './readAmount';
+import { isOnlyMeasures, readAmount, type Amount } from './readAmount';
 import { splitFood } from './splitFood';
 
 type Parts = Pick<
@@ -23,17 +24,31 @@ const NO_AMOUNT = {
   writtenUnit: null,
   qualifiers: [],
 };
+const NAME_AND_BRACKET = /^([^,;(]{1,80}) \(([^()]{1,40})\)/;
 const LABEL = /^(optional|garnish|topping|(?:to|for) [^:]{1,30}): /i;
 const BEFORE_LATE_AMOUNT = new RegExp(
   `(: ?| [-–—] | [x×] ?)(?=[\\d${FRACTION_SIGNS}])|,? (?=[\\d${FRACTION_SIGNS}])`,
   'g',
 );
 
+/** The bracket of "1 cup sugar (200 g)" belongs to the amount. */
+function withLateMeasure(amount: Amount): Amount {
+  const [all, name, inside = ''] = NAME_AND_BRACKET.exec(amount.rest) ?? [];
+  return all && amount.unit && isOnlyMeasures(inside)
+    ? {
+        ...amount,
+        qualifiers: [...amount.qualifiers, inside],
+        rest: name + amount.rest.slice(all.length),
+      }
+    : amount;
+}
+
 /** "200 g flour, sifted" */
 function amountFirst(line: string): Parts | null {
-  const amount = readAmount(line);
-  if (!amount) return null;
+  const opening = readAmount(line);
+  if (!opening) return null;
 
+  const amount = withLateMeasure(opening);
   const food = splitFood(amount.rest);
   // In "4 cloves, crushed", what looked like the unit is the food.
   const unitIsTheFood =
@@ -62,8 +77,9 @@ function amountLast(line: string): Parts | null {
     .matchAll(BEFORE_LATE_AMOUNT)) {
     const amount = readAmount(line.slice(index + gap.length));
     if (!amount?.quantity || !/^(?:$|[,(])/.test(amount.rest)) continue;
-    if (amount.unit ? amount.unit.kind === 'length' : !separator) continue;
     const before = line.slice(0, index);
+    const isCount = separator || isCountedFood(before);
+    if (amount.unit ? amount.unit.kind === 'length' : !isCount) continue;
     if (splitFood(before).name !== before) return null;
     return { ...amount, ...splitFood(`${before} ${amount.rest}`) };
   }

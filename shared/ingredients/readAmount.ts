@@ -2,10 +2,11 @@ import { readBracket } from '../text/brackets';
 import { NUMERAL } from '../text/numbers';
 import { ARTICLES } from '../text/numberWords';
 import { anyOf, LETTERS, pattern } from '../text/patterns';
-import { readMeasure, type Measure } from './measures';
+import { isCountedFood } from './inflectFood';
+import { findMeasures, readMeasure, type Measure } from './measures';
 import { HEDGE, LEAD_IN, roleOf, saysTotal, SIZE } from './qualifiers';
 import { isMeasured, readUnit, type Unit } from './units';
-import { LINKS, PLUS } from './vocabulary/amountWords';
+import { A_LITTLE, LINKS, PLUS } from './vocabulary/amountWords';
 
 /** All that a line says before it names the food. */
 export interface Amount {
@@ -28,6 +29,7 @@ const ARTICLE = pattern`^${anyOf(ARTICLES)}$`;
 const TIMES = /^[x×*-] ?(?=\d)|^[x×] /i;
 const DIMENSION = /^[ -](?:thick|long|wide|diameter|square|round|deep)\b/i;
 const ALTERNATIVE = pattern`^ ?(?:[/|=x×]|or |by |-by-) ?(?:${HEDGE} ?)?`;
+const LEADING_HEDGE = pattern`^${HEDGE} ?`;
 const ADDITION = pattern`^(?:, )?${anyOf(PLUS)} ?`;
 const LINK = pattern`^${anyOf(LINKS)}(?: |(?<=['’]))`;
 const RUNS_ON = /^(?:[-'’]| or )/;
@@ -56,6 +58,15 @@ function readMeasures(text: string): Reading {
   return length
     ? { text: text.slice(0, length), rest: text.slice(length).trimStart() }
     : null;
+}
+
+/** Whether the text is a weight or a volume and no more: "about 200 g/7 oz". */
+export function isOnlyMeasures(text: string) {
+  const kind = findMeasures(text)[0]?.unit?.kind;
+  return (
+    (kind === 'mass' || kind === 'volume') &&
+    readMeasures(text.replace(LEADING_HEDGE, ''))?.rest === ''
+  );
 }
 
 function readBracketed(text: string, unit: Unit | null): Reading {
@@ -173,6 +184,15 @@ function withoutNumber(start: Amount): Amount | null {
   return isWord && amount.unit?.kind !== 'length' ? amount : null;
 }
 
+/** "A pinch" and "an onion" count one of something, which "a little oil" doesn't. */
+function countsOne({ unit, qualifiers, rest }: Amount) {
+  const [first = '', second = ''] = rest.split(/[ ,]/, 2);
+  const namesOneFood =
+    isCountedFood(first) ||
+    (isCountedFood(second) && !A_LITTLE.includes(first));
+  return unit !== null || qualifiers.length > 0 || namesOneFood;
+}
+
 function readNumberAndUnit(start: Amount): Amount | null {
   const measure = readMeasure(start.rest);
   if (!measure) return withoutNumber(start);
@@ -190,9 +210,7 @@ function readNumberAndUnit(start: Amount): Amount | null {
   if (PART_OF_A_NAME.test(start.rest.slice(text.length))) return null;
 
   const counted = withUnit(amount);
-  const isJustAnArticle =
-    ARTICLE.test(text) && !counted.unit && counted.qualifiers.length === 0;
-  return isJustAnArticle ? null : counted;
+  return ARTICLE.test(text) && !countsOne(counted) ? null : counted;
 }
 
 /** The amount that a line begins with, or null if it begins with the food. */

@@ -6,12 +6,13 @@ import { inflectFood } from './inflectFood';
 import { replaceMeasures, type Measure } from './measures';
 import { HEDGE, packNote, saysEach, saysTotal, unpackNote } from './qualifiers';
 import { findUnit, inflectUnit, isMeasured, readUnit } from './units';
+import { PLUS } from './vocabulary/amountWords';
 
 /** Turns a quantity as written into the quantity wanted. */
 export type Scale = (quantity: number) => number;
 
 const CLAUSE = /(?:[^,;()]|,(?=\d))+/g;
-const BEFORE_A_COUNT = pattern`^ ?(?:(?:from|or|plus) )?(?:${HEDGE} ?)?$`;
+const BEFORE_A_COUNT = pattern`^ ?(?:(?:from|or|oder|ou|o|with|${anyOf(PLUS)}) )?(?:${HEDGE} ?)?$`;
 const NOT_COUNTED = pattern`^(?:$|\S| [%°x×] ?| ${anyOf([...TIME_WORDS.keys(), ...list('percent, degrees, proof, count, months, years, weeks, times, by')])}${WORD_END})`;
 
 export const scaleMeasure = (
@@ -25,13 +26,10 @@ export const scaleMeasure = (
   });
 
 /** Tells an amount of food from a size, as in "2 cm cubes" or "a 400 g tin". */
-export function isAmountOfFood(
-  { unit, hyphenated, text }: Measure,
-  after: string,
-) {
+export function isAmountOfFood({ unit, hyphenated }: Measure, after: string) {
   if (!unit) return !NOT_COUNTED.test(after);
-  const isTemperature = /\d\d ?C$/.test(text);
-  if (hyphenated || isTemperature || unit.kind === 'length') return false;
+
+  if (hyphenated || unit.kind === 'length') return false;
   const next = readUnit(after.trimStart());
   return !next || isMeasured(next.unit);
 }

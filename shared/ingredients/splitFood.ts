@@ -12,6 +12,7 @@ import { SIZES } from './vocabulary/amountWords';
 import {
   DESCRIPTIONS,
   MANNERS,
+  NOT_CHOICES,
   NOTE_OPENERS,
   PREPARATIONS,
 } from './vocabulary/noteWords';
@@ -37,11 +38,11 @@ const TRAILING_PREPARATION = `(?:${anyOf(MANNERS)} ){0,2}${anyOf(PREPARATIONS)}(
 const FURTHER_AMOUNT = `(?:or|and|with|from|oder|ou|o) (?:an? )?(?:${NUMERAL}|one|two)(?![\\d%])|${NUMERAL} ?(?:k?g|ml|oz|lbs?)\\b`;
 
 // The first comma of "chicken, beef or vegetable stock".
-const CHOICE = `(?!${anyOf([...PREPARATIONS, ...MANNERS, ...NOTE_OPENERS, ...DESCRIPTIONS, 'or', 'and', 'either', 'homemade', 'store-bought', 'any'])}${WORD_END})[${LETTERS}'’-]{1,20}`;
-const MORE_CHOICES = pattern`^(?:, ${CHOICE}(?: ${CHOICE}){0,2}){1,4},? or (?!\d)`;
+const CHOICE = `(?!${anyOf([...PREPARATIONS, ...MANNERS, ...NOTE_OPENERS, ...DESCRIPTIONS, ...NOT_CHOICES])}${WORD_END})[${LETTERS}'’-]{1,20}`;
+export const MORE_CHOICES = pattern`^(?:, ${CHOICE}(?: ${CHOICE}){0,2}){1,4},? or (?!\d)`;
 
 const NAME_END = everywhere(
-  pattern`,(?!\d)|(?<!\d),|[;，([]|: | [-–—+] |—|(?<=[a-z]{4})\. | (?=${anyOf(NOTE_OPENERS)}(?!-)${WORD_END}|${FURTHER_AMOUNT})|(?<!\b(?:and|or)) (?=${TRAILING_PREPARATION})`,
+  pattern`,(?!\d)|(?<!\d),|[;，[]|\((?!(?:e?[nsr]|e|x)\))|: | [-–—+] |—|(?<=[a-z]{4})\. | (?=${anyOf(NOTE_OPENERS)}(?!-)${WORD_END}|${FURTHER_AMOUNT})|(?<!\b(?:and|or)) (?=${TRAILING_PREPARATION})`,
 );
 
 function namesAFood(text: string) {

@@ -1,6 +1,6 @@
 import { anyOf, LETTERS, pattern } from '../text/patterns';
 import { NOT_AMOUNTS } from './vocabulary/amountWords';
-import { UNIT_NAMES } from './vocabulary/unitNames';
+import { UNIT_NAMES, type Link } from './vocabulary/unitNames';
 import {
   MEASURED_UNITS,
   PACKAGE_UNITS,
@@ -15,7 +15,7 @@ export interface Unit extends UnitSize {
 
 interface Spelling extends WordForms {
   unit: Unit;
-  link: (typeof UNIT_NAMES)[number]['link'];
+  link: Link | null;
 }
 
 const MOST_WORDS_IN_A_UNIT = 3;

@@ -9,6 +9,7 @@ import {
 import { roundScaled } from '../ingredients/formatQuantity';
 import type { UnitSystem } from '../schemas/profile';
 import type { Draft } from '../schemas/recipe';
+import { linkWordOf } from './linkWord';
 import { scaleRecipe, type Scalable } from './scaleRecipe';
 import { convertTemperatures } from './temperatures';
 
@@ -54,12 +55,14 @@ export function displayRecipe(
     roundScaled,
   );
   const system = unitSystem === 'asWritten' ? null : unitSystem;
+  const link = linkWordOf(steps);
   return {
     yieldText:
       system && yieldText ? convertWords(yieldText, system) : yieldText,
     ingredients: inSections(ingredients, ingredient =>
       describeIngredient(
         system ? convertIngredient(ingredient, system) : ingredient,
+        link,
       ),
     ),
     steps: inSections(steps, ({ text }) => ({

@@ -13,6 +13,9 @@ export interface Duration {
   secondsMax: number | null;
 }
 
+/** `unit` is the length, in seconds, of the last unit of time in it. */
+type Span = Omit<Duration, 'text'> & { unit: number };
+
 const HOUR = 3600;
 const MINUTES_IN_A_DAY = 1440;
 
@@ -31,7 +34,7 @@ const ISO = pattern`^P(?:0+Y)?(?:0+M)?(?:${ISO_PART}W)?(?:${ISO_PART}D)?(?:T?(?:
 const ISO_MINUTES = [7 * MINUTES_IN_A_DAY, MINUTES_IN_A_DAY, 60, 1, 1 / 60];
 
 /** Each number with its unit of time: "1 hour" and "20 minutes" are two parts. */
-function findParts(text: string) {
+function findParts(text: string): Span[] {
   return [...text.matchAll(PART)].flatMap(match => {
     const [all, low = '', high, word = '', andAHalf] = match;
     const unit = TIME_WORDS.get(word.toLowerCase()) ?? 0;
@@ -60,40 +63,54 @@ function findParts(text: string) {
   });
 }
 
+/** Makes one span of each two neighbours that `join` accepts, given the text between them. */
+function joinNeighbours(
+  text: string,
+  spans: Span[],
+  between: RegExp,
+  join: (first: Span, second: Span) => Partial<Span> | null,
+) {
+  const joined: Span[] = [];
+  for (const span of spans) {
+    const last = joined[joined.length - 1];
+    const both =
+      last &&
+      between.test(text.slice(last.end, span.start)) &&
+      join(last, span);
+    if (both) Object.assign(last, both, { end: span.end, unit: span.unit });
+    else joined.push(span);
+  }
+  return joined;
+}
+
+const longest = (span: Span) => span.secondsMax ?? span.seconds;
+
+/** "1 hour and 20 minutes" */
+const asSum = (first: Span, second: Span) =>
+  second.unit < first.unit
+    ? {
+        seconds: first.seconds + second.seconds,
+        secondsMax: longest(first) + longest(second),
+      }
+    : null;
+
+/** "45 minutes to 1 hour" */
+const asRange = (first: Span, second: Span) =>
+  second.seconds > longest(first) ? { secondsMax: longest(second) } : null;
+
 /** Every duration in a text: "20–25 minutes", "1 h 30", "half an hour". */
 export function findDurations(text: string): Duration[] {
   const spaced = text.replace(/\s/g, ' ');
-  const joined: ReturnType<typeof findParts> = [];
-  for (const part of findParts(spaced)) {
-    const last = joined[joined.length - 1];
-    const between = spaced.slice(last?.end, part.start);
-    if (last && part.unit < last.unit && BETWEEN_PARTS.test(between)) {
-      if (last.secondsMax) last.secondsMax += part.secondsMax ?? part.seconds;
-      else {
-        last.secondsMax = part.secondsMax && last.seconds + part.secondsMax;
-        last.seconds += part.seconds;
-      }
-    } else if (
-      last &&
-      !last.secondsMax &&
-      part.seconds >= last.seconds &&
-      BETWEEN_ENDS.test(between)
-    ) {
-      last.secondsMax = part.secondsMax ?? part.seconds;
-    } else {
-      joined.push(part);
-      continue;
-    }
-    last.end = part.end;
-    last.unit = part.unit;
-  }
-  return joined.map(({ start, end, seconds, secondsMax }) => ({
-    start,
-    end,
-    text: text.slice(start, end),
-    seconds,
-    secondsMax: secondsMax && secondsMax > seconds ? secondsMax : null,
-  }));
+  const sums = joinNeighbours(spaced, findParts(spaced), BETWEEN_PARTS, asSum);
+  return joinNeighbours(spaced, sums, BETWEEN_ENDS, asRange).map(
+    ({ start, end, seconds, secondsMax }) => ({
+      start,
+      end,
+      text: text.slice(start, end),
+      seconds,
+      secondsMax: secondsMax && secondsMax > seconds ? secondsMax : null,
+    }),
+  );
 }
 
 function readMinutes(text: string) {

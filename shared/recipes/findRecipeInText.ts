@@ -1,4 +1,5 @@
-import { cleanLines, countWords } from '../text/cleanText';
+import { readAmount } from '../ingredients/readAmount';
+import { countWords, withoutBullet } from '../text/cleanText';
 import { anyOf, pattern, WORD_END } from '../text/patterns';
 import { hasStepNumber, sectionOpenedBy } from './lineMarks';
 import { readFacts, type Facts } from './pasted/facts';
@@ -8,6 +9,7 @@ import {
   readsAsSentence,
 } from './pasted/lineKinds';
 import { readHeading } from './pasted/outline';
+import { pastedLines } from './pasted/pastedLines';
 import type { RawRecipe } from './rawRecipe';
 import { AFTER_THE_RECIPE } from './vocabulary/headings';
 
@@ -64,7 +66,20 @@ function recipeAt(lines: readonly string[], start: number) {
     lines.slice(firstStep, firstStep + MOST_LINES_IN_A_LIST),
   );
 
-  const isList = amounts >= FEWEST_AMOUNTS && amounts >= ingredients.length / 3;
+  // An index counts things too ("10 best soups"), but measures none.
+  const measuresFood =
+    heading >= 0 ||
+    ingredients.some(line => readAmount(withoutBullet(line))?.unit);
+  const followsItsHeading =
+    heading >= 0 ||
+    !ingredients
+      .slice(0, ingredients.findIndex(beginsWithAmount))
+
+      .some(readsAsSentence);
+  const isList =
+    measuresFood &&
+    followsItsHeading &&
+    amounts >= Math.max(FEWEST_AMOUNTS, ingredients.length / 3);
   const areSteps =
     heading >= 0 ? steps.length > 0 : steps.some(mentionsCooking);
   if (!isList || !areSteps) return null;
@@ -84,18 +99,27 @@ function recipeAt(lines: readonly string[], start: number) {
   };
 }
 
-/** Lines after an "Ingredients" heading or, with none, where three amounts follow one another. */
+/** Lines after an "Ingredients" heading, then those where three amounts follow one another. */
 function listStarts(lines: readonly string[]) {
-  const headed = lines.flatMap((line, at) =>
-    readHeading(line)?.part === 'ingredients' ? at + 1 : [],
-  );
-  if (headed.length > 0) return headed;
+  const where = (test: (line: string, at: number) => unknown) =>
+    lines
+      .flatMap((line, at) => (test(line, at) ? at : []))
+      .slice(0, MOST_CANDIDATES);
   const isAmount = lines.map(
     line => beginsWithAmount(line) && !readsAsSentence(line),
   );
-  return isAmount.flatMap((is, at) =>
-    is && !isAmount[at - 1] && isAmount[at + 1] && isAmount[at + 2] ? at : [],
-  );
+  return {
+    headed: where(line => readHeading(line)?.part === 'ingredients').map(
+      at => at + 1,
+    ),
+    bare: where(
+      (_line, at) =>
+        !isAmount[at - 1] &&
+        isAmount[at] &&
+        isAmount[at + 1] &&
+        isAmount[at + 2],
+    ),
+  };
 }
 
 /**
@@ -103,10 +127,11 @@ function listStarts(lines: readonly string[]) {
  * Null unless there is both a list of ingredients and steps. It gives no title.
  */
 export function findRecipeInText(text: string): RawRecipe | null {
-  const lines = cleanLines(text).filter(Boolean);
-  const [best] = listStarts(lines)
-    .slice(0, MOST_CANDIDATES)
-    .flatMap(start => recipeAt(lines, start) ?? [])
-    .sort((a, b) => b.score - a.score);
-  return best?.recipe ?? null;
+  const lines = pastedLines(text).filter(Boolean);
+  const bestOf = (starts: number[]) =>
+    starts
+      .flatMap(start => recipeAt(lines, start) ?? [])
+      .sort((a, b) => b.score - a.score)[0]?.recipe;
+  const { headed, bare } = listStarts(lines);
+  return bestOf(headed) ?? bestOf(bare) ?? null;
 }

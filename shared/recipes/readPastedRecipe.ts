@@ -1,8 +1,9 @@
 import type { CapturedDraft } from '../schemas/recipe';
-import { cleanParagraphs } from '../text/cleanText';
 import { hasStepNumber, markedHeading, withoutStepMark } from './lineMarks';
 import { joinSteps } from './pasted/joinSteps';
 import { outlineOf } from './pasted/outline';
+import { pastedLines } from './pasted/pastedLines';
+import { readSharedText } from './pasted/sharedText';
 import { tidyRecipe } from './tidyRecipe';
 
 /**
@@ -10,8 +11,11 @@ import { tidyRecipe } from './tidyRecipe';
  * Lines that are neither title, fact, ingredient nor step go to the tips.
  */
 export function readPastedRecipe(text: string): CapturedDraft {
+  const shared = readSharedText(text);
+  if (shared) return { ...shared, servingsAssumed: false };
+
   const { opening, ingredients, steps, tips, facts } = outlineOf(
-    cleanParagraphs(text).split('\n'),
+    pastedLines(text),
   );
   const [title = '', ...introduction] = opening.join('\n').trim().split('\n');
   return tidyRecipe({

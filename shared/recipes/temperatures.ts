@@ -5,9 +5,10 @@ import { everywhere, pattern, WORD_END } from '../text/patterns';
 const DEGREES =
   '(?:[°º˚]|degrees?|deg\\.?|grad|degrés|grados|gradi|graden|graus)';
 const TEMPERATURE = everywhere(
-  pattern`(?<![\d.,])((?:(?<![^ (])[-−])?\d{1,3}(?:[.,]\d)?)(?:°?(${RANGE_JOINER})(\d{1,3}))?(\s?${DEGREES})?\s?(celsius|centigrade|fahrenheit|[CF℃℉])${WORD_END}`,
+  pattern`(?<![\d.,])((?:(?<![^ (])[-−])?\d{1,3}(?:[.,]\d)?)(?:°?(${RANGE_JOINER})(\d{1,3}))?(\s?${DEGREES})?(?:\s?(celsius|centigrade|fahrenheit|[CF℃℉]))?(?!\d)${WORD_END}`,
 );
-const OVEN = /oven|bake|roast|preheat|ofen|back|hitze|umluft|four|horn|forn/i;
+const OVEN =
+  /oven|bak(?:e|ing)|roast|preheat|ofen|backen|(?:ober|unter)hitze|umluft|\b(?:le|au|un) four|enfourn|horn[oe]|forn[oa]/i;
 
 /** How far apart the two halves of "180°C (160°C fan) or 350°F" may stand. */
 const NEARBY = 30;
@@ -26,20 +27,38 @@ function toCelsius(fahrenheit: number, isOven: boolean) {
     : Math.round(exact);
 }
 
-function findTemperatures(text: string) {
-  return [...text.matchAll(TEMPERATURE)].flatMap(match => {
-    const [all, low = '', joiner = '', high, degrees, scale = ''] = match;
+function scaleOf(
+  value: number,
+  degrees: string | undefined,
+  sign: string | undefined,
+  isOven: boolean,
+): MeasuringSystem | null {
+  if (sign) {
     // Without a degree sign, "2 C" and "12 c" are cups.
-    if (!degrees && /^[cf]$/i.test(scale) && !(Number(low) >= 30)) return [];
-    return {
-      start: match.index,
-      end: match.index + all.length,
-      system: /^[f℉]/i.test(scale) ? 'us' : 'metric',
-      values: (high ? [low, high] : [low]).map(value =>
-        Number(value.replace(',', '.').replace('−', '-')),
-      ),
-      joiner,
-    };
+    if (!degrees && /^[cf]$/i.test(sign) && value < 30) return null;
+    return /^[f℉]/i.test(sign) ? 'us' : 'metric';
+  }
+  if (!degrees || !isOven || value < 100) return null;
+  // No oven is hotter than 300°C. Below that, only the language can tell.
+  if (value > 300) return 'us';
+  return /gra|és/i.test(degrees) ? 'metric' : null;
+}
+
+function findTemperatures(text: string, isOven: boolean) {
+  return [...text.matchAll(TEMPERATURE)].flatMap(match => {
+    const [all, low = '', joiner = '', high, degrees, sign] = match;
+    const value = Number(low.replace(',', '.').replace('−', '-'));
+    const system = scaleOf(value, degrees, sign, isOven);
+    const values = high ? [value, Number(high)] : [value];
+    return system
+      ? {
+          start: match.index,
+          end: match.index + all.length,
+          system,
+          values,
+          joiner,
+        }
+      : [];
   });
 }
 
@@ -48,11 +67,11 @@ function findTemperatures(text: string) {
  * and all others, such as meat's or sugar's, to the degree.
  */
 export function convertTemperatures(text: string, system: MeasuringSystem) {
-  const found = findTemperatures(text);
+  const isOven = OVEN.test(text);
+  const found = findTemperatures(text, isOven);
   const wanted = found.filter(temperature => temperature.system === system);
   const [convert, sign] =
     system === 'us' ? [toFahrenheit, '°F'] : [toCelsius, '°C'];
-  const isOven = OVEN.test(text);
 
   return found.reduceRight((result, { start, end, values, joiner }) => {
     const isGiven = wanted.some(

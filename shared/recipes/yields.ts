@@ -28,7 +28,10 @@ const BARE_NUMBER = pattern`^${NUMERAL}$`;
 const COUNTED_THING = pattern`^(\D{0,20}?(${NUMERAL}) )([^,;(]*[^,;( ])`;
 
 function servingsIn(text: string) {
-  const only = ONLY_SERVINGS.exec(text);
+  // "Makes 12" counts pieces.
+  const only = /^makes:? [\d\s–-]+$/i.test(text)
+    ? null
+    : ONLY_SERVINGS.exec(text);
   const [, low, high] =
     only ?? COUNT_OF_SERVINGS.exec(text) ?? SERVES_COUNT.exec(text) ?? [];
   const count = low ? numberValue(high ?? low) : 0;

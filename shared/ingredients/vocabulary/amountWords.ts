@@ -24,6 +24,11 @@ export const VAGUE_COUNTS = list(`
   a few, few, several, a couple of, a couple, couple of, some,
   einige, ein paar, quelques, unas, unos, qualche, alcune, alcuni, een paar, enkele, algumas, alguns`);
 
+/** After an article, they take its meaning of one away. */
+export const A_LITTLE = list(
+  'little, few, couple, wenig, bisschen, paar, beetje, poco',
+);
+
 /** What is taken from a counted fruit: "juice of 2 lemons". */
 export const FRUIT_PARTS = list(`
   juice, zest, rind, peel, seeds, leaves, stems, kernels, pulp, flesh, yolk, yolks, white, whites,

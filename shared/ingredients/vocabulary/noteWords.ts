@@ -29,3 +29,8 @@ export const DESCRIPTIONS = list(`
   plain, natural, organic, free-range, unwaxed, unsalted, salted, unsweetened, sweetened, unpeeled, unbleached,
   seedless, smoked, ground, fine, coarse, smooth, creamy, light, dark, strong, neutral, good-quality, high-quality,
   low-fat, full-fat, fat-free, nonfat, low-sodium, reduced-sodium, red, green, yellow, white, black, brown`);
+
+/** Further words that show a phrase with "or" in it to be a remark, and no list of foods. */
+export const NOT_CHOICES = list(
+  'or, and, either, any, homemade, store-bought, cut, on, in, add, use',
+);

@@ -1,6 +1,8 @@
+/** The word between a unit and its food: "une pincée de sel". */
+export type Link = 'of' | 'de' | "de/d'" | 'di';
+
 interface UnitNames {
-  /** The word between a unit and its food: "une pincée de sel". */
-  link: 'of' | 'de' | "de/d'" | 'di' | null;
+  link: Link | null;
   /** Each unit's id, with its spellings. */
   names: Record<string, string>;
 }

@@ -20,6 +20,7 @@ type Place = Part | 'opening';
 /** A text's lines, sorted into the parts of a recipe. Blank lines are kept. */
 export type Outline = Record<Place, string[]> & { facts: Facts };
 
+const BETWEEN_ITEMS = /[,;] (?![^()]{0,80}\))/;
 const HEADING_WITH_MORE = pattern`^[#* ]{0,7}(${anyOf(Object.values(PART_HEADINGS).flat())})\*{0,2}( ?:\*{0,2} ?| )(.+)$`;
 
 /** A heading, and what shares its line: "Ingredients (serves 4)", "Method: mix well". */
@@ -75,7 +76,7 @@ function sortByHeadings(lines: readonly string[]): Outline {
       place = heading.part;
       const isInlineList = place === 'ingredients' && !readFacts(heading.more);
       for (const item of isInlineList
-        ? heading.more.split(/[,;] /)
+        ? heading.more.split(BETWEEN_ITEMS)
         : [heading.more])
         add(item, place, false);
     }

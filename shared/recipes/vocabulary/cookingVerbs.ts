@@ -5,7 +5,7 @@ export const COOKING_VERBS = list(`
   add, arrange, bake, beat, blend, blitz, boil, bring, brush, chill, chop, combine, cook, cool, cover, cut, dice, divide,
   drain, fold, fry, grate, grease, grill, heat, knead, leave, let, marinate, mash, melt, mix, peel, place, pour,
   preheat, put, reduce, refrigerate, remove, rinse, roast, roll, rub, sauté, saute, season, serve, shake, sift, simmer, soak,
-  spread, sprinkle, steam, stir, strain, toss, transfer, wash, whisk,
+  soften, spread, sprinkle, steam, stir, strain, toss, transfer, wash, whisk,
 
   backen, braten, anbraten, erhitzen, geben, dazugeben, hinzufügen, kneten, kochen, aufkochen, köcheln, lassen, mischen,
   vermischen, rühren, verrühren, unterheben, schälen, schneiden, servieren, vorheizen, würzen, pürieren,

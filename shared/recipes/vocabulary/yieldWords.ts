@@ -10,7 +10,7 @@ export const SERVINGS = list(`
   serving, servings, serving(s), serve, serves, portion, portions, portion(s), person, persons, people, adults, guests, pax,
   portionen, portion(en), personen, pers., pers, personne, personnes, part, parts, couverts,
   ración, raciones, porción, porciones, persona, personas, comensales,
-  porzione, porzioni, persone, portie, porties, persoon, porção, porções, pessoa, pessoas, doses`);
+  porzione, porzioni, persone, portie, porties, persoon, porção, porções, pessoa, pessoas, doses, 人分, 人份`);
 
 /** Before any yield: "Makes 12 cookies". */
 export const MAKES = list(`

@@ -1,0 +1,193 @@
+import fc from 'fast-check';
+import { draftSchema } from '../schemas/recipe';
+import { RecipeTooLongError, tidyRecipe } from './tidyRecipe';
+
+/** Text of about `length` characters in which no word comes twice. */
+const distinctWords = (prefix, length) =>
+  Array.from(
+    { length: Math.ceil(length / 8) },
+    (_, at) => `${prefix}${10000 + at}z`,
+  ).join(' ');
+const wordsIn = value => new Set(JSON.stringify(value).match(/[a-z]\d{5}z/g));
+
+function expectWhole(raw) {
+  const draft = tidyRecipe(raw);
+  expect(draftSchema.safeParse(draft).error).toBeUndefined();
+  expect([...wordsIn(draft)].sort()).toEqual([...wordsIn(raw)].sort());
+  return draft;
+}
+
+test('finds headings, bullets and step numbers', () => {
+  const { ingredients, steps } = tidyRecipe({
+    ingredients: [
+      'Ingredients',
+      'For the pastry',
+      '• 200 g flour',
+      '',
+      'Custard:',
+      '3-5 eggs\n1 pint milk',
+    ],
+    steps: [
+      'Step 1: Rub in.',
+      '2',
+      { text: '2) Bake 1.5 hours.', section: 'Custard' },
+      { text: 'Cool.', section: 'Step 3' },
+    ],
+  });
+  expect(ingredients.map(({ name, section }) => [name, section])).toEqual([
+    ['flour', 'For the pastry'],
+    ['eggs', 'Custard'],
+    ['milk', 'Custard'],
+  ]);
+  expect(steps).toEqual([
+    { text: 'Rub in.', section: null },
+    { text: 'Bake 1.5 hours.', section: 'Custard' },
+    { text: 'Cool.', section: null },
+  ]);
+});
+
+test('keeps a heading that has nothing under it', () => {
+  expect(tidyRecipe({ steps: ['Bake.', 'Serve with:'] }).steps[1].text).toBe(
+    'Serve with:',
+  );
+});
+
+test('checks ingredients that the source has parsed', () => {
+  const { ingredients } = tidyRecipe({
+    ingredients: [
+      { name: ' salt ', quantity: 0, unit: '' },
+      { name: '', note: '2 leeks, sliced' },
+    ],
+  });
+  expect(ingredients).toMatchObject([
+    { quantity: null, unit: null, name: 'salt' },
+    { quantity: 2, name: 'leeks', note: 'sliced' },
+  ]);
+});
+
+test.each([
+  ['6', 6, null, false],
+  ['Serves 2', 2, null, false],
+  ['Für 6 Personen', 6, null, false],
+  [['8', '8 servings'], 8, null, false],
+  ['Serves 4-6', 6, 'Serves 4-6', false],
+  ['Serves 6 (makes 12 patties)', 6, 'Serves 6 (makes 12 patties)', false],
+  ['12 cookies', 4, '12 cookies', true],
+  [['12', '12 cookies'], 4, '12 cookies', true],
+  ['Makes 12', 4, 'Makes 12', true],
+  ['Makes 1.5 litres', 4, 'Makes 1.5 litres', true],
+  ['60 servings', 4, '60 servings', true],
+  ['0', 4, null, true],
+  [null, 4, null, true],
+])('reads the yield %j', (yieldText, servings, words, servingsAssumed) => {
+  expect(tidyRecipe({ yieldText })).toMatchObject({
+    servings,
+    yieldText: words,
+    servingsAssumed,
+  });
+});
+
+test('keeps as tips a time or a source that has no field to go in', () => {
+  expect(
+    tidyRecipe({
+      prepTime: '20 mins, plus overnight soaking',
+      totalTime: 'PT1H',
+      sourceUrl: 'Gran’s notebook',
+    }),
+  ).toMatchObject({
+    prepMin: 20,
+    cookMin: 40,
+    sourceUrl: null,
+    tips: 'Prep time: 20 mins, plus overnight soaking\n\nSource: Gran’s notebook',
+  });
+});
+
+describe('text over a limit', () => {
+  test('a title of 150 characters and an ingredient of 130 survive', () => {
+    const title = distinctWords('t', 150);
+    const draft = expectWhole({
+      title,
+      ingredients: [`2 cups ${distinctWords('i', 130)}`],
+    });
+    expect(draft.tips).toBe(title);
+    expect(draft.ingredients).toMatchObject([{ quantity: 2, unit: 'cups' }]);
+  });
+
+  test('more ingredients and steps than a recipe has room for survive', () => {
+    expectWhole({
+      ingredients: distinctWords('i', 3200).split(' '),
+      steps: distinctWords('s', 3200).split(' '),
+    });
+  });
+
+  test('survives in any field', () => {
+    const text = prefix =>
+      fc.nat(3000).map(length => distinctWords(prefix, length));
+    fc.assert(
+      fc.property(
+        fc.record({
+          title: text('t'),
+          yieldText: text('y'),
+          tips: text('p'),
+          ingredients: fc.tuple(
+            text('i'),
+            fc.record({
+              name: fc.constant('salt'),
+              unit: text('u'),
+              note: text('o'),
+              section: text('h'),
+            }),
+          ),
+          steps: fc.tuple(
+            text('s'),
+            fc.record({ text: fc.constant('Stir.'), section: text('k') }),
+          ),
+        }),
+        raw => void expectWhole(raw),
+      ),
+      { seed: 11, numRuns: 40 },
+    );
+  });
+
+  test('is refused only when no recipe could hold it', () => {
+    expect(() => tidyRecipe({ steps: [distinctWords('s', 400_000)] })).toThrow(
+      RecipeTooLongError,
+    );
+  });
+});
+
+test('makes a valid draft of any text', () => {
+  const text = fc.string({
+    unit: fc.oneof(
+      fc.constantFrom('\0', '\ud83d', '\n', ' ', ':', '-', '1', '.', '😀'),
+      fc.string({ unit: 'binary' }),
+    ),
+  });
+  fc.assert(
+    fc.property(
+      fc.record({
+        title: text,
+        servings: fc.oneof(text, fc.double()),
+        prepTime: fc.oneof(text, fc.double()),
+        ingredients: fc.array(
+          fc.oneof(
+            text,
+            fc.record({
+              name: text,
+              unit: text,
+              quantity: fc.double(),
+              quantityMax: fc.double(),
+            }),
+          ),
+        ),
+        steps: fc.array(fc.oneof(text, fc.record({ text, section: text }))),
+        tips: text,
+        sourceUrl: text,
+      }),
+      raw => {
+        expect(draftSchema.safeParse(tidyRecipe(raw)).error).toBeUndefined();
+      },
+    ),
+    { seed: 11, numRuns: 200 },
+  );
+});
