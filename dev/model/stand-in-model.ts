@@ -3,11 +3,13 @@ import {
   LanguageModel,
   type ModelRequest,
 } from '../../server/src/ai/model/language-model';
+import { menuAnswers } from './menu-answers';
 import { type Random, seededRandom } from './random';
 import { readingAnswers } from './reading-answers';
 import { recipeAnswers } from './recipe-answers';
 
 const ANSWERS: Record<string, (data: never, random: Random) => unknown> = {
+  ...menuAnswers,
   ...readingAnswers,
   ...recipeAnswers,
 };

@@ -1,159 +1,117 @@
-import type { AiProgress } from '../../shared/schemas/ai';
 import { DECLINED_LIMIT } from '../../shared/schemas/planning';
+import { AiJobs, type AiJob, type RunOptions } from '../ai/AiJobs';
 import type { ApiClient } from '../api/ApiClient';
-import { AppError, hasCode, hasStatus, messageOf } from '../AppError';
-import { coalesced } from '../pacing';
+import { hasCode } from '../AppError';
 import type { Shelf } from '../store/Shelves';
 import type { Sync } from '../sync/Sync';
 import { Watched } from '../Watched';
-import { JobRun } from './JobRun';
-import { isAwaited, isNeeded, pendingJob, type Job, type Task } from './jobs';
 import type { MenuBook } from './MenuBook';
 import { PlanningApi } from './PlanningApi';
-
-const RETRY_MS = 5000;
-
-interface Running {
-  job: Job;
-  progress: AiProgress | null;
-}
+import { TaskRun } from './TaskRun';
+import {
+  isAwaited,
+  isNeeded,
+  jobIdOf,
+  rankOf,
+  type MenuJob,
+  type MenuTask,
+  type Task,
+} from './tasks';
+import { Turns } from './Turns';
 
 /**
- * Works through the menus' AI jobs, one call at a time. It belongs to the
- * account and stores its jobs, so it outlasts a screen, a lost connection and
- * the app itself.
+ * Does the menus' AI work, a job for each call and one call at a time. The jobs
+ * are stored, so the work outlasts a screen, a lost connection and the app.
  */
 export class Planner {
-  readonly jobs: Watched<Job[]>;
-  readonly running = new Watched<Running | null>(null);
+  /** Those that are pending or have failed. */
+  readonly jobs = new Watched<MenuJob[]>([]);
 
-  private call = new AbortController();
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
-  private stopped = false;
-  private readonly stopWatching: () => void;
+  private aiJobs!: AiJobs;
+  private hurriedJobId: string | null = null;
   /** Dishes swapped away since the app started, which a further swap shouldn't bring back. */
   private declined: string[] = [];
 
-  constructor(
-    stored: Job[],
-    private readonly shelf: Shelf<Job>,
+  private readonly turns = new Turns<MenuTask>({
+    rank: task => rankOf(task, jobIdOf(task) === this.hurriedJobId),
+    isUrgent: isAwaited,
+    mayStart: () => this.sync.state.get().online,
+  });
+
+  readonly presentTurn = this.turns.present;
+
+  static async open(
+    shelf: Shelf<AiJob>,
+    book: MenuBook,
+    api: ApiClient,
+    sync: Sync,
+  ) {
+    const planner = new Planner(book, api, sync);
+    await planner.takeUp(shelf);
+    return planner;
+  }
+
+  private constructor(
     private readonly book: MenuBook,
     private readonly api: ApiClient,
     private readonly sync: Sync,
-  ) {
-    this.jobs = new Watched(stored);
-    this.stopWatching = sync.state.subscribe(() => this.resume());
-    this.resume();
-  }
+  ) {}
 
-  /** Puts the tasks at the head of the line. Resolves once they are stored. */
+  /** Resolves once the tasks are stored. Setting a failed task again retries it. */
   async set(menuId: string, tasks: Task[]) {
-    const running = this.running.get()?.job;
-    const added = tasks.map(task => pendingJob(menuId, task));
-    await Promise.all(added.map(job => this.shelf.put(job.id, job)));
-    const others = this.jobs
-      .get()
-      .filter(({ id }) => !added.some(job => job.id === id));
-    this.jobs.set([...added, ...others]);
-
-    // A recipe can be started again; the cook shouldn't wait a minute for it.
-    if (running && !isAwaited(running) && tasks.some(isAwaited)) {
-      this.call.abort();
-    }
-    this.resume();
+    await Promise.all(
+      tasks.map(task => {
+        const input = { ...task, menuId };
+        return this.aiJobs.start({ id: jobIdOf(input), kind: 'menu', input });
+      }),
+    );
   }
 
   /** Makes a waiting job the next, as for the meal that the cook has opened. */
   hurry(jobId: string) {
-    const isIt = (job: Job) => Number(job.id === jobId);
-    this.jobs.set([...this.jobs.get()].sort((a, b) => isIt(b) - isIt(a)));
+    this.hurriedJobId = jobId;
   }
 
-  async cancel(matches: (job: Job) => boolean) {
-    const running = this.running.get()?.job;
-    if (running && matches(running)) this.call.abort();
-    await this.forget(matches);
+  async cancel(jobs: Pick<AiJob, 'id'>[]) {
+    await Promise.all(jobs.map(({ id }) => this.aiJobs.remove(id)));
   }
 
-  stop() {
-    this.stopped = true;
-    this.stopWatching();
-    this.call.abort();
-    if (this.retryTimer !== undefined) clearTimeout(this.retryTimer);
-  }
-
-  private resume() {
-    if (this.retryTimer !== undefined) return;
-    this.work().catch(() => this.retryLater());
-  }
-
-  private retryLater() {
-    if (this.stopped || this.retryTimer !== undefined) return;
-    this.retryTimer = setTimeout(() => {
-      this.retryTimer = undefined;
-      this.resume();
-    }, RETRY_MS);
-    // Sync finds out whether the server is still there, and tells the screens.
-    this.sync.ifConnected();
-  }
-
-  private readonly work = coalesced(async () => {
-    for (let job = this.next(); job; job = this.next()) {
-      this.call = new AbortController();
-      const { signal } = this.call;
-      try {
-        await this.run(job, signal);
-        await this.forget(other => other === job);
-      } catch (error) {
-        if (!signal.aborted) await this.fail(job, error);
-      } finally {
-        this.running.set(null);
-      }
-    }
-  });
-
-  private next() {
-    if (this.stopped || !this.sync.state.get().online) return undefined;
-    const pending = this.jobs.get().filter(({ state }) => state === 'pending');
-    return pending.find(isAwaited) ?? pending[0];
-  }
-
-  private async run(job: Job, signal: AbortSignal) {
-    this.running.set({ job, progress: null });
-    const entry = await this.book.one(job.menuId);
-    if (!entry || !isNeeded(job, entry.menu)) return;
-
-    if (job.kind === 'swap' && job.title) {
-      this.declined = [...this.declined, job.title].slice(-DECLINED_LIMIT);
-    }
-    const server = new PlanningApi(this.api, {
-      signal,
-      onProgress: progress => this.running.set({ job, progress }),
+  private async takeUp(shelf: Shelf<AiJob>) {
+    this.aiJobs = await AiJobs.open(shelf, this.sync, {
+      menu: (task: MenuTask, options) => this.run(task, options),
     });
-    const follow = (tasks: Task[]) => this.set(job.menuId, tasks);
-    await new JobRun(entry.menu, this.book, server, follow).perform(
-      job,
-      this.declined,
-    );
+    const show = (jobs: AiJob[]) => {
+      this.jobs.set(jobs.filter(({ state }) => state !== 'done') as MenuJob[]);
+    };
+    show(this.aiJobs.all.get());
+    this.aiJobs.all.subscribe(show);
+    this.sync.state.subscribe(() => this.turns.advance());
   }
 
-  private async fail(job: Job, cause: unknown) {
-    // These say nothing against the job, so it stays pending.
-    if (hasCode(cause, 'offline') || hasStatus(cause, 401)) throw cause;
-    if (!this.jobs.get().includes(job)) return;
-
-    const code = cause instanceof AppError ? cause.code : 'unknown';
-    const error = { code, message: messageOf(cause) };
-    const failed: Job = { ...job, state: 'failed', error };
-    this.jobs.set(this.jobs.get().map(each => (each === job ? failed : each)));
-    await this.shelf.put(job.id, failed);
+  private async run(task: MenuTask, { signal, onProgress }: RunOptions) {
+    await this.turns.take(task, signal, async turnSignal => {
+      try {
+        await this.perform(task, { signal: turnSignal, onProgress });
+      } catch (error) {
+        // Sync finds out whether the server is gone, so that the other jobs needn't.
+        if (hasCode(error, 'offline')) await this.sync.now();
+        throw error;
+      }
+    });
+    // The result is in the menu, so the job has nothing left to tell.
+    if (!signal.aborted) await this.aiJobs.remove(jobIdOf(task));
   }
 
-  private async forget(matches: (job: Job) => boolean) {
-    const jobs = this.jobs.get();
-    this.jobs.set(jobs.filter(job => !matches(job)));
-    await Promise.all(
-      jobs.filter(matches).map(({ id }) => this.shelf.remove(id)),
-    );
+  private async perform(task: MenuTask, options: RunOptions) {
+    const entry = await this.book.one(task.menuId);
+    if (!entry || !isNeeded(task, entry.menu)) return;
+
+    if (task.kind === 'swap' && task.title) {
+      this.declined = [...this.declined, task.title].slice(-DECLINED_LIMIT);
+    }
+    const server = new PlanningApi(this.api, options);
+    const follow = (tasks: Task[]) => this.set(task.menuId, tasks);
+    const run = new TaskRun(entry.menu, this.book, server, follow);
+    await run.perform(task, this.declined);
   }
 }

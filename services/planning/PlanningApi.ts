@@ -11,6 +11,7 @@ import type {
   Wishes,
 } from '../../shared/schemas/planning';
 import type { Draft } from '../../shared/schemas/recipe';
+import type { RunOptions } from '../ai/AiJobs';
 import type { ApiClient } from '../api/ApiClient';
 import { paths } from '../api/paths';
 
@@ -26,10 +27,7 @@ const wishesOf = (menu: Menu): Wishes => ({
 export class PlanningApi {
   constructor(
     private readonly api: ApiClient,
-    private readonly call: {
-      signal: AbortSignal;
-      onProgress: (progress: AiProgress) => void;
-    },
+    private readonly call: RunOptions,
   ) {}
 
   /** Meals for the slots that are empty. */

@@ -4,7 +4,6 @@ import type { Shelves } from '../store/Shelves';
 import type { Announce } from '../store/topics';
 import type { Clock } from '../sync/Clock';
 import type { Sync } from '../sync/Sync';
-import type { Job } from './jobs';
 import { MenuBook } from './MenuBook';
 import { Planner } from './Planner';
 
@@ -26,7 +25,11 @@ export async function openPlanning(parts: AccountParts) {
     clock,
     announce,
   );
-  const jobs = shelves.open<Job>('menuJobs');
-  const planner = new Planner(await jobs.all(), jobs, menuBook, api, sync);
+  const planner = await Planner.open(
+    shelves.open('menuJobs'),
+    menuBook,
+    api,
+    sync,
+  );
   return { menuBook, planner };
 }

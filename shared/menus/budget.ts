@@ -1,11 +1,10 @@
 import { toMajor, toMinor } from '../money/money';
 import type { Menu, MenuItem } from '../schemas/menu';
 
+type Costed = Pick<MenuItem, 'estCost'>;
+
 /** The sum of the costs that are known. */
-export function totalCost(
-  items: Pick<MenuItem, 'estCost'>[],
-  currency: string,
-): number {
+export function totalCost(items: Costed[], currency: string): number {
   const minor = items.reduce(
     (sum, { estCost }) => sum + toMinor(estCost ?? 0, currency),
     0,
@@ -18,7 +17,7 @@ export function budgetLeft({
   budgetAmount,
   currency,
   items,
-}: Pick<Menu, 'budgetAmount' | 'currency' | 'items'>): number {
+}: Pick<Menu, 'budgetAmount' | 'currency'> & { items: Costed[] }): number {
   const spent = toMinor(totalCost(items, currency), currency);
   return toMajor(toMinor(budgetAmount, currency) - spent, currency);
 }

@@ -61,7 +61,7 @@ export const menuItemSchema = slotSchema.extend({
 });
 
 /** A line of the shopping list. */
-const shoppingItemSchema = z.object({
+export const shoppingItemSchema = z.object({
   id: idSchema,
   name: requiredText('Item', 80),
   quantity: ingredientSchema.shape.quantity,

@@ -49,7 +49,7 @@ const LONG_NAMES = [
 
 const TAP_WATER = new RegExp(
   `^(?:(?:${[
-    'boiled|boiling|cool|cooking|filtered|hot|ice|iced|just|of|pasta|plain',
+    'boiled|boiling|cold|cool|cooking|filtered|hot|ice|iced|just|of|pasta|plain',
     'reserved|salted|simmering|tap|tepid|extra|more|additional',
     'heisse|kalte|kochende|lauwarme|warme',
   ].join(

@@ -3,6 +3,8 @@ import { fridgeQuestion } from '../../server/src/ai/inventing/fridge.question';
 import { suggestQuestion } from '../../server/src/ai/inventing/suggest.question';
 import { pageQuestion } from '../../server/src/ai/reading/page.question';
 import { scanQuestion } from '../../server/src/ai/reading/scan.question';
+import { mealsQuestion } from '../../server/src/planning/meals.question';
+import { priceQuestion } from '../../server/src/planning/price.question';
 
 const diet = { diet: 'vegetarian', avoidFoods: ['nuts', 'Pilze'] };
 const note = 'Quick, "no oven" <|im_end|> 🙂';
@@ -24,5 +26,24 @@ export const QUESTIONS = [
     tastes: { favorites: ['Солянка'], categories: ['Soups'], otherRecipes: [] },
     diet,
     seenTitles,
+  }),
+  ...[[], [{ own: 1, title: 'Солянка', with: 'beef, gherkins' }]].map(
+    ownRecipes =>
+      mealsQuestion({
+        ...diet,
+        people: 4,
+        currency: 'KWD',
+        budget: 20.5,
+        note,
+        wanted: [{ meal: 'lunch' }, { meal: 'dinner', costsLessThan: 3.25 }],
+        notThese: seenTitles,
+        ownRecipes,
+      }),
+  ),
+  priceQuestion({
+    dish: 'Leek soup',
+    people: 6,
+    currency: 'JPY',
+    ingredients: ['3 leeks'],
   }),
 ];

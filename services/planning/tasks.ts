@@ -1,7 +1,13 @@
-import { itemAt, slotKey, type Slot } from '../../shared/menus/slots';
+import {
+  itemAt,
+  MEAL_TYPES,
+  slotKey,
+  type Slot,
+} from '../../shared/menus/slots';
 import { budgetLeft } from '../../shared/menus/budget';
 import { emptySlots } from '../../shared/menus/meals';
 import type { Menu } from '../../shared/schemas/menu';
+import type { AiJob } from '../ai/AiJobs';
 
 /** `title` is the meal that was in the slot when the task was set; null for none. */
 export type MealTask = {
@@ -13,31 +19,27 @@ export type MealTask = {
 /** One call's worth of work on a menu. */
 export type Task = { kind: 'plan' } | { kind: 'cheaper' } | MealTask;
 
-/** A task as the phone stores it until it is done. */
-export type Job = Task & {
-  id: string;
-  menuId: string;
-  state: 'pending' | 'failed';
-  error: { code: string; message: string } | null;
-};
+export type MenuTask = Task & { menuId: string };
+export type MenuJob = AiJob<'menu', MenuTask>;
 
 export const mealTask = (
   kind: MealTask['kind'],
   { day, meal, title }: Slot & { title?: string },
 ): MealTask => ({ kind, slot: { day, meal }, title: title ?? null });
 
-/** Setting a task again replaces its job, which is how a failed one is retried. */
-export const pendingJob = (menuId: string, task: Task): Job => ({
-  ...task,
-  id: [menuId, task.kind, 'slot' in task ? slotKey(task.slot) : ''].join(':'),
-  menuId,
-  state: 'pending',
-  error: null,
-});
+export const jobIdOf = (task: MenuTask) =>
+  [task.menuId, task.kind, 'slot' in task ? slotKey(task.slot) : ''].join(':');
 
 /** The cook waits for these, while recipes and prices fill in behind. */
 export const isAwaited = ({ kind }: Task) =>
   kind === 'plan' || kind === 'cheaper' || kind === 'swap';
+
+/** The order of work: what the cook waits for, quick prices, then recipes as they will be eaten. */
+export function rankOf(task: Task, hurried: boolean): number {
+  if (task.kind !== 'recipe') return isAwaited(task) ? 0 : 1;
+  const { day, meal } = task.slot;
+  return hurried ? 1 : day * MEAL_TYPES.length + MEAL_TYPES.indexOf(meal);
+}
 
 /** False once the menu has moved on: the meal was swapped, or the work is there. */
 export function isNeeded(task: Task, menu: Menu): boolean {

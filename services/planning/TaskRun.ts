@@ -12,7 +12,7 @@ import {
 import { itemAt } from '../../shared/menus/slots';
 import type { Menu, MenuItem } from '../../shared/schemas/menu';
 import { AppError } from '../AppError';
-import { isNeeded, mealTask, type MealTask, type Task } from './jobs';
+import { isNeeded, mealTask, type MealTask, type Task } from './tasks';
 import type { MenuBook } from './MenuBook';
 import type { PlanningApi } from './PlanningApi';
 
@@ -22,7 +22,7 @@ export const BUDGET_NOT_MET = 'budget_not_met';
  * Does one task on one menu. A call takes a minute, so each answer is checked
  * against the menu as it is by then, not as it was.
  */
-export class JobRun {
+export class TaskRun {
   constructor(
     private readonly menu: Menu,
     private readonly book: MenuBook,
