@@ -1,7 +1,7 @@
-import { HttpException } from '@nestjs/common';
+import { ApiError } from '../common/api-error';
 
 const failure = (statusCode: number, code: string, message: string) => () =>
-  new HttpException({ statusCode, code, message }, statusCode);
+  new ApiError(statusCode, code, message);
 
 export const notAWebLink = failure(
   400,

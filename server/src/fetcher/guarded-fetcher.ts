@@ -1,12 +1,12 @@
 import type { AgentOptions, IncomingMessage } from 'node:http';
 import type { Readable } from 'node:stream';
-import { HttpException } from '@nestjs/common';
 import axios, { type AxiosInstance } from 'axios';
 import {
   type RequestFilteringAgentOptions,
   RequestFilteringHttpAgent,
   RequestFilteringHttpsAgent,
 } from 'request-filtering-agent';
+import { ApiError } from '../common/api-error';
 import {
   addressNotPublic,
   imageTooLarge,
@@ -62,7 +62,7 @@ export class GuardedFetcher extends Fetcher {
       return await this.download(address.href, kind, stop);
     } catch (error) {
       signal?.throwIfAborted();
-      if (error instanceof HttpException) throw error;
+      if (error instanceof ApiError) throw error;
       throw wasStoppedByGuard(error) ? addressNotPublic() : siteUnreachable();
     } finally {
       clearTimeout(timer);

@@ -1,0 +1,29 @@
+import { type Document, DomHandler } from 'domhandler';
+import { Parser } from 'htmlparser2';
+
+// Browsers stop nesting at 512 too.
+const MAX_DEPTH = 512;
+const MAX_ELEMENTS = 100_000;
+
+/** Keeps what came before a limit, so that no page costs unbounded time or memory. */
+export function parseHtml(html: string): Document {
+  const handler = new BoundedHandler(() => parser.pause());
+  const parser: Parser = new Parser(handler);
+  parser.end(html);
+  return handler.root;
+}
+
+class BoundedHandler extends DomHandler {
+  private elements = 0;
+
+  constructor(private readonly stop: () => void) {
+    super();
+  }
+
+  override onopentag(name: string, attributes: Record<string, string>) {
+    super.onopentag(name, attributes);
+    if (++this.elements > MAX_ELEMENTS || this.tagStack.length > MAX_DEPTH) {
+      this.stop();
+    }
+  }
+}

@@ -1,0 +1,160 @@
+import {
+  type AnyNode,
+  type Element,
+  hasChildren,
+  isTag,
+  isText,
+} from 'domhandler';
+import { cleanLine } from '../../../../shared/text/cleanText';
+import { list } from '../../../../shared/text/patterns';
+
+/** One line of a page, as a reader sees it. */
+export interface Line {
+  text: string;
+  /** The element that the line's text starts in. */
+  element: Element | null;
+  /** The paragraph, list item or heading that holds it. */
+  block: Element | null;
+  /** Set off as headings are: by its tag, its class or bold type. */
+  standsOut: boolean;
+  isListItem: boolean;
+}
+
+const UNREAD = new Set(
+  list(`
+    button, figcaption, iframe, nav, noscript, script, select, style, svg,
+    template, textarea, title, video`),
+);
+const BLOCKS = new Set(
+  list(`
+    article, aside, blockquote, dd, details, div, dl, dt, fieldset, figure,
+    footer, form, h1, h2, h3, h4, h5, h6, header, hr, legend, li, main, ol, p,
+    pre, section, summary, table, td, th, tr, ul`),
+);
+const EMPHASIS = new Set(
+  list('b, h1, h2, h3, h4, h5, h6, legend, strong, summary, th, u'),
+);
+const HEADING_CLASS =
+  /head(?:ing|line)|sub-?head|title|group[-_]*(?:name|header)/i;
+const UNSEEN_CLASS = /sr-only|screen-reader|visually-?hidden/i;
+const BARE_AMOUNT = /^\p{N}[\p{N} .,/⁄–-]{0,12}[\p{L}.()]{0,12}$/u;
+
+/** A list item or table row in more pieces than this is layout, not one line. */
+const MAX_ROW_PIECES = 5;
+
+export const linesOf = (node: AnyNode): Line[] => new LineReader().read(node);
+
+export const textOf = (node: AnyNode | null): string =>
+  node
+    ? linesOf(node)
+        .map(line => line.text)
+        .join('\n')
+    : '';
+
+export const parentOf = ({ parent }: AnyNode) =>
+  parent && isTag(parent) ? parent : null;
+
+interface Setting {
+  block: Element | null;
+  standsOut: boolean;
+}
+
+class LineReader {
+  private readonly lines: Line[] = [];
+  private open: Line | null = null;
+  private rowsSeen = 0;
+
+  read(node: AnyNode): Line[] {
+    this.visit(node, { block: null, standsOut: false });
+    this.endLine();
+    return this.lines;
+  }
+
+  private visit(node: AnyNode, setting: Setting) {
+    if (isText(node)) {
+      this.addText(node.data, parentOf(node), setting);
+    } else if (isTag(node)) {
+      if (isRead(node)) this.visitElement(node, setting);
+    } else if (hasChildren(node)) {
+      for (const child of node.children) this.visit(child, setting);
+    }
+  }
+
+  private visitElement(element: Element, outer: Setting) {
+    const isBlock = BLOCKS.has(element.name);
+    if (isBlock || element.name === 'br') this.endLine();
+    else if (this.open && isSpacedByStyle(element)) this.open.text += ' ';
+
+    const [firstLine, rowsBefore] = [this.lines.length, this.rowsSeen];
+    const setting = isBlock
+      ? {
+          block: element,
+          standsOut: setsOff(element) || EMPHASIS.has(outer.block?.name ?? ''),
+        }
+      : { block: outer.block, standsOut: outer.standsOut || setsOff(element) };
+    for (const child of element.children) this.visit(child, setting);
+    if (!isBlock) return;
+
+    this.endLine();
+    if (this.rowsSeen === rowsBefore) this.joinIfRow(element, firstLine);
+  }
+
+  private addText(
+    text: string,
+    element: Element | null,
+    { block, standsOut }: Setting,
+  ) {
+    if (!this.open && !/\S/.test(text)) return;
+    this.open ??= {
+      text: '',
+      element,
+      block,
+      standsOut: true,
+      isListItem: block?.name === 'li',
+    };
+    this.open.text += text;
+    this.open.standsOut &&= standsOut || !/[\p{L}\p{N}]/u.test(text);
+  }
+
+  private endLine() {
+    const text = this.open && cleanLine(this.open.text);
+    if (this.open && text) this.lines.push({ ...this.open, text });
+    this.open = null;
+  }
+
+  /** An amount and a name in boxes of their own still read as one line. */
+  private joinIfRow(block: Element, firstLine: number) {
+    const first = this.lines[firstLine];
+    if (!first || this.lines.length - firstLine > MAX_ROW_PIECES) return;
+    const pieces = this.lines.slice(firstLine);
+    if (block.name !== 'li' && block.name !== 'tr' && !isAmountAndName(pieces))
+      return;
+
+    this.rowsSeen++;
+    this.lines.splice(firstLine, pieces.length, {
+      text: pieces.map(piece => piece.text).join(' '),
+      element: first.element,
+      block,
+      standsOut: pieces.every(piece => piece.standsOut),
+      isListItem: true,
+    });
+  }
+}
+
+const isRead = ({ name, attribs }: Element) =>
+  !UNREAD.has(name) && !UNSEEN_CLASS.test(attribs.class ?? '');
+
+const setsOff = ({ name, attribs }: Element) =>
+  EMPHASIS.has(name) || HEADING_CLASS.test(attribs.class ?? '');
+
+/** `<span class="unit">g</span><span class="food">rice</span>` is two words. */
+const isSpacedByStyle = ({ prev, attribs }: Element) =>
+  prev !== null && isTag(prev) && prev.attribs.class !== attribs.class;
+
+/** Pieces in boxes that are styled alike, such as "2 eggs" and "salt", are a list instead. */
+const isAmountAndName = (pieces: Line[]) =>
+  pieces.length > 1 &&
+  pieces.every(({ text }) => text.length <= 80) &&
+  pieces.some(({ text }) => BARE_AMOUNT.test(text)) &&
+  pieces.filter(({ text }) => /^\p{N}/u.test(text)).length === 1 &&
+  new Set(pieces.map(({ block }) => block?.attribs.class)).size > 1;

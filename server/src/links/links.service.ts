@@ -1,0 +1,53 @@
+import { Injectable } from '@nestjs/common';
+import type { CapturedDraft } from '../../../shared/schemas/recipe';
+import { type ModelCall, ModelService } from '../ai/model/model.service';
+import { PageReader } from '../ai/reading/page-reader.service';
+import { Fetcher } from '../fetcher/fetcher';
+import { openPage } from './page/page';
+import { draftWithoutModel, type Reading, readPage } from './page/read-page';
+
+const NOT_TEXT = /^(?:image|audio|video|font)\/|pdf|zip/i;
+
+@Injectable()
+export class LinksService {
+  constructor(
+    private readonly fetcher: Fetcher,
+    private readonly model: ModelService,
+    private readonly pageReader: PageReader,
+  ) {}
+
+  /** Null for a page without a recipe. */
+  async read(url: string, call: ModelCall): Promise<CapturedDraft | null> {
+    const fetched = await this.fetcher.fetch(url, {
+      kind: 'page',
+      signal: call.signal,
+    });
+    if (NOT_TEXT.test(fetched.contentType)) return null;
+
+    const reading = readPage(openPage(fetched));
+    const needsModel =
+      !reading.isMarkedUp && reading.text !== '' && this.model.available;
+    const draft = needsModel
+      ? await this.askModel(reading, call)
+      : draftWithoutModel(reading);
+    return (
+      draft && {
+        ...draft,
+        sourceType: 'link',
+        sourceUrl: url,
+        imageUrl: reading.recipe.imageUrl ?? null,
+      }
+    );
+  }
+
+  private async askModel(reading: Reading, call: ModelCall) {
+    try {
+      return await this.pageReader.readRecipeFromText(reading.text, call);
+    } catch (error) {
+      // A model that is down must not do worse than having none.
+      const draft = draftWithoutModel(reading);
+      if (!draft) throw error;
+      return draft;
+    }
+  }
+}

@@ -1,0 +1,100 @@
+import { type Facts, readFacts } from '../../../../shared/recipes/pasted/facts';
+import { plainText } from '../html/plain-text';
+import { type Line, textOf } from '../html/text-lines';
+import type { Page } from './page';
+import type { PageRecipe } from './page-recipe';
+import { shareAmong, wordsOf } from './words';
+
+const MAX_HEADLINES = 30;
+const MAX_LINES = 1500;
+const BEFORE_SITE_NAME = / [|–—·•»-] /;
+
+/** Fills in the title, picture, yield and times from the page, where its data has none. */
+export function completeFacts(data: PageRecipe, page: Page): PageRecipe {
+  const hasTimes = data.prepTime ?? data.cookTime;
+  const stated = data.yieldText && hasTimes ? {} : statedFacts(page.lines);
+  const times = hasTimes ? data : stated;
+  const title = data.title ? withoutSiteName(data.title, page) : titleOf(page);
+  const picture =
+    data.imageUrl ??
+    meta(page, 'og:image') ??
+    meta(page, 'twitter:image') ??
+    pictureOf(title, page);
+  return {
+    ...data,
+    title,
+    yieldText:
+      data.yieldText ??
+      [stated.servings, stated.yieldText].filter(text => text !== undefined),
+    prepTime: times.prepTime,
+    cookTime: times.cookTime,
+    totalTime: data.totalTime ?? times.totalTime,
+    imageUrl: picture && webAddress(picture, page.url),
+  };
+}
+
+function webAddress(link: string, base: string) {
+  const address = URL.parse(link, base)?.href;
+  return address?.startsWith('http') ? address : undefined;
+}
+
+function meta({ elements }: Page, property: string): string | undefined {
+  const tag = elements.find(
+    ({ name, attribs }) =>
+      name === 'meta' && (attribs.property ?? attribs.name) === property,
+  );
+  return plainText(tag?.attribs.content ?? '') || undefined;
+}
+
+const headlinesOf = ({ elements }: Page, tag: string) =>
+  elements
+    .filter(({ name }) => name === tag)
+    .slice(0, MAX_HEADLINES)
+    .map(element => plainText(textOf(element)))
+    .filter(Boolean);
+
+const sayTheSame = (one: string, other: string) =>
+  shareAmong(wordsOf(one), wordsOf(other)) +
+    shareAmong(wordsOf(other), wordsOf(one)) >
+  1.2;
+
+/** The headline that the tab's title repeats, since the first one may be the site's name. */
+function titleOf(page: Page): string {
+  const tab =
+    page.elements.find(({ name }) => name === 'title')?.firstChild ?? null;
+  const [named = ''] = (meta(page, 'og:title') ?? plainText(textOf(tab))).split(
+    BEFORE_SITE_NAME,
+  );
+  const headlines = headlinesOf(page, 'h1');
+  const repeated = [...headlines, ...headlinesOf(page, 'h2')].find(headline =>
+    sayTheSame(headline, named),
+  );
+  return repeated ?? headlines.at(-1) ?? named;
+}
+
+/** "Plum tart | The Back Burner" is "Plum tart", if that is the page's headline. */
+function withoutSiteName(title: string, page: Page): string {
+  const [start = title] = title.split(' | ');
+  return headlinesOf(page, 'h1').includes(start) ? start : title;
+}
+
+const pictureOf = (title: string, { elements }: Page) =>
+  elements.find(
+    ({ name, attribs }) =>
+      name === 'img' && sayTheSame(attribs.alt ?? '', title),
+  )?.attribs.src;
+
+/** A label and its value may be on one line, or on two. The first statement counts. */
+function statedFacts(lines: Line[]): Facts {
+  const found = lines.slice(0, MAX_LINES).flatMap(({ text }, at) => {
+    if (text.length > 100 || !/\d/.test(text)) return [];
+    const label = lines[at - 1]?.text ?? '';
+    const withLabel = /^\D{1,25}$/.test(label)
+      ? readFacts(`${label} ${text}`)
+      : null;
+    return (
+      withLabel ?? readFacts(text.replace(/^(?:ingr|zutaten)\S* /i, '')) ?? []
+    );
+  });
+  return found.reduce((earlier, facts) => ({ ...facts, ...earlier }), {});
+}

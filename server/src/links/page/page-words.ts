@@ -1,0 +1,66 @@
+import {
+  AFTER_THE_RECIPE,
+  PART_HEADINGS,
+  STEP_WORDS,
+} from '../../../../shared/recipes/vocabulary/headings';
+import { anyOf, list, pattern } from '../../../../shared/text/patterns';
+
+export type Part = keyof typeof PART_HEADINGS | 'other';
+
+/** Pages come in more languages, and head their lists more freely, than pasted text. */
+const PAGE_HEADINGS = {
+  ingredients: list(`
+    ingredients needed, zutatenliste, du brauchst, ingrediëntenlijst, dit heb je nodig, wat heb je nodig,
+    ingredienser, ingredience, ingrediente, składniki, hozzávalók, suroviny, sastojci, sestavine,
+    ainekset, malzemeler, υλικά, ингредиенты, інгредієнти, 材料, 食材, 用料, 재료`),
+  steps: list(`
+    instruction, direction, methods, preparation steps, step-by-step, step-by-step instructions,
+    how to cook, how to prepare, réalisation, so wird's gemacht, zo maak je het, bereiden, fremgangsmåde,
+    fremgangsmåte, framgangsmåte, sådan gør du, slik gjør du, gör så här, tillagning, przygotowanie,
+    elkészítés, elkészítése, postup, priprema, priprava, mod de preparare, valmistus, yapılışı,
+    hazırlanışı, εκτέλεση, приготовление, приготування, 作り方, 做法, 步骤, 만드는 법`),
+  other: list(`
+    equipment, tools, share, reader interactions, utensils, utensilien, ustensiles, matériel, partager`),
+};
+
+/** A heading may go on a little: "Ingredients (serves 4)", "Zutaten für 12 Stück". */
+const heading = (words: string[]) =>
+  new RegExp(
+    String.raw`^\P{L}{0,4}(?:the |les |la |recipe )?${anyOf(words)}(?:[^\p{L}\d]*| ?[(（].*|:? (?!.*\d ?(?:mi?n|h)).*\d.*| (?:for|pour|für|voor|para|de la recette))$`,
+    'iu',
+  );
+
+const HEADINGS: [Part, RegExp][] = [
+  [
+    'ingredients',
+    heading([...PART_HEADINGS.ingredients, ...PAGE_HEADINGS.ingredients]),
+  ],
+  ['steps', heading([...PART_HEADINGS.steps, ...PAGE_HEADINGS.steps])],
+  ['steps', /^how to (?:make|cook|prepare) [^.?]+$/i],
+  ['tips', heading(PART_HEADINGS.tips)],
+  [
+    'other',
+    pattern`^\W{0,4}(?:${anyOf(AFTER_THE_RECIPE)}(?![a-z])[^.]*|${anyOf(PAGE_HEADINGS.other)}(?: \S+){0,2}\W*)$`,
+  ],
+];
+
+const LONGEST_HEADING = 60;
+
+/** The part of a recipe that a line such as "Method" opens. */
+export const partHeadedBy = (text: string): Part | undefined =>
+  text.length <= LONGEST_HEADING
+    ? HEADINGS.find(([, words]) => words.test(text))?.[0]
+    : undefined;
+
+const CONTROL_LABELS = list(`
+  recipe, 1/2x, 0.5x, 1x, 2x, 3x, 4x, us, customary, imperial, metric, units, scale, original, print,
+  print recipe, save, save recipe, pin it, advertisement, cook mode, keep screen awake,
+  prevent your screen from going dark, add to shopping list, add to grocery list`);
+
+/** A line that belongs to the page's controls, not to the recipe. */
+export const CONTROLS = new RegExp(
+  String.raw`^(?:[^\p{L}\p{N}]|${anyOf(CONTROL_LABELS)})*$`,
+  'iu',
+);
+
+export const STEP_NUMBER = pattern`^${anyOf(STEP_WORDS)}? ?\d{1,2}(?: ?(?:/|of) ?\d+)?[.:)]?$`;

@@ -1,0 +1,62 @@
+import { findRecipeInText } from '../../../../shared/recipes/findRecipeInText';
+import { tidyRecipe } from '../../../../shared/recipes/tidyRecipe';
+import type { CapturedDraft } from '../../../../shared/schemas/recipe';
+import { cardNotes } from './card-notes';
+import { completeLists } from './complete-lists';
+import { headedRuns } from './headed-lists';
+import { readJsonLd } from './json-ld';
+import { readMicrodata } from './microdata';
+import type { Page } from './page';
+import { completeFacts } from './page-facts';
+import { isWhole, mergeRecipes, type PageRecipe } from './page-recipe';
+import { pickLists } from './pick-lists';
+import { namedRuns } from './recipe-card';
+
+const MAX_TEXT_LENGTH = 1_000_000;
+
+export interface Reading {
+  recipe: PageRecipe;
+  /** Data or card markup gave both lists, so nothing had to be guessed from headings. */
+  isMarkedUp: boolean;
+  /** The page as a reader sees it, title first. */
+  text: string;
+}
+
+export function readPage(page: Page): Reading {
+  const { lines } = page;
+  const data = mergeRecipes(readJsonLd(page), readMicrodata(page));
+  const named = namedRuns(lines);
+  const card = pickLists(named);
+  const shown = isWhole(card)
+    ? card
+    : mergeRecipes(card, pickLists(headedRuns(lines)));
+  const recipe = {
+    ...completeFacts(data, page),
+    ...completeLists(data, shown, lines),
+    tips: cardNotes(named.tips[0]),
+  };
+  return {
+    recipe,
+    isMarkedUp: isWhole(mergeRecipes(data, card)),
+    text: [recipe.title, ...lines.map(line => line.text)]
+      .join('\n')
+      .slice(0, MAX_TEXT_LENGTH),
+  };
+}
+
+/** The best that rules can do. Null unless the page has both ingredients and steps. */
+export function draftWithoutModel({
+  recipe,
+  text,
+}: Reading): CapturedDraft | null {
+  if (isWhole(recipe)) return tidyRecipe(recipe);
+  const found = findRecipeInText(text);
+  return (
+    found &&
+    tidyRecipe({
+      ...recipe,
+      ingredients: found.ingredients,
+      steps: found.steps,
+    })
+  );
+}

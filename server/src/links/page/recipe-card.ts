@@ -1,0 +1,59 @@
+import { type Element, isTag } from 'domhandler';
+import type { Line } from '../html/text-lines';
+import type { Part } from './page-words';
+
+/** The words that recipe plugins and themes use in their classes and ids. */
+const PART_NAMES: [Part, RegExp][] = [
+  [
+    'other',
+    /nutri|comment|related|share|social|newsletter|advert|equipment|utensil|tooltip|caption|breadcrumb/i,
+  ],
+  ['tips', /(?:recipes?|create|card)[-_]*(?:notes|tips)/i],
+  ['ingredients', /ingredi|zutaten/i],
+  [
+    'steps',
+    /instruction|direction|method|preparation|procedure|(?<![a-z])steps?(?![a-z])|zubereitung|bereiding/i,
+  ],
+];
+
+export type Runs = Record<Part, Line[][]>;
+
+/** The runs of lines that the page's markup names as a part of a recipe. */
+export function namedRuns(lines: Line[]): Runs {
+  const known = new Map<Element, Part | undefined>();
+  const partOf = (element: Element | null): Part | undefined => {
+    if (!element || /^(?:html|body|main|article)$/.test(element.name))
+      return undefined;
+    if (!known.has(element)) {
+      const outer = partOf(
+        element.parent && isTag(element.parent) ? element.parent : null,
+      );
+      known.set(element, partNamedBy(element) ?? outer);
+    }
+    return known.get(element);
+  };
+
+  const runs: Runs = { ingredients: [], steps: [], tips: [], other: [] };
+  let open: Part | undefined;
+  let between: Line[] = [];
+  for (const line of lines) {
+    const part = partOf(line.block) ?? partOf(line.element);
+    if (part === 'other') continue;
+    if (!part) {
+      between.push(line);
+      continue;
+    }
+    // One unnamed line inside a list is its next heading.
+    if (part === open && between.length <= 1)
+      runs[part].at(-1)?.push(...between, line);
+    else runs[part].push([line]);
+    open = part;
+    between = [];
+  }
+  return runs;
+}
+
+function partNamedBy({ attribs }: Element): Part | undefined {
+  const names = `${attribs.class ?? ''} ${attribs.id ?? ''}`;
+  return PART_NAMES.find(([, words]) => words.test(names))?.[0];
+}

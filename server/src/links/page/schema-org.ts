@@ -1,0 +1,125 @@
+import { plainLines, plainText } from '../html/plain-text';
+import {
+  firstText,
+  isObject,
+  type JsonObject,
+  listOf,
+  textsOf,
+} from './json-values';
+import type { Entry, PageRecipe } from './page-recipe';
+
+const MAX_NESTING = 20;
+const LONGEST_STEP_NAME = 100;
+
+export const hasType = (node: JsonObject, type: string) =>
+  listOf(node['@type']).some(
+    name =>
+      typeof name === 'string' &&
+      name.split(/[/:]/).at(-1)?.toLowerCase() === type.toLowerCase(),
+  );
+
+/** Every object in the data, outermost first. */
+export function nodesIn(data: unknown, depth = 0): JsonObject[] {
+  if (typeof data !== 'object' || data === null || depth > MAX_NESTING)
+    return [];
+  const inner = Object.values(data).flatMap(value => nodesIn(value, depth + 1));
+  return isObject(data) ? [data, ...inner] : inner;
+}
+
+/** Reads a schema.org Recipe. `graph` holds the nodes that it may point at by id. */
+export function readSchemaRecipe(
+  recipe: JsonObject,
+  graph: JsonObject[] = [],
+): PageRecipe {
+  const yieldText = textsOf(recipe.recipeYield ?? recipe.yield);
+  return {
+    title: firstText(recipe.name) ?? firstText(recipe.headline),
+    ingredients: ingredientsOf(
+      recipe.recipeIngredient ?? recipe.recipeIngredients ?? recipe.ingredients,
+    ),
+    steps: stepsOf(recipe.recipeInstructions ?? recipe.step),
+    yieldText: yieldText.length > 0 ? yieldText : undefined,
+    prepTime: firstText(recipe.prepTime),
+    cookTime: firstText(recipe.cookTime),
+    totalTime: firstText(recipe.totalTime),
+    imageUrl: imagesOf(recipe.image ?? recipe.thumbnailUrl, graph)[0],
+  };
+}
+
+function ingredientsOf(field: unknown): Entry[] {
+  const items = listOf(field).map(item =>
+    isObject(item)
+      ? textsOf([
+          item.value ?? item.amount,
+          item.unitText,
+          item.name ?? item.text,
+        ]).join(' ')
+      : String(item),
+  );
+  // A line break divides a lone string, but is only layout inside a list's item.
+  const lines =
+    items.length === 1 ? items.flatMap(plainLines) : items.map(plainText);
+  return lines.filter(Boolean).map(text => ({ text, section: null }));
+}
+
+function stepsOf(
+  field: unknown,
+  outerSection: string | null = null,
+  depth = 0,
+): Entry[] {
+  let section = outerSection;
+  return listOf(field).flatMap(item => {
+    if (typeof item === 'string')
+      return plainLines(item).map(text => ({ text, section }));
+    if (!isObject(item) || depth > MAX_NESTING) return [];
+
+    const children = listOf(item.itemListElement ?? item.item);
+    if (!hasType(item, 'HowToSection')) {
+      const content =
+        children.length > 0
+          ? children
+          : item.text || item.description || item.name;
+      return withName(
+        stepsOf(content, section, depth + 1),
+        firstText(item.name),
+      );
+    }
+    const heading = firstText(item.name) ?? firstText(item.text) ?? null;
+    // A section with nothing inside it heads the steps that follow it.
+    if (children.length === 0) section = heading;
+    return stepsOf(children, heading, depth + 1);
+  });
+}
+
+/** A step's name is mostly its number or its own first words, but some are real titles. */
+function withName(steps: Entry[], name = ''): Entry[] {
+  const [first, ...rest] = steps;
+  const start = (text: string) =>
+    text.toLowerCase().replace(/\P{L}/gu, '').slice(0, 20);
+  if (
+    !first ||
+    name.length > LONGEST_STEP_NAME ||
+    start(first.text).startsWith(start(name)) ||
+    /\d\W*$/.test(name)
+  )
+    return steps;
+  return first.section
+    ? [
+        { ...first, text: `${name.replace(/[.:]$/, '')}: ${first.text}` },
+        ...rest,
+      ]
+    : steps.map(({ text }) => ({ text, section: name }));
+}
+
+export function imagesOf(field: unknown, graph: JsonObject[] = []): string[] {
+  const addressOf = (image?: JsonObject) => image?.url ?? image?.contentUrl;
+  const withId = (id: unknown) =>
+    graph.find(node => id && node['@id'] === id && addressOf(node));
+  return listOf(field).flatMap(image =>
+    textsOf(
+      isObject(image)
+        ? (addressOf(image) ?? addressOf(withId(image['@id'])))
+        : image,
+    ),
+  );
+}
