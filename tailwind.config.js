@@ -1,5 +1,10 @@
 const defaults = require('tailwindcss/defaultTheme');
-const { GUTTER, PAGE_WIDTH, TOUCH_TARGET } = require('./theme/measures');
+const {
+  GUTTER,
+  LARGE_TYPE_GROWTH,
+  PAGE_WIDTH,
+  TOUCH_TARGET,
+} = require('./theme/measures');
 const { palettes } = require('./theme/palette');
 
 const mapEntries = (object, change) =>
@@ -15,6 +20,11 @@ const inPixels = scale =>
     size.endsWith('rem') ? `${parseFloat(size) * 16}px` : size,
   ]);
 const type = (size, lineHeight) => [`${size / 16}rem`, `${lineHeight / 16}rem`];
+// A phone caps large type through `maxFontSizeMultiplier`, which a browser ignores.
+const largeType = (...sizes) =>
+  process.env.NATIVEWIND_OS
+    ? type(...sizes)
+    : sizes.map(size => `min(${size / 16}rem, ${size * LARGE_TYPE_GROWTH}px)`);
 
 /** @type {import('tailwindcss').Config} */
 module.exports = {
@@ -33,10 +43,10 @@ module.exports = {
       base: type(15, 22),
       md: type(16, 22),
       lg: type(18, 24),
-      xl: type(22, 28),
-      '2xl': type(24, 36),
-      '3xl': type(28, 34),
-      '4xl': type(34, 40),
+      xl: largeType(22, 28),
+      '2xl': largeType(24, 36),
+      '3xl': largeType(28, 34),
+      '4xl': largeType(34, 40),
     },
     extend: {
       colors: mapEntries(palettes.light, ([name]) => [name, `var(--${name})`]),

@@ -9,10 +9,12 @@ import Animated, {
   useDerivedValue,
   withSpring,
 } from 'react-native-reanimated';
+import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { Icon, type Glyph } from '../components/base/Icon';
 import { Text } from '../components/base/Text';
 import { Touchable } from '../components/base/Touchable';
 import { shadows } from '../theme/shadows';
+import { usePalette } from '../theme/usePalette';
 import type { TabParams } from './types';
 
 const ICONS: Record<keyof TabParams, Glyph> = {
@@ -45,9 +47,10 @@ export function TabCapsule({
   return (
     <View
       pointerEvents="box-none"
-      className="absolute inset-x-gutter items-center"
-      style={{ bottom: Math.max(insets.bottom, 12) }}
+      className="absolute inset-x-0 bottom-0 items-center px-gutter pt-6"
+      style={{ paddingBottom: Math.max(insets.bottom, 12) }}
     >
+      <Fade />
       <View
         className="w-full max-w-dialog rounded-[32px] border border-separator bg-surface p-1.5"
         style={shadows.floating}
@@ -94,6 +97,24 @@ export function TabCapsule({
           })}
         </View>
       </View>
+    </View>
+  );
+}
+
+/** Lets the page fade out under the capsule. */
+function Fade() {
+  const { canvas } = usePalette();
+  return (
+    <View aria-hidden pointerEvents="none" className="absolute inset-0">
+      <Svg width="100%" height="100%">
+        <Defs>
+          <LinearGradient id="fade" x1="0" y1="0" x2="0" y2="1">
+            <Stop offset={0} stopColor={canvas} stopOpacity={0} />
+            <Stop offset={0.6} stopColor={canvas} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill="url(#fade)" />
+      </Svg>
     </View>
   );
 }

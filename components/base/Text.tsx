@@ -1,6 +1,7 @@
 import { clsx } from 'clsx';
 import { Text as NativeText, type TextProps } from 'react-native';
 import { textClass, type Tone } from '../../theme/classes';
+import { LARGE_TYPE_GROWTH } from '../../theme/measures';
 
 const VARIANTS = {
   hero: ['font-display text-4xl tracking-[-0.5px]', 'strong'],
@@ -18,6 +19,8 @@ const VARIANTS = {
   overline: ['font-action text-xs uppercase tracking-[0.8px]', 'muted'],
 } satisfies Record<string, [string, Tone]>;
 
+const LARGE = new Set(['hero', 'title', 'headline', 'reading']);
+
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;
   tone?: Tone;
@@ -33,6 +36,7 @@ export function Text({ variant = 'body', tone, className, ...rest }: Props) {
         textClass[tone ?? usualTone],
         className,
       )}
+      maxFontSizeMultiplier={LARGE.has(variant) ? LARGE_TYPE_GROWTH : undefined}
       {...rest}
     />
   );

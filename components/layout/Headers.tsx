@@ -15,7 +15,7 @@ interface Props {
 
 export function TabHeader({ title, subtitle, children }: Props) {
   return (
-    <View className="min-h-[72px] flex-row flex-wrap items-center justify-between gap-x-2 px-gutter pb-3 pt-4">
+    <View className="min-h-[72px] flex-row flex-wrap items-center justify-between gap-2 px-gutter pb-3 pt-4">
       <View className="max-w-full">
         <Text role="heading" variant="title">
           {title}

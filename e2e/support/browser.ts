@@ -12,6 +12,7 @@ const executablePath = process.env.CHROMIUM_PATH ?? onPath;
 export const launchOptions = {
   ...(executablePath ? { executablePath } : { channel: 'chrome' }),
   args: [
+    '--font-render-hinting=none',
     '--use-fake-device-for-media-stream',
     // Whatever a test does, the browser reaches loopback alone.
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
