@@ -67,12 +67,16 @@ export function recipeOf(dish: Dish, servings: number, diet: Diet): Invention {
   };
 }
 
-/** A style's first ingredient is the one that it can't do without. */
-export const suits = ({ title, style, foods }: Dish, diet: Diet) =>
-  !findForbidden(
-    [title, style.base[0]!, ...foods.map(food => food.name)],
+/** A style's first ingredient is the one that it can't do without, unless that is just an onion. */
+export function suits({ title, style, foods }: Dish, diet: Diet) {
+  const essential = style.base
+    .slice(0, 1)
+    .filter(line => !mentions(line, 'onion'));
+  return !findForbidden(
+    [title, ...essential, ...foods.map(food => food.name)],
     diet,
   );
+}
 
 /** The lunches and dinners that a cook can eat. */
 export const dishesFor = (diet: Diet) =>

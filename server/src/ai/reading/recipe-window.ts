@@ -1,5 +1,5 @@
 import { foldText } from '../../../../shared/search/foldText';
-import { estimateDataTokens } from '../model/tokens';
+import { estimateDataTokens, takeWithin } from '../model/tokens';
 
 // Long enough for a step, short enough that no line outgrows the window.
 const LINE = /\S.{0,400}(?=\s|$)|\S{1,400}/gu;
@@ -11,8 +11,11 @@ const AMOUNT =
 const COOKING =
   /\d ?(min|°|мин|分)|\b(preheat|stir|whisk|simmer|bake|boil|fry|chop|drain|season|oven|\w*ofen|\w*ruhren|\w*braten|melang|cuire|horno|mezcl|forno|mescol|roer|mistur)/;
 
+// Shares of the room. Most goes forward, since steps are harder to spot than ingredients.
+const CORE_SHARE = 0.2;
+const FORWARD_SHARE = 0.9;
+
 interface Line {
-  text: string;
   tokens: number;
   score: number;
 }
@@ -23,14 +26,19 @@ interface Line {
  * after a long story and before the comments.
  */
 export function recipeWindow(pageText: string, room: number): string[] {
-  const [title, ...lines] = (pageText.match(LINE) ?? []).map(weigh);
-  if (!title || title.tokens > room) return [];
-  const stretch = bestStretch(lines, room - title.tokens);
-  return [title, ...stretch].map(({ text }) => text);
+  const [title = '', ...lines] = pageText.match(LINE) ?? [];
+  const left = room - estimateDataTokens(title);
+  const core = densestStart(lines.map(weigh), left * CORE_SHARE);
+  const after = takeWithin(lines.slice(core), left * FORWARD_SHARE);
+  const before = takeWithin(
+    lines.slice(0, core).reverse(),
+    left - estimateDataTokens(after),
+  );
+  return [title, ...before.reverse(), ...after];
 }
 
 function weigh(text: string): Line {
-  return { text, tokens: estimateDataTokens(text) + 1, score: scoreOf(text) };
+  return { tokens: estimateDataTokens(text) + 1, score: scoreOf(text) };
 }
 
 function scoreOf(line: string): number {
@@ -40,22 +48,18 @@ function scoreOf(line: string): number {
   return COOKING.test(text) ? 1 : 0;
 }
 
-function bestStretch(lines: Line[], room: number): Line[] {
-  let best: [start: number, end: number][] = [];
-  let bestScore = -1;
+/** Where the stretch of `room` tokens with the highest score starts. */
+function densestStart(lines: Line[], room: number): number {
+  let best = { start: 0, score: 0 };
   let [start, tokens, score] = [0, 0, 0];
-
-  lines.forEach((line, index) => {
+  for (const line of lines) {
     tokens += line.tokens;
     score += line.score;
     for (; tokens > room; start += 1) {
       tokens -= lines[start]!.tokens;
       score -= lines[start]!.score;
     }
-    if (score > bestScore) [best, bestScore] = [[], score];
-    if (score === bestScore) best.push([start, index + 1]);
-  });
-
-  // Of equal stretches take a late one: steps that we can't spot follow the ingredients.
-  return lines.slice(...(best[Math.floor(best.length * 0.75)] ?? []));
+    if (score > 0 && score >= best.score) best = { start, score };
+  }
+  return best.start;
 }
