@@ -44,8 +44,12 @@ async function setUpRequestRole(runner: QueryRunner): Promise<string> {
         CREATE ROLE ${role} NOLOGIN;
         GRANT ${role} TO CURRENT_USER;
       END IF;
-    EXCEPTION WHEN duplicate_object OR unique_violation THEN
-      -- A server on another database of the cluster made it just now.
+    EXCEPTION
+      WHEN duplicate_object OR unique_violation THEN
+        -- A server on another database of the cluster made it just now.
+      WHEN insufficient_privilege THEN
+        RAISE 'An administrator must run: CREATE ROLE ${role}; GRANT ${role} TO %;',
+          quote_ident(current_user);
     END $$;
 
     GRANT USAGE ON SCHEMA public TO ${role};
