@@ -8,8 +8,8 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
 import { Banner } from '../../components/states/Banner';
+import { useAccount } from '../../contexts/AccountContext';
 import { useRecipeList } from '../../hooks/recipes/useRecipeList';
-import { useRefresh } from '../../hooks/sync/useRefresh';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useUnsentChanges } from '../../hooks/sync/useUnsentChanges';
 import { useStack } from '../../navigation/types';
@@ -20,9 +20,10 @@ import { RefusedChange } from './RefusedChange';
 const MOST_ROWS = 30;
 
 export function SyncStatusScreen() {
-  const { brief, ...banner } = describeStatus(useSyncStatus());
+  const { sync } = useAccount();
+  const status = useSyncStatus();
+  const { brief, ...banner } = describeStatus(status);
   const { data: changes = [] } = useUnsentChanges();
-  const { refreshing, refresh } = useRefresh();
   const refused = changes.filter(change => change.refusal !== null);
 
   return (
@@ -31,9 +32,9 @@ export function SyncStatusScreen() {
       footer={
         <Button
           label="Sync now"
-          busy={refreshing}
+          busy={status.syncing}
           busyLabel="Syncing…"
-          onPress={refresh}
+          onPress={sync.now}
         />
       }
     >

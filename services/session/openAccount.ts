@@ -123,7 +123,6 @@ export async function openAccount(
     /** Whether the collection has ever been pulled whole. */
     isLoaded: () => mirror.state.loaded,
     async close() {
-      planner.stop();
       stopWatching();
       sync.stop();
       await Promise.all([mirrored.close(), local.close()]);
