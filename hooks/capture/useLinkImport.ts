@@ -2,14 +2,13 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { newId } from '../../services/newId';
 import { pickLink } from '../../shared/links/pickLink';
+import { linkRequestSchema } from '../../shared/schemas/link';
 import type { CapturedDraft } from '../../shared/schemas/recipe';
 import { useAiJob } from './useAiJob';
 
-const NOT_A_LINK = 'Enter a link that starts with http:// or https://';
-
 /** Text that was shared or pasted shrinks to the link in it. */
 const linkOrText = (text: string) =>
-  (/\S\s+\S|\Shttps?:/.test(text) && pickLink(text)) || text;
+  (/\S\s+\S/.test(text) && pickLink(text)) || text;
 
 export function useLinkImport(
   opened: { url?: string; jobId?: string },
@@ -36,10 +35,10 @@ export function useLinkImport(
   useEffect(() => () => leave(), []);
 
   function submit(again: boolean) {
-    const url = pickLink(text);
-    if (!url) return setProblem(NOT_A_LINK);
+    const { data, error } = linkRequestSchema.safeParse({ url: text });
+    if (error) return setProblem(error.issues[0]?.message);
     Keyboard.dismiss();
-    return start({ url, again });
+    return start({ ...data, again });
   }
 
   return {

@@ -27,7 +27,7 @@ export interface Script {
 
 const PIECES = /[^]{1,24}/gu;
 
-/** Gives each request the first script that fits it. */
+/** Gives each request the first script that fits it. With none, it is unreachable. */
 export class ScriptedModel extends LanguageModel {
   readonly contextTokens: number;
   readonly parallelCalls: number;
@@ -73,7 +73,7 @@ export class ScriptedModel extends LanguageModel {
         task === request.task && data.includes(when),
     );
     const script = this.scripts[index];
-    if (!script) throw new Error(`No script for a "${request.task}" request`);
+    if (!script) throw modelError('model_unreachable');
     if (!script.repeat) this.scripts.splice(index, 1);
     return script;
   }

@@ -9,14 +9,32 @@ import {
   DishRequestDto,
   FridgeRequestDto,
   IdeasDto,
+  ScanRequestDto,
   SuggestRequestDto,
 } from './dto/ai.dto';
 import { Inventor } from './inventing/inventor.service';
+import { NoteReader } from './reading/note-reader.service';
 
 @Controller('ai')
 @RateLimit({ limit: 300, minutes: 60 })
 export class AiController {
-  constructor(private readonly inventor: Inventor) {}
+  constructor(
+    private readonly notes: NoteReader,
+    private readonly inventor: Inventor,
+  ) {}
+
+  @Post('scan')
+  @LongCall()
+  @ApiOkResponse({ type: AiDraftDto })
+  scan(
+    @CurrentUserId() userId: string,
+    @Body() { mediaId }: ScanRequestDto,
+    @Res() response: Response,
+  ) {
+    return answerLongCall(response, call =>
+      this.notes.read(mediaId, { ...call, userId }),
+    );
+  }
 
   @Post('fridge')
   @LongCall()

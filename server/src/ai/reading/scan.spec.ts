@@ -1,0 +1,88 @@
+import sharp from 'sharp';
+import { isUpright, picture, uploadPhoto } from '../../../test/pictures';
+import { startTestServer } from '../../../test/test-server';
+
+const NOTE = {
+  title: 'Bolo de fubá',
+  cookTime: '40 minutos',
+  ingredients: ['3 ovos', 'Cobertura:', '2 colheres de sopa de açúcar [?]'],
+  steps: ['1. Misturar tudo.', '2. Levar ao forno.'],
+};
+
+let server, model, cook;
+beforeAll(async () => {
+  server = await startTestServer();
+  model = server.model;
+  cook = await server.signUp();
+});
+beforeEach(() => model.reset());
+afterAll(() => server.close());
+
+async function scan(bytes?) {
+  const { id, url } = await uploadPhoto(cook, bytes);
+  const { body } = await cook
+    .post('/ai/scan')
+    .set('Accept-Language', 'en-GB')
+    .send({ mediaId: id });
+  return { body, url };
+}
+
+test('a note becomes a draft in its own language, with the photo as its source only', async () => {
+  model.script({ answer: NOTE });
+  const { body, url } = await scan();
+
+  expect(body).toMatchObject({
+    title: 'Bolo de fubá',
+    servingsAssumed: true,
+    cookMin: 40,
+    ingredients: [
+      { quantity: 3, name: 'ovos', section: null },
+      { quantity: 2, unit: 'colheres de sopa', section: 'Cobertura' },
+    ],
+    steps: [{ text: 'Misturar tudo.' }, { text: 'Levar ao forno.' }],
+    sourceType: 'scan',
+    sourceImageUrl: url,
+    photoUrl: null,
+  });
+  expect(JSON.stringify(body.ingredients[1])).toContain('?');
+  expect(model.requests[0].instructions).toContain('Never translate');
+});
+
+test('the model gets upright pixels of a photo stored sideways', async () => {
+  const upright = await picture().png().toBuffer();
+  const sideways = sharp(upright).rotate(270).withMetadata({ orientation: 6 });
+  model.script({ answer: NOTE });
+  await scan(await sideways.jpeg().toBuffer());
+
+  const [{ image }] = model.requests;
+  const { format, orientation } = await sharp(image).metadata();
+  expect([format, orientation]).toEqual(['jpeg', undefined]);
+  expect(await isUpright(image)).toBe(true);
+});
+
+test('a large photo shrinks to leave the answer room in the context', async () => {
+  model.script({ answer: NOTE });
+  await scan(await picture(2000, 1500).jpeg().toBuffer());
+
+  const { width, height } = await sharp(model.requests[0].image).metadata();
+  expect((width * height) / 28 ** 2).toBeLessThan(2600);
+  expect(width).toBeGreaterThan(1500);
+});
+
+test.each([{ none: true }, { title: 'Cake', ingredients: [], steps: [' '] }])(
+  'an unreadable note gives no recipe (%#)',
+  async answer => {
+    model.script({ answer });
+    expect((await scan()).body).toEqual({
+      statusCode: 422,
+      code: 'note_unreadable',
+      message: "Couldn't read this note, please type it in",
+    });
+  },
+);
+
+test('another cook’s photo never reaches the model', async () => {
+  const { id } = await uploadPhoto(await server.signUp());
+  await cook.post('/ai/scan').send({ mediaId: id }).expect(404);
+  expect(model.requests).toEqual([]);
+});
