@@ -13,4 +13,6 @@ const config = mergeConfig(getDefaultConfig(__dirname), {
 module.exports = withNativeWind(config, {
   input: './global.css',
   inlineRem: 16,
+  // Left on, it rewrites tsconfig.json.
+  disableTypeScriptGeneration: true,
 });

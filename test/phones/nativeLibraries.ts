@@ -53,9 +53,10 @@ export function checkCodegen(
       path.join(folderOf(library), 'package.json'),
       'utf8',
     );
-    const spec = JSON.parse(manifest).codegenConfig?.name;
+    const { codegenConfig } = JSON.parse(manifest);
+    if (!codegenConfig || codegenConfig.includesGeneratedCode) continue;
     assert.ok(
-      !spec || generated.includes(spec),
+      generated.includes(codegenConfig.name),
       `Codegen wrote nothing for ${library}`,
     );
   }
