@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { join } from 'node:path';
 import { createServer } from '../server/src/create-server';
-import { realParts } from '../server/src/outside-parts';
+import { realParts } from '../server/src/real-parts';
 import { readSettings } from '../server/src/settings/settings';
 import { ensureDevDatabase } from './database';
 import { ConsoleMailer } from './mailer';

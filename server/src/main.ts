@@ -1,6 +1,6 @@
 import { Logger } from '@nestjs/common';
 import { createServer } from './create-server';
-import { realParts } from './outside-parts';
+import { realParts } from './real-parts';
 import { readSettings } from './settings/settings';
 
 async function start() {

@@ -1,7 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { join } from 'node:path';
-import sharp from 'sharp';
 import { apiClient, pull, signUp } from '../../server/test/cooks';
+import { uploadPhoto } from '../../server/test/pictures';
 import { onServer } from '../../server/test/postgres';
 import {
   afterThisTest,
@@ -59,14 +59,7 @@ test('a backup by the documented steps restores whole under another owner, and p
 
   const before = await newServer(original.settings);
   const [cook, stranger] = [await signUp(before.url), await signUp(before.url)];
-  const picture = await sharp({
-    create: { width: 8, height: 8, channels: 3, background: 'red' },
-  })
-    .jpeg()
-    .toBuffer();
-  const { body: photo } = await cook
-    .post('/media')
-    .attach('file', picture, 'soup.jpg');
+  const photo = await uploadPhoto(cook);
   const { body: photoBytes } = await cook.get(photo.url).expect(200);
   const { body: category } = await cook
     .put(`/categories/${randomUUID()}`)

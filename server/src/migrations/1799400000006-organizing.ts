@@ -75,9 +75,9 @@ export class Organizing1799400000006 extends SqlMigration {
     ALTER TABLE ratings ENABLE ROW LEVEL SECURITY;
     CREATE POLICY own ON ratings USING (user_id = ${ME})
       WITH CHECK (user_id = ${ME} AND can_read_recipe(recipe_id));
-    -- Lists read many ratings, and a subquery looks the friends up once for all of them.
+    -- Whoever reads a recipe reads its ratings, but for the owner's, which is personal.
     CREATE POLICY read_with_recipe ON ratings FOR SELECT
-      USING ((SELECT true FROM recipes WHERE id = recipe_id));
+      USING ((SELECT owner_id <> user_id FROM recipes WHERE id = recipe_id));
     CREATE TRIGGER sync AFTER INSERT OR UPDATE OR DELETE ON ratings
       FOR EACH ROW EXECUTE FUNCTION sync_recipe_part();
   `;

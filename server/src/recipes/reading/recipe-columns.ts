@@ -4,17 +4,16 @@ import { isoTime } from '../../database/sql';
 // Building them in SQL takes one query for any number of recipes.
 
 const ME = '(SELECT current_user_id())';
-const IS_MINE = `r.owner_id = ${ME}`;
 
 const jsonList = (query: string) =>
   `to_json(ARRAY(SELECT item FROM (${query}) item))`;
 
-/** The average that friends see leaves out the owner's own stars. */
+/** The policies hide the owner's own stars from friends, and so from their average. */
 const RATING = `(
   SELECT to_json(rating) FROM (
     SELECT max(stars) FILTER (WHERE user_id = ${ME}) AS mine,
       round(avg(stars), 1) AS average, count(*) AS count
-    FROM ratings WHERE recipe_id = r.id AND (${IS_MINE} OR user_id <> r.owner_id)) rating)`;
+    FROM ratings WHERE recipe_id = r.id) rating)`;
 
 /** A RecipeSummary. */
 export const SUMMARY_COLUMNS = `
@@ -33,7 +32,7 @@ export const RECIPE_COLUMNS = `
   ${SUMMARY_COLUMNS}, r.status, r.revision, r.tips,
   r.yield_text AS "yieldText", r.source_url AS "sourceUrl",
   r.copied_from_id AS "copiedFromId", r.last_write_id AS "lastWriteId",
-  CASE WHEN ${IS_MINE} THEN '/media/' || r.source_image_id END AS "sourceImageUrl",
+  CASE WHEN r.owner_id = ${ME} THEN '/media/' || r.source_image_id END AS "sourceImageUrl",
   ${jsonList(`
     SELECT quantity, quantity_max AS "quantityMax", unit, name, note, section
     FROM ingredients WHERE recipe_id = r.id ORDER BY position`)} AS ingredients,

@@ -2,7 +2,9 @@ import { Injectable } from '@nestjs/common';
 import type { RecipeDeletion } from '../../../../shared/schemas/recipe';
 import { ApiError } from '../../common/api-error';
 import { Database } from '../../database/database';
+import { MediaService } from '../../media/media.service';
 import { SyncLog } from '../../sync/sync-log.service';
+import { LostVersionEntity } from '../entities/lost-version.entity';
 import { RecipeEntity } from '../entities/recipe.entity';
 import { clampToNow, judge, latest } from './conflicts';
 
@@ -11,6 +13,7 @@ export class DeleteRecipeService {
   constructor(
     private readonly db: Database,
     private readonly log: SyncLog,
+    private readonly media: MediaService,
   ) {}
 
   delete(ownerId: string, id: string, deletion: RecipeDeletion): Promise<void> {
@@ -36,7 +39,16 @@ export class DeleteRecipeService {
     if (!stored) return this.deleteAgain(ownerId, id, time);
     if (!judge(stored, deletion, time).wins) return;
 
+    const lostVersions = await this.db
+      .repository(LostVersionEntity)
+      .findBy({ recipeId: id });
     await this.db.repository(RecipeEntity).delete({ id });
+    await this.media.release(
+      [stored, ...lostVersions].flatMap(version => [
+        version.photoId,
+        version.sourceImageId,
+      ]),
+    );
     await this.log.bury(ownerId, 'recipe', id, {
       deletedAt: latest(time, stored.updatedAt),
       lastRevision: stored.revision,

@@ -1,7 +1,6 @@
-import { idSchema } from '../../../../shared/schemas/common';
 import { type Draft, draftSchema } from '../../../../shared/schemas/recipe';
 import { searchText } from '../../../../shared/search/searchText';
-import { ApiError } from '../../common/api-error';
+import { mediaIdIn } from '../../media/media-url';
 
 const DRAFT_FIELDS = draftSchema.keyof().options;
 
@@ -11,18 +10,9 @@ export const draftOf = (source: Draft) =>
     DRAFT_FIELDS.map(field => [field, source[field]]),
   ) as Draft;
 
-function mediaIdIn(draft: Draft, field: 'photoUrl' | 'sourceImageUrl') {
-  const url = draft[field];
-  if (url === null) return null;
-  const { data: id } = idSchema.safeParse(/^\/media\/(.+)/.exec(url)?.[1]);
-  if (!id)
-    throw ApiError.invalid(field, 'Not the address of an uploaded photo');
-  return id;
-}
-
 export const mediaColumns = (draft: Draft) => ({
-  photoId: mediaIdIn(draft, 'photoUrl'),
-  sourceImageId: mediaIdIn(draft, 'sourceImageUrl'),
+  photoId: mediaIdIn(draft.photoUrl, 'photoUrl'),
+  sourceImageId: mediaIdIn(draft.sourceImageUrl, 'sourceImageUrl'),
 });
 
 /** The columns of `recipes` that follow from a draft. */

@@ -5,6 +5,7 @@ import { CategoriesService } from '../../categories/categories.service';
 import { ApiError } from '../../common/api-error';
 import { Database } from '../../database/database';
 import { violatedConstraint } from '../../database/database-errors';
+import { photoMissing } from '../../media/media-url';
 import { SyncLog } from '../../sync/sync-log.service';
 import { RecipeEntity } from '../entities/recipe.entity';
 import { RecipeReader } from '../reading/recipe-reader.service';
@@ -110,13 +111,6 @@ function explain(error: unknown): unknown {
   const constraint = violatedConstraint(error) ?? '';
   // The id is taken by a recipe of someone else's.
   if (constraint === 'recipes_pkey') return ApiError.notFound('Recipe');
-  const photoMissing = (field: string) =>
-    new ApiError(
-      422,
-      'media_missing',
-      'The photo is no longer on the server',
-      field,
-    );
   if (constraint.endsWith('_photo_fkey')) return photoMissing('photoUrl');
   if (constraint.endsWith('_source_image_fkey'))
     return photoMissing('sourceImageUrl');

@@ -1,10 +1,10 @@
 import { connectModel } from './ai/model/connect-model';
-import { GuardedFetcher } from './fetcher/guarded-fetcher';
-import { DiskMediaStore } from './media/disk-media-store';
-import type { Settings } from './settings/settings';
-import { SmtpMailer } from './mail/smtp-mailer';
-import { S3MediaStore } from './media/s3-media-store';
 import type { ServerParts } from './app.module';
+import { GuardedFetcher } from './fetcher/guarded-fetcher';
+import { SmtpMailer } from './mail/smtp-mailer';
+import { DiskMediaStore } from './media/disk-media-store';
+import type * as S3 from './media/s3-media-store';
+import type { Settings } from './settings/settings';
 
 /** The real model, mailer, fetcher and media store that the settings describe. */
 export const realParts = (settings: Settings): ServerParts => ({
@@ -33,13 +33,16 @@ function mediaStoreFor(settings: Settings) {
     S3_ACCESS_KEY_ID: accessKeyId,
     S3_SECRET_ACCESS_KEY: secretAccessKey,
   } = settings;
-  return endpoint && bucket && accessKeyId && secretAccessKey
-    ? new S3MediaStore({
-        endpoint,
-        region,
-        bucket,
-        accessKeyId,
-        secretAccessKey,
-      })
-    : new DiskMediaStore(settings.MEDIA_DIR);
+  if (!endpoint || !bucket || !accessKeyId || !secretAccessKey) {
+    return new DiskMediaStore(settings.MEDIA_DIR);
+  }
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- The S3 client is large, so it loads only if used.
+  const { S3MediaStore } = require('./media/s3-media-store') as typeof S3;
+  return new S3MediaStore({
+    endpoint,
+    region,
+    bucket,
+    accessKeyId,
+    secretAccessKey,
+  });
 }
