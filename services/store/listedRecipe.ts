@@ -5,7 +5,9 @@ export const INGREDIENT_SEPARATOR = ' |';
 
 /** All that lists, search and the photo cache need of a recipe. */
 export interface ListedRecipe
-  extends RecipeSummary, Pick<Recipe, 'sourceUrl' | 'sourceImageUrl'> {
+  extends
+    RecipeSummary,
+    Pick<Recipe, 'sourceUrl' | 'sourceImageUrl' | 'copiedFromId'> {
   hasLostVersions: boolean;
   titleWords: string;
   ingredientWords: string;
@@ -19,6 +21,7 @@ export const toListed = (recipe: Recipe): ListedRecipe => ({
   sourceType: recipe.sourceType,
   sourceUrl: recipe.sourceUrl,
   sourceImageUrl: recipe.sourceImageUrl,
+  copiedFromId: recipe.copiedFromId,
   servings: recipe.servings,
   prepMin: recipe.prepMin,
   cookMin: recipe.cookMin,

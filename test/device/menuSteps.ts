@@ -2,19 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { newMenu, saveMenu } from '../../shared/menus/menuWrites';
 import { nextStamp } from '../../shared/menus/stamps';
 import { menuDetailsSchema } from '../../shared/schemas/menu';
+import { WEEK } from '../menuFixtures';
 import type { TestPhone } from './TestPhone';
 
-const DETAILS = menuDetailsSchema.parse({
-  title: 'This week',
-  people: 2,
-  budgetAmount: 50,
-  currency: 'EUR',
-  days: 3,
-  mealTypes: ['dinner'],
-});
-
 export async function addMenu({ account: { menus, clock } }: TestPhone) {
-  const menu = newMenu(randomUUID(), DETAILS, clock.now());
+  const menu = newMenu(
+    randomUUID(),
+    menuDetailsSchema.parse(WEEK),
+    clock.now(),
+  );
   await menus.write(saveMenu(menu, {}, clock.now()));
   return menu.id;
 }
