@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ErrorBoundary } from 'react-error-boundary';
 import { CrashState } from '../components/states/CrashState';
+import { MenusScreen } from '../screens/menus/MenusScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { RecipesScreen } from '../screens/recipes/RecipesScreen';
 import { useOpenSentLinks } from './SentLinks';
@@ -20,6 +21,7 @@ export function Tabs() {
       )}
     >
       <Tab.Screen name="Recipes" component={RecipesScreen} />
+      <Tab.Screen name="Menus" component={MenusScreen} />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

@@ -1,6 +1,7 @@
 import {
   itemAt,
   MEAL_TYPES,
+  sameSlot,
   slotKey,
   type Slot,
 } from '../../shared/menus/slots';
@@ -51,3 +52,9 @@ export function isNeeded(task: Task, menu: Menu): boolean {
   if (task.kind === 'swap') return !item?.locked;
   return (task.kind === 'recipe' ? item?.recipe : item?.estCost) === null;
 }
+
+export const concerns = ({ input }: MenuJob, slot: Slot) =>
+  'slot' in input && sameSlot(input.slot, slot);
+
+export const ofKind = (jobs: MenuJob[], ...kinds: Task['kind'][]) =>
+  jobs.filter(({ input }) => kinds.includes(input.kind));

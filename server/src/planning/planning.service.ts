@@ -77,7 +77,7 @@ export class PlanningService {
     const brief = { dish: recipe.title, people, currency, ingredients: [] };
     const ingredients = takeWithin(
       scaleRecipe(recipe, people)
-        .ingredients.map(describeIngredient)
+        .ingredients.map(line => describeIngredient(line))
         .map(({ amount, name }) => `${amount} ${name}`.trim()),
       this.model.roomLeft(priceQuestion(brief)),
     );

@@ -1,0 +1,87 @@
+import clsx from 'clsx';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { Text } from '../../../components/base/Text';
+import { CheckRow } from '../../../components/controls/CheckRow';
+import { IconButton } from '../../../components/controls/IconButton';
+import { useDevice } from '../../../contexts/DeviceContext';
+import { useMenuEditor } from '../../../hooks/menus/useMenuEditor';
+import type { ShoppingChange } from '../../../shared/schemas/menu';
+import type { ShoppingLine } from '../../../shared/shopping/shoppingList';
+import type { LineRow } from './toRows';
+
+/** One slice of its aisle's card. */
+export function ShoppingRow({
+  menuId,
+  line,
+  isFirst,
+  isLast,
+}: LineRow & { menuId: string }) {
+  const { haptics } = useDevice();
+  const edit = useMenuEditor(menuId);
+  const change = (fields: ShoppingChange) =>
+    edit(editor => editor.changeShoppingLine(line, fields));
+
+  function tick(checked: boolean) {
+    haptics.tap();
+    return change({ checked });
+  }
+
+  return (
+    <View
+      className={clsx(
+        'flex-row items-center border-x border-t border-separator bg-surface pl-4 pr-0.5',
+        isFirst && 'rounded-t-card',
+        isLast && 'rounded-b-card border-b',
+      )}
+    >
+      {line.removed ? (
+        <View className="flex-1 py-2.5">
+          <LineText line={line} />
+        </View>
+      ) : (
+        <CheckRow checked={line.checked} onChange={tick} className="flex-1">
+          <LineText line={line} />
+        </CheckRow>
+      )}
+      <IconButton
+        icon={line.removed ? Undo2 : X}
+        label={`${line.removed ? 'Put back' : 'Remove'} ${line.name}`}
+        tone={line.removed ? 'accent' : 'control'}
+        onPress={() => change({ removed: !line.removed })}
+      />
+    </View>
+  );
+}
+
+function LineText({ line }: { line: ShoppingLine }) {
+  const { name, amount, meals, checked, removed, needsMore } = line;
+  const tone = checked || removed ? 'muted' : 'strong';
+  return (
+    <>
+      <Text tone={tone} className={checked ? 'line-through' : 'no-underline'}>
+        {amount ? (
+          <Text variant="action" tone={tone}>
+            {amount}{' '}
+          </Text>
+        ) : null}
+        {name}
+      </Text>
+      <Text variant="small" numberOfLines={2}>
+        {neededBy(meals)}
+      </Text>
+      {needsMore && (
+        <Text variant="smallLabel" tone="warning">
+          You need more than you ticked
+        </Text>
+      )}
+    </>
+  );
+}
+
+function neededBy(meals: string[]) {
+  if (meals.length === 0) return 'Added by you';
+  const titles = meals.join(' · ');
+  return meals.length > 2 ? `${meals.length} meals: ${titles}` : titles;
+}
