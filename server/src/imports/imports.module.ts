@@ -1,4 +1,13 @@
 import { Module } from '@nestjs/common';
+import { CategoriesModule } from '../categories/categories.module';
+import { MediaModule } from '../media/media.module';
+import { RecipesModule } from '../recipes/recipes.module';
+import { ImportsController } from './imports.controller';
+import { ImportsService } from './imports.service';
 
-@Module({})
+@Module({
+  imports: [RecipesModule, CategoriesModule, MediaModule],
+  controllers: [ImportsController],
+  providers: [ImportsService],
+})
 export class ImportsModule {}

@@ -64,32 +64,31 @@ function ingredientsOf(field: unknown): Entry[] {
 
 function stepsOf(
   field: unknown,
-  outerSection: string | null = null,
+  section: string | null = null,
   depth = 0,
 ): Entry[] {
-  let section = outerSection;
   return listOf(field).flatMap(item => {
     if (typeof item === 'string')
       return plainLines(item).map(text => ({ text, section }));
     if (!isObject(item) || depth > MAX_NESTING) return [];
 
+    const name = firstText(item.name);
     const children = listOf(item.itemListElement ?? item.item);
-    if (!hasType(item, 'HowToSection')) {
-      const content =
-        children.length > 0
-          ? children
-          : item.text || item.description || item.name;
-      return withName(
-        stepsOf(content, section, depth + 1),
-        firstText(item.name),
-      );
+    if (hasType(item, 'HowToSection')) {
+      if (children.length > 0)
+        return stepsOf(children, name ?? section, depth + 1);
+      // With nothing inside, it heads the steps that follow it.
+      if (!name || !item.text)
+        return stepsOf(asHeading(name ?? firstText(item.text)), section);
     }
-    const heading = firstText(item.name) ?? firstText(item.text) ?? null;
-    // A section with nothing inside it heads the steps that follow it.
-    if (children.length === 0) section = heading;
-    return stepsOf(children, heading, depth + 1);
+    const content =
+      children.length > 0 ? children : item.text || item.description || name;
+    return withName(stepsOf(content, section, depth + 1), name);
   });
 }
+
+const asHeading = (words?: string) =>
+  words?.replace(/^\[? ?(.*?) ?\]?$/, '[$1]');
 
 /** A step's name is mostly its number or its own first words, but some are real titles. */
 function withName(steps: Entry[], name = ''): Entry[] {

@@ -1,0 +1,98 @@
+import { CsvError, type Options, parse } from 'csv-parse/sync';
+import { cannotImport } from '../import-errors';
+import { IMPORT_LIMITS } from '../import-limits';
+import { columnOf } from './csv-columns';
+
+export interface CsvTable {
+  headers: string[];
+  rows: string[][];
+}
+
+const DELIMITERS = [',', ';', '\t', '|'];
+
+/** The header is looked for in this much of the file, since a title may stand above it. */
+const TOP = { characters: 20_000, rows: 30 };
+
+const AS_PEOPLE_SAVE_IT: Options = {
+  record_delimiter: ['\r\n', '\n', '\r'],
+  relax_column_count: true,
+  relax_quotes: true,
+  skip_empty_lines: true,
+  skip_records_with_empty_values: true,
+  trim: true,
+};
+
+/** The rows under a header that names a recipe's parts, or undefined if there is no such header. */
+export function readCsvTable(csv: string): CsvTable | undefined {
+  const header = findHeader(csv);
+  if (!header) return undefined;
+
+  const { cells, columns, delimiter, index } = header;
+  if (!columns.has('title')) {
+    throw cannotImport(
+      'This CSV has no Title column. Add one, or give that header to the column of names',
+    );
+  }
+  if (!columns.has('ingredients') && !columns.has('steps')) {
+    throw cannotImport(
+      'This CSV has neither an Ingredients nor a Directions column',
+    );
+  }
+  const rows = parseAll(csv, delimiter)
+    .slice(index + 1)
+    .filter(row => row.join() !== cells.join());
+  if (rows.length === 0)
+    throw cannotImport('This CSV has no recipes under its header');
+  const headers = withoutBlankEnd(cells);
+  return {
+    headers,
+    rows: rows.map(row => realigned(withoutBlankEnd(row), headers)),
+  };
+}
+
+const withoutBlankEnd = (cells: string[]) =>
+  cells.slice(0, cells.findLastIndex(Boolean) + 1);
+
+/** My Recipe Box gives each category a cell of its own, which pushes the links out of their columns. */
+function realigned(row: string[], headers: string[]): string[] {
+  const surplus = row.length - headers.length;
+  const at = headers.findIndex(header => columnOf(header) === 'categories');
+  if (surplus <= 0 || at < 0 || !headers.includes('originalPicture'))
+    return row;
+  return row.toSpliced(at, surplus + 1, row.slice(at, at + surplus + 1).join());
+}
+
+/** The row and the delimiter that give the most known headers. */
+function findHeader(csv: string) {
+  const candidates = DELIMITERS.flatMap(delimiter =>
+    parse(csv.slice(0, TOP.characters), {
+      ...AS_PEOPLE_SAVE_IT,
+      delimiter,
+      to: TOP.rows,
+      skip_records_with_error: true,
+    }).map((cells, index) => ({
+      cells,
+      columns: new Set(cells.flatMap(cell => columnOf(cell) ?? [])),
+      delimiter,
+      index,
+    })),
+  );
+  return candidates
+    .filter(({ columns }) => columns.size > 1)
+    .sort((a, b) => b.columns.size - a.columns.size)[0];
+}
+
+function parseAll(csv: string, delimiter: string): string[][] {
+  try {
+    return parse(csv, {
+      ...AS_PEOPLE_SAVE_IT,
+      delimiter,
+      to: IMPORT_LIMITS.recipes + TOP.rows + 1,
+    });
+  } catch (error) {
+    if (!(error instanceof CsvError)) throw error;
+    throw cannotImport(
+      `A quotation mark in row ${Number(error.records) + 1} of this CSV is out of place or never closed`,
+    );
+  }
+}

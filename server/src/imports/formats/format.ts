@@ -1,0 +1,30 @@
+import type { Draft } from '../../../../shared/schemas/recipe';
+import type { JsonObject } from '../../links/page/json-values';
+import type { PackedFile } from '../unpacker';
+
+/** A link, or a way to get the bytes. */
+export type PhotoSource = string | Pick<PackedFile, 'read'>;
+
+/** A recipe from an export, with all that its cook had attached to it. */
+export interface ImportedRecipe {
+  draft: Draft;
+  categories: string[];
+  favorite: boolean;
+  stars: number | null;
+  createdAt?: Date;
+  updatedAt?: Date;
+  /** Best first. The first that can be read is kept. */
+  photos: PhotoSource[];
+  scan?: PhotoSource;
+}
+
+export interface JsonFormat {
+  recognises(record: JsonObject): boolean;
+  read(record: JsonObject, file: PackedFile): ImportedRecipe;
+}
+
+/** One recipe of a file. It is read by itself, so that its failure stops no other. */
+export interface RecipeRecord {
+  name?: string;
+  read: () => ImportedRecipe;
+}

@@ -1,0 +1,39 @@
+import type { HtmlFormat } from './html-export';
+import { tidyImport } from './tidy-import';
+import { nutritionNote, photoAt } from './values';
+
+const NUTRIENT = 'recipeNut';
+
+export const recipeKeeper: HtmlFormat = {
+  opening: /<div class\s*=\s*["']recipe-details["']\s*>/,
+
+  read(recipe, file) {
+    const field = (name: string) => recipe.value(`[itemprop=${name}]`);
+    const nutrients = recipe.attributes(`[itemprop^=${NUTRIENT}]`, 'itemprop');
+    const nutrition = nutrients.map(name => [
+      name.replace(NUTRIENT, ''),
+      field(name),
+    ]);
+    return tidyImport({
+      title: field('name'),
+      ingredients: recipe.lines('[itemprop=recipeIngredients]'),
+      steps: recipe.lines('[itemprop=recipeDirections]'),
+      servings: field('recipeYield'),
+      prepTime: field('prepTime'),
+      cookTime: field('cookTime'),
+      tips: [
+        field('recipeNotes'),
+        nutritionNote(Object.fromEntries(nutrition)),
+      ],
+      sourceUrl:
+        recipe.attributes('[itemprop=recipeSource] a', 'href')[0] ??
+        field('recipeSource'),
+      categories: recipe.values(
+        '[itemprop=recipeCourse], [itemprop=recipeCategory], [itemprop=recipeCollection]',
+      ),
+      favorite: /true/i.test(field('recipeIsFavourite')),
+      rating: field('recipeRating'),
+      photos: recipe.attributes('img', 'src').map(path => photoAt(path, file)),
+    });
+  },
+};

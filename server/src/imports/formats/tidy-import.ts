@@ -1,0 +1,74 @@
+import {
+  type RawRecipe,
+  tidyRecipe,
+} from '../../../../shared/recipes/tidyRecipe';
+import { CATEGORY_NAME_LIMIT } from '../../../../shared/schemas/category';
+import { draftSchema } from '../../../../shared/schemas/recipe';
+import { cleanLines } from '../../../../shared/text/cleanText';
+import { cutText } from '../../../../shared/text/cutText';
+import { cannotImport } from '../import-errors';
+import type { ImportedRecipe, PhotoSource } from './format';
+import { labelled, text } from './values';
+
+const MAX_CATEGORIES = 100;
+
+/** What a format's mapping hands over: a raw recipe, and its extras as they were stored. */
+interface RawImport extends RawRecipe {
+  categories?: unknown;
+  favorite?: boolean;
+  rating?: unknown;
+  created?: string | number;
+  photos: (PhotoSource | undefined)[];
+}
+
+export function tidyImport({
+  categories,
+  favorite = false,
+  rating,
+  created,
+  photos,
+  ...raw
+}: RawImport): ImportedRecipe {
+  const names = [...new Set(cleanLines(text(categories)))].filter(Boolean);
+  const unfitting = names.filter(
+    (name, at) => name.length > CATEGORY_NAME_LIMIT || at >= MAX_CATEGORIES,
+  );
+  const draft = tidyRecipe({
+    ...raw,
+    tips: [raw.tips, labelled('Categories', unfitting.join(', '))].flat(),
+  });
+  if (!raw.title && draft.ingredients.length + draft.steps.length === 0) {
+    throw cannotImport('It has no title, ingredients or steps');
+  }
+  return {
+    draft: draftSchema.parse({
+      ...draft,
+      // Apps write 0 for a time that was left blank.
+      prepMin: draft.prepMin || null,
+      cookMin: draft.cookMin || null,
+      sourceType: draft.sourceUrl ? 'link' : 'manual',
+    }),
+    categories: names
+      .slice(0, MAX_CATEGORIES)
+      .map(name => cutText(name, CATEGORY_NAME_LIMIT).head),
+    favorite,
+    stars: starsIn(text(rating)),
+    createdAt: pastDate(created),
+    photos: photos.filter(photo => photo !== undefined),
+  };
+}
+
+function starsIn(rating: string): number | null {
+  const stars =
+    rating.match(/[★⭐]/g)?.length ??
+    Math.round(parseFloat(rating.replace(',', '.')));
+  return stars >= 1 && stars <= 5 ? stars : null;
+}
+
+/** Takes milliseconds, or text that starts with the year: 01/02/2024 could be either day. */
+export function pastDate(written: string | number = ''): Date | undefined {
+  if (typeof written === 'string' && !/^\d{4}[-/]\d\d[-/]\d\d/.test(written))
+    return undefined;
+  const date = new Date(written);
+  return date.getTime() > 0 && date.getTime() <= Date.now() ? date : undefined;
+}

@@ -1,0 +1,86 @@
+import { cleanLines, joinPresent } from '../../../../shared/text/cleanText';
+import { isObject, listOf } from '../../links/page/json-values';
+import type { PackedFile } from '../unpacker';
+import type { PhotoSource } from './format';
+
+/** A field's text as the cook wrote it. Of a thing such as a tag or a unit, its name. */
+export const text = (value: unknown): string =>
+  listOf(value)
+    .map(item => (isObject(item) ? item.name : item))
+    .filter(item => typeof item === 'string' || typeof item === 'number')
+    .join('\n')
+    .trim();
+
+export const objectsIn = (value: unknown) => listOf(value).filter(isObject);
+
+export const labelled = (label: string, value: unknown) =>
+  text(value) && `${label}: ${text(value)}`;
+
+/** From free text, or from an object such as `{ fatContent: '4 g' }`. */
+export function nutritionNote(value: unknown): string {
+  const facts = isObject(value)
+    ? Object.entries(value)
+        .filter(([key]) => !/^(?:@|id$)/.test(key))
+        .map(
+          ([key, amount]) => text(amount) && `${inWords(key)} ${text(amount)}`,
+        )
+    : cleanLines(text(value));
+  return labelled('Nutrition', joinPresent(facts, ', '));
+}
+
+const inWords = (key: string) =>
+  key
+    .replace(/_?content$/i, '')
+    .replace(/_|\B(?=[A-Z])/g, ' ')
+    .toLowerCase();
+
+/** Drops Markdown's pictures and emphasis. A line that is all bold stays so, as a heading. */
+export const withoutMarkdown = (markdown: string) =>
+  markdown
+    .replace(/!\[[^[\]]*\]\([^()]*\)/g, '')
+    .replace(/\[([^[\]]+)\]\(([^()]*)\)/g, '$1 ($2)')
+    .replace(
+      /^\*\*[^*\n]+\*\*:?$|\*\*([^*\n]+)\*\*/gm,
+      (line, words?: string) => words ?? line,
+    );
+
+export const base64Photo = (data: unknown): PhotoSource | undefined =>
+  typeof data === 'string' && data
+    ? {
+        read: () =>
+          Promise.resolve(
+            Buffer.from(data.replace(/^data:[^,]*,/, ''), 'base64'),
+          ),
+      }
+    : undefined;
+
+const PHOTO_ENDINGS = [
+  'jpg',
+  'jpeg',
+  'webp',
+  'png',
+  'gif',
+  'avif',
+  'JPG',
+  'JPEG',
+  'PNG',
+];
+
+/** The photos of these names beside a file, whatever their endings. */
+export const photosBeside = (file: PackedFile, ...names: string[]) =>
+  names.flatMap(name =>
+    PHOTO_ENDINGS.map(ending => file.beside(`${name}.${ending}`)),
+  );
+
+/** A photo that a recipe points at: a link, data in the address itself, or a file. */
+export function photoAt(
+  address: string | undefined,
+  file?: PackedFile,
+): PhotoSource | undefined {
+  if (!address) return undefined;
+  if (address.startsWith('data:')) return base64Photo(address);
+  return file?.beside(address) ?? address;
+}
+
+/** A line that opens a section of that name, or a blank one for no name. */
+export const heading = (name: unknown) => text(name) && `# ${text(name)}`;

@@ -1,0 +1,37 @@
+import { IMPORT_TOO_LARGE } from '../../../shared/schemas/transfer';
+import { ApiError } from '../common/api-error';
+
+const IN_PARTS = 'Export your recipes in several parts';
+
+const pastLimit = (message: string) => () =>
+  new ApiError(413, 'import_too_large', message);
+
+export const uploadTooLarge = pastLimit(IMPORT_TOO_LARGE);
+export const fileTooLarge = pastLimit(
+  `A single file, in an archive or by itself, can be at most 32 MB. ${IN_PARTS}`,
+);
+export const unpacksTooLarge = pastLimit(
+  `This archive unpacks to more than an import can hold. ${IN_PARTS}`,
+);
+export const tooManyFiles = pastLimit(
+  `An archive can hold at most 60,000 files. ${IN_PARTS}`,
+);
+export const tooManyRecipes = pastLimit(
+  `An import can hold at most 20,000 recipes. ${IN_PARTS}`,
+);
+export const nestedTooDeep = pastLimit(
+  'Archives can be nested at most 3 deep. Unpack this one and import what is inside',
+);
+
+/** What is wrong with a file or one recipe in it, in words for the cook. */
+export const cannotImport = (reason: string) =>
+  new ApiError(422, 'cannot_import', reason);
+
+export const notAnExport = () =>
+  new ApiError(
+    422,
+    'not_an_export',
+    "This file isn't recognised as a recipe export. Use the export of Paprika, Mealie, Tandoor, " +
+      'Nextcloud Cookbook, RecipeSage (JSON-LD), Mela, Recipe Keeper or Copy Me That (HTML), ' +
+      'or a CSV with Title, Ingredients and Directions columns',
+  );

@@ -1,0 +1,138 @@
+import { Readable } from 'node:stream';
+import { Injectable } from '@nestjs/common';
+import type {
+  ImportProgress,
+  ImportReport,
+} from '../../../shared/schemas/transfer';
+import { CategoriesService } from '../categories/categories.service';
+import { ApiError } from '../common/api-error';
+import type { LongCallContext } from '../common/long-call';
+import { Database } from '../database/database';
+import { Fetcher } from '../fetcher/fetcher';
+import { MediaService } from '../media/media.service';
+import { RecipeReader } from '../recipes/reading/recipe-reader.service';
+import { RecipeStore } from '../recipes/writing/recipe-store.service';
+import { ExportReader } from './export-reader';
+import { Unpacker, type Upload } from './unpacker';
+import { fingerprint } from './fingerprint';
+import type { ImportedRecipe } from './formats/format';
+import { PhotoImporter, type ReadyRecipe } from './photo-importer';
+
+const RECIPES_PER_TRANSACTION = 100;
+const PHOTOS_AT_ONCE = 3;
+const RECIPES_PER_PROGRESS_EVENT = 5;
+
+@Injectable()
+export class ImportsService {
+  private readonly importing = new Set<string>();
+
+  constructor(
+    private readonly db: Database,
+    private readonly recipes: RecipeReader,
+    private readonly store: RecipeStore,
+    private readonly categories: CategoriesService,
+    private readonly media: MediaService,
+    private readonly fetcher: Fetcher,
+  ) {}
+
+  /** What is saved stays if the caller hangs up, and a second try passes over it as duplicates. */
+  async import(
+    ownerId: string,
+    upload: Upload,
+    call: LongCallContext,
+  ): Promise<ImportReport> {
+    // Two at once wouldn't see each other's recipes as duplicates.
+    if (this.importing.has(ownerId)) {
+      throw new ApiError(
+        409,
+        'import_running',
+        'Your last import is still running. Try again in a moment',
+      );
+    }
+    this.importing.add(ownerId);
+    const unpacker = new Unpacker(upload);
+    try {
+      return await this.takeIn(
+        ownerId,
+        new ExportReader(unpacker, call.signal),
+        call,
+      );
+    } finally {
+      unpacker.close();
+      this.importing.delete(ownerId);
+    }
+  }
+
+  private async takeIn(
+    ownerId: string,
+    reader: ExportReader,
+    { signal, report }: LongCallContext,
+  ) {
+    const known = await this.fingerprints(ownerId);
+    const photos = new PhotoImporter({
+      download: async url =>
+        (await this.fetcher.fetch(url, { kind: 'image', signal })).bytes,
+      store: async bytes => (await this.media.store(ownerId, bytes)).url,
+    });
+    const newOrDuplicate: AsyncIterable<ReadyRecipe | 'duplicate'> =
+      Readable.from(reader.recipes()).map(
+        (recipe: ImportedRecipe) =>
+          known.has(fingerprint(recipe.draft))
+            ? 'duplicate'
+            : photos.attach(recipe),
+        { concurrency: PHOTOS_AT_ONCE, signal },
+      );
+
+    const batch: ReadyRecipe[] = [];
+    let [read, duplicates] = [0, 0];
+    try {
+      for await (const recipe of newOrDuplicate) {
+        if (recipe === 'duplicate') duplicates++;
+        else if (batch.push(recipe) === RECIPES_PER_TRANSACTION)
+          await this.save(ownerId, batch.splice(0));
+        if (read++ % RECIPES_PER_PROGRESS_EVENT === 0) {
+          report({
+            read,
+            fraction: Math.min(1, reader.fraction),
+          } satisfies ImportProgress);
+        }
+      }
+    } finally {
+      await this.save(ownerId, batch, reader.categories);
+    }
+    return {
+      imported: read - duplicates,
+      duplicates,
+      skipped: reader.skipped,
+      withoutPhoto: photos.failures,
+    };
+  }
+
+  private async fingerprints(ownerId: string): Promise<Set<string>> {
+    const known = new Set<string>();
+    for await (const recipe of this.recipes.collection(ownerId))
+      known.add(fingerprint(recipe));
+    return known;
+  }
+
+  private save(
+    ownerId: string,
+    recipes: ReadyRecipe[],
+    moreCategories: string[] = [],
+  ) {
+    const names = new Set([
+      ...recipes.flatMap(recipe => recipe.categories),
+      ...moreCategories,
+    ]);
+    return this.db.writeAs(ownerId, async () => {
+      const ids = await this.categories.idsByName(ownerId, [...names]);
+      await this.store.create(
+        ownerId,
+        recipes.map(({ categories, ...recipe }) => ({
+          ...recipe,
+          categoryIds: categories.flatMap(name => ids.get(name) ?? []),
+        })),
+      );
+    });
+  }
+}

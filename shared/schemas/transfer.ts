@@ -1,0 +1,26 @@
+import { z } from 'zod';
+
+export const MAX_IMPORT_BYTES = 2 * 1024 ** 3;
+export const IMPORT_TOO_LARGE =
+  'A file can be at most 2 GB. Export your recipes in several parts';
+
+const remarkSchema = z.object({ name: z.string(), reason: z.string() });
+
+export const importReportSchema = z.object({
+  imported: z.int(),
+  duplicates: z.int(),
+  skipped: z.array(remarkSchema),
+  /** Recipes that were imported, but whose photo couldn't be. */
+  withoutPhoto: z.array(remarkSchema),
+});
+
+export type ImportRemark = z.infer<typeof remarkSchema>;
+export type ImportReport = z.infer<typeof importReportSchema>;
+
+/** The `progress` event of an import. */
+export interface ImportProgress {
+  /** How many recipes have been read. */
+  read: number;
+  /** From 0 to 1. */
+  fraction: number;
+}
