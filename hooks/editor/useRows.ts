@@ -1,5 +1,6 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
+import type { TextInput } from 'react-native';
 import {
   blankRow,
   isBlank,
@@ -19,9 +20,12 @@ export function useRows(form: RecipeForm, list: ListName) {
     null,
   );
 
+  const inputs = useRef<(TextInput | null)[]>([]);
+
   const actions = useMemo(() => {
     const rows = () => form.getValues(list).map(({ row }) => row);
-    const focus = (index: number) => form.setFocus(`${list}.${index}.row`);
+    // The form's own `setFocus` waits a tick, in which the keyboard would close.
+    const focus = (index: number) => inputs.current[index]?.focus();
     const add = (index: number, added: Row[]) =>
       insert(
         index,
@@ -33,6 +37,10 @@ export function useRows(form: RecipeForm, list: ListName) {
       focus,
       add,
       move,
+
+      setInput(index: number, input: TextInput | null) {
+        inputs.current[index] = input;
+      },
 
       /** Adds a row at the end, or goes to a blank one that is there already. */
       addLast(isHeading: boolean) {

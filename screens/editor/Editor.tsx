@@ -16,6 +16,7 @@ import { useRecipeForm } from '../../hooks/editor/useRecipeForm';
 import { useSaveRecipe } from '../../hooks/recipes/useSaveRecipe';
 import { useStack } from '../../navigation/types';
 import type { CheckedRecipe } from '../../services/editor/recipeForm';
+import type { Draft } from '../../shared/schemas/recipe';
 import { DiscardGuard } from './DiscardGuard';
 import { EditorNotices } from './EditorNotices';
 import { CategoriesField } from './fields/CategoriesField';
@@ -29,12 +30,12 @@ import { RowList } from './rows/RowList';
 interface Props {
   start: EditorStart;
   notice?: string;
-  fridge?: boolean;
+  fridgeIdea?: Draft;
   paste?: boolean;
 }
 
 /** The form. It watches no value itself, so typing re-renders only the field typed in. */
-export function Editor({ start, notice, fridge, paste }: Props) {
+export function Editor({ start, notice, fridgeIdea, paste }: Props) {
   const { recipeId, base, values, origin } = start;
   const navigation = useStack();
   const toast = useToast();
@@ -87,7 +88,7 @@ export function Editor({ start, notice, fridge, paste }: Props) {
         <EditorNotices
           form={form}
           notice={notice}
-          fridge={fridge}
+          fridgeIdea={fridgeIdea}
           resumesEdit={origin === 'resumed' && base !== null}
         />
         <TitleField form={form} />

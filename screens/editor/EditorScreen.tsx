@@ -11,7 +11,7 @@ import { messageOf } from '../../services/AppError';
 import { Editor } from './Editor';
 
 export function EditorScreen({ route }: ScreenProps<'Editor'>) {
-  const { recipeId, draft, ...options } = route.params ?? {};
+  const { recipeId, draft, fridge, ...options } = route.params ?? {};
   const {
     data: start,
     error,
@@ -19,7 +19,15 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
     refetch,
   } = useEditorStart(recipeId, draft);
 
-  if (start) return <Editor start={start} {...options} />;
+  if (start) {
+    return (
+      <Editor
+        start={start}
+        fridgeIdea={fridge ? draft : undefined}
+        {...options}
+      />
+    );
+  }
   return (
     <Screen header={<BackHeader closes />}>
       <ScrollBody>

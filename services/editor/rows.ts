@@ -73,7 +73,10 @@ const countBreaks = (text: string) => text.split('\n').length - 1;
  */
 export function editRow(list: ListName, row: Row, text: string): Row[] {
   const newBreaks = countBreaks(text) - countBreaks(row.text);
-  if (newBreaks <= 0) return [withText(list, row, text)];
+  // More lines than a list can hold stay in one row, where Save reports them.
+  if (newBreaks <= 0 || newBreaks > 2 * RECIPE_LIMITS[list]) {
+    return [withText(list, row, text)];
+  }
 
   let changeAt = 0;
   while (text[changeAt] === row.text[changeAt]) changeAt++;

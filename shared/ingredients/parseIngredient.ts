@@ -54,7 +54,10 @@ function amountFirst(line: string): Parts | null {
   const unitIsTheFood =
     amount.unit?.kind === 'count' &&
     (!food.name || amount.rest.startsWith(','));
-  if (!unitIsTheFood) return food.name ? { ...amount, ...food } : null;
+  if (!unitIsTheFood) {
+    const named = food.name ? food : splitFood(food.remark);
+    return named.name ? { ...amount, ...named } : null;
+  }
   if (amount.quantity === null) return null;
   const isSize = (text: string) => roleOf(text, null) === 'size';
   const words = [

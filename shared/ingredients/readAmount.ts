@@ -128,7 +128,10 @@ function withQualifiers(
 /** Reads on from a bare count to its unit, as in "2 large (400 g) tins". */
 function withUnit(count: Amount): Amount {
   const sized = withQualifiers(count, readBeforeUnit);
-  const rest = sized.rest.replace(TIMES, '').replace(/^(?:of )?an? /, '');
+  const rest = sized.rest
+    .replace(TIMES, '')
+    .replace(LINK, '')
+    .replace(/^an? /, '');
   const found = readUnit(rest);
   if (!found || RUNS_ON.test(rest.slice(found.written.length))) {
     // With no unit to describe, size words belong to the food: "2 large eggs".
@@ -231,5 +234,8 @@ export function readAmount(line: string): Amount | null {
   const amount = unit
     ? withQualifiers(counted, text => readAfterUnit(text, unit))
     : counted;
-  return { ...amount, rest: amount.rest.replace(LINK, '') };
+  return {
+    ...amount,
+    rest: unit ? amount.rest.replace(LINK, '') : amount.rest,
+  };
 }

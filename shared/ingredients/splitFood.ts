@@ -1,13 +1,7 @@
 import { readBracket } from '../text/brackets';
 import { joinPresent, trimSeparators } from '../text/cleanText';
 import { NUMERAL } from '../text/numbers';
-import {
-  anyOf,
-  everywhere,
-  LETTERS,
-  pattern,
-  WORD_END,
-} from '../text/patterns';
+import { anyOf, finderOf, LETTERS, pattern, WORD_END } from '../text/patterns';
 import { SIZES } from './vocabulary/amountWords';
 import {
   DESCRIPTIONS,
@@ -41,7 +35,7 @@ const FURTHER_AMOUNT = `(?:or|and|with|from|oder|ou|o) (?:an? )?(?:${NUMERAL}|on
 const CHOICE = `(?!${anyOf([...PREPARATIONS, ...MANNERS, ...NOTE_OPENERS, ...DESCRIPTIONS, ...NOT_CHOICES])}${WORD_END})[${LETTERS}'’-]{1,20}`;
 export const MORE_CHOICES = pattern`^(?:, ${CHOICE}(?: ${CHOICE}){0,2}){1,4},? or (?!\d)`;
 
-const NAME_END = everywhere(
+const findNameEnds = finderOf(
   pattern`,(?!\d)|(?<!\d),|[;，[]|\((?!(?:e?[nsr]|e|x)\))|: | [-–—+] |—|(?<=[a-z]{4})\. | (?=${anyOf(NOTE_OPENERS)}(?!-)${WORD_END}|${FURTHER_AMOUNT})|(?<!\b(?:and|or)) (?=${TRAILING_PREPARATION})`,
 );
 
@@ -55,7 +49,7 @@ function namesAFood(text: string) {
 
 function findNameEnd(text: string) {
   let choicesEnd = 0;
-  for (const { index, 0: mark } of text.matchAll(NAME_END)) {
+  for (const { index, 0: mark } of findNameEnds(text)) {
     if ('(['.includes(mark)) return index;
     const choices = MORE_CHOICES.exec(text.slice(index));
     if (choices) choicesEnd = index + choices[0].length;
@@ -78,10 +72,14 @@ export function splitFood(text: string) {
 
   // A name may go on after a bracket: "chicken (or vegetable) stock".
   while (asides.length < MOST_ASIDES) {
-    const bracket = readBracket(rest.slice(end));
+    const bracket = readBracket(rest.slice(end).replace(/^, ?/, ''));
     if (!bracket) break;
     asides.push(unwrap(bracket.inside));
-    const gap = /^[,;.]/.test(bracket.rest) ? '' : ' ';
+    const gap = /^[,;.]/.test(bracket.rest)
+      ? ''
+      : rest[end] === ','
+        ? ', '
+        : ' ';
     rest = trimSeparators(rest.slice(0, end).trimEnd() + gap + bracket.rest);
     end = findNameEnd(rest);
   }

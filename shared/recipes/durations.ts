@@ -1,7 +1,7 @@
 import { RECIPE_LIMITS } from '../schemas/recipe';
 import { cleanLine, joinPresent } from '../text/cleanText';
 import { NUMBER, numberValue, NUMERAL, RANGE_JOINER } from '../text/numbers';
-import { anyOf, everywhere, LETTERS, pattern } from '../text/patterns';
+import { anyOf, finderOf, LETTERS, pattern } from '../text/patterns';
 import { AND, AND_A_HALF, TIME_WORDS } from '../text/timeWords';
 
 /** A length of time in running text. A range has `secondsMax`. */
@@ -20,7 +20,7 @@ const HOUR = 3600;
 const MINUTES_IN_A_DAY = 1440;
 
 const TIME_UNIT = `${anyOf([...TIME_WORDS.keys()])}(?![${LETTERS}]|['’][${LETTERS}]{2})`;
-const PART = everywhere(
+const findTimeParts = finderOf(
   pattern`(?<![${LETTERS}\d]|\d[.,])(${NUMBER})(?:${RANGE_JOINER}(${NUMBER}))??(?: (?:more|further|additional|extra|weitere|de)| d['’])?[ -]?(${TIME_UNIT})( ${anyOf(AND_A_HALF)})?`,
 );
 // The 30 of "1h30" and "1h30m", but not of "1 h 30 g".
@@ -35,7 +35,7 @@ const ISO_MINUTES = [7 * MINUTES_IN_A_DAY, MINUTES_IN_A_DAY, 60, 1, 1 / 60];
 
 /** Each number with its unit of time: "1 hour" and "20 minutes" are two parts. */
 function findParts(text: string): Span[] {
-  return [...text.matchAll(PART)].flatMap(match => {
+  return [...findTimeParts(text)].flatMap(match => {
     const [all, low = '', high, word = '', andAHalf] = match;
     const unit = TIME_WORDS.get(word.toLowerCase()) ?? 0;
     // Neither "a second bowl" nor the German "am" is a time.

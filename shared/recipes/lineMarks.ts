@@ -13,7 +13,7 @@ export type Part = keyof typeof PART_HEADINGS;
 const LONGEST_HEADING = 120;
 const MOST_HEADING_WORDS = 7;
 
-const STEP_NUMBER = pattern`^(?:${anyOf(STEP_WORDS)} ?\d{1,3}(?!\d) ?[.):–—-]?|\(?\d{1,3}(?:\.?\)|\.-|[.:](?!\d)| [–—-] (?!\d))|\d\ufe0f?\u20e3|[①-⑳]) ?`;
+const STEP_NUMBER = pattern`^(?:${anyOf(STEP_WORDS)} ?\d{1,3}(?!\d) ?[.):–—-]?|\(?\d{1,3}(?:\.?\)|\.-|- (?!\d|to )|[.:](?!\d)| [–—-] (?!\d))|\d\ufe0f?\u20e3|[①-⑳]) ?`;
 const MARKED_HEADING =
   /^(?:#{1,6} ?(.+)|(?:\*{1,2}|_{1,2}|={2,}|-{2,}) ?([^*_=]+?) ?(?:\*{1,2}|_{1,2}|={2,}|-{2,}):?|\[([^\]]{2,})\])$/;
 const NAMES_A_SECTION = pattern`^(?:${anyOf(FOR_THE)}(?: |(?<=['’]))[^,.:;\d]+|${anyOf(SECTION_NAMES)})$`;

@@ -1,10 +1,10 @@
 import type { MeasuringSystem } from '../ingredients/convertIngredient';
 import { RANGE_JOINER } from '../text/numbers';
-import { everywhere, pattern, WORD_END } from '../text/patterns';
+import { finderOf, pattern, WORD_END } from '../text/patterns';
 
 const DEGREES =
   '(?:[°º˚]|degrees?|deg\\.?|grad|degrés|grados|gradi|graden|graus)';
-const TEMPERATURE = everywhere(
+const findDegrees = finderOf(
   pattern`(?<![\d.,])((?:(?<![^ (])[-−])?\d{1,3}(?:[.,]\d)?)(?:°?(${RANGE_JOINER})(\d{1,3}))?(\s?${DEGREES})?(?:\s?(celsius|centigrade|fahrenheit|[CF℃℉]))?(?!\d)${WORD_END}`,
 );
 const OVEN =
@@ -45,7 +45,7 @@ function scaleOf(
 }
 
 function findTemperatures(text: string, isOven: boolean) {
-  return [...text.matchAll(TEMPERATURE)].flatMap(match => {
+  return [...findDegrees(text)].flatMap(match => {
     const [all, low = '', joiner = '', high, degrees, sign] = match;
     const value = Number(low.replace(',', '.').replace('−', '-'));
     const system = scaleOf(value, degrees, sign, isOven);

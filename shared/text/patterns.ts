@@ -29,3 +29,17 @@ export const pattern = (source: TemplateStringsArray, ...parts: string[]) =>
 /** The same expression, set to find every match. */
 export const everywhere = ({ source, flags }: RegExp) =>
   new RegExp(source, `${flags}g`);
+
+/** A function that finds every match. `matchAll` would compile the expression again each time. */
+export function finderOf(expression: RegExp) {
+  const search = everywhere(expression);
+  return function* (text: string) {
+    for (let from = 0; ;) {
+      search.lastIndex = from;
+      const match = search.exec(text);
+      if (!match) return;
+      from = match.index + (match[0].length || 1);
+      yield match;
+    }
+  };
+}

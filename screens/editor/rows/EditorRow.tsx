@@ -85,7 +85,10 @@ export const EditorRow = memo(function EditorRow({
           />
           <View className="flex-1">
             <TextInput
-              ref={ref}
+              ref={input => {
+                ref(input);
+                actions.setInput(index, input);
+              }}
               multiline
               scrollEnabled={false}
               aria-label={label}
@@ -130,7 +133,7 @@ export const EditorRow = memo(function EditorRow({
           />
         </View>
         {isOpen && (
-          <View className="gap-3 px-3.5 pb-2">
+          <View className="gap-3 px-3.5 pb-3.5">
             {list === 'ingredients' && !row.isHeading && (
               <IngredientFields
                 parts={row.parts}

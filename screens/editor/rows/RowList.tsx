@@ -1,4 +1,3 @@
-import Heading from 'lucide-react-native/icons/heading';
 import Plus from 'lucide-react-native/icons/plus';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
@@ -61,8 +60,9 @@ export function RowList({ form, list }: Props) {
           />
           <Button
             variant="link"
-            icon={Heading}
-            label="Add section"
+            icon={Plus}
+            label="Section"
+            aria-label="Add section"
             onPress={() => actions.addLast(true)}
           />
         </View>

@@ -5,6 +5,7 @@ import List from 'lucide-react-native/icons/list';
 import Trash from 'lucide-react-native/icons/trash';
 import { View } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
+import { IconButton } from '../../../components/controls/IconButton';
 import type { RowActions } from '../../../hooks/editor/useRows';
 import type { Row } from '../../../services/editor/rows';
 
@@ -17,14 +18,16 @@ interface Props {
 
 export function RowTools({ row, index, isLast, actions }: Props) {
   return (
-    <View className="flex-row flex-wrap gap-x-2">
-      <Chip
+    <View className="flex-row flex-wrap items-center gap-2">
+      <IconButton
+        variant="inset"
         icon={ArrowUp}
         label="Move up"
         disabled={index === 0}
         onPress={() => actions.move(index, index - 1)}
       />
-      <Chip
+      <IconButton
+        variant="inset"
         icon={ArrowDown}
         label="Move down"
         disabled={isLast}
@@ -35,7 +38,14 @@ export function RowTools({ row, index, isLast, actions }: Props) {
         label={row.isHeading ? 'Make a line' : 'Make a section'}
         onPress={() => actions.setHeading(index, row, !row.isHeading)}
       />
-      <Chip icon={Trash} label="Remove" onPress={() => actions.remove(index)} />
+      <IconButton
+        variant="inset"
+        tone="danger"
+        className="ml-auto"
+        icon={Trash}
+        label="Remove"
+        onPress={() => actions.remove(index)}
+      />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { HEDGE } from '../../ingredients/qualifiers';
 import { readAmount } from '../../ingredients/readAmount';
 import { countWords, withoutBullet } from '../../text/cleanText';
 import { anyOf, pattern, WORD_END, WORD_START } from '../../text/patterns';
@@ -11,7 +12,8 @@ const MOST_WORDS_IN_AN_INGREDIENT = 30;
 const VERB = `${WORD_START}${anyOf(COOKING_VERBS)}${WORD_END}`;
 const HAS_VERB = pattern`${VERB}`;
 // German puts the verb last: "Zwiebeln schälen", unlike "Öl zum Braten".
-const COMMAND = pattern`^(?:then |now |first |next |finally )?${VERB}(?! of )|(?<!zum) ${VERB}(?<=n)\.?$`;
+const COMMAND = pattern`^(?:then |now |first |next |finally )?${VERB}(?! of )|(?<!zum|to) ${VERB}(?<=[el]n)\.?$`;
+const LEADING_HEDGE = pattern`^${HEDGE} `;
 const SENTENCE_END = /[.!?。]$/;
 
 export const mentionsCooking = (line: string) => HAS_VERB.test(line);
@@ -20,7 +22,11 @@ export const mentionsCooking = (line: string) => HAS_VERB.test(line);
 export function beginsWithAmount(line: string) {
   const text = withoutStepMark(line);
   if (countWords(text) > MOST_WORDS_IN_AN_INGREDIENT) return false;
-  return Boolean(readAmount(text)?.rest) && findDurations(text)[0]?.start !== 0;
+  const amount = readAmount(text);
+  // "Slice the leeks" begins with no slice.
+  if (!amount?.rest || (amount.quantity === null && COMMAND.test(text)))
+    return false;
+  return findDurations(text.replace(LEADING_HEDGE, ''))[0]?.start !== 0;
 }
 
 /** Whether the line reads as an instruction or other prose, and not as an ingredient. */

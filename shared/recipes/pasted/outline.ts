@@ -1,19 +1,13 @@
 import { hasBullet } from '../../text/cleanText';
 import { anyOf, pattern } from '../../text/patterns';
-import {
-  hasStepNumber,
-  markedHeading,
-  partOpenedBy,
-  sectionOpenedBy,
-  type Part,
-} from '../lineMarks';
+import { markedHeading, partOpenedBy, type Part } from '../lineMarks';
 import { PART_HEADINGS } from '../vocabulary/headings';
-import { readFacts, type Facts } from './facts';
 import {
-  beginsWithAmount,
-  mentionsCooking,
-  readsAsSentence,
-} from './lineKinds';
+  ingredientsStart,
+  stepsAfterIngredients,
+  stepsAfterTitle,
+} from './boundaries';
+import { readFacts, type Facts } from './facts';
 
 type Place = Part | 'opening';
 
@@ -84,77 +78,19 @@ function sortByHeadings(lines: readonly string[]): Outline {
   return outline;
 }
 
-/** Moves a boundary up, so that a section's heading stays with the lines under it. */
-function withItsHeading(lines: readonly string[], start: number) {
-  let above = start - 1;
-  while (lines[above] === '') above--;
-  return above > 0 && sectionOpenedBy(lines[above] ?? '') ? above : start;
-}
-
-/** Where a list of ingredients that has no heading begins. */
-function ingredientsStart(lines: readonly string[]) {
-  const isItem = (line: string) =>
-    (beginsWithAmount(line) || (hasBullet(line) && !markedHeading(line))) &&
-    !readsAsSentence(line);
-  // A first line that stands alone is the title, even "3 bean chilli".
-  const hasTitle = lines[1] === '' || !isItem(lines[0] ?? '');
-  let start = lines.findIndex(
-    (line, at) => (at > 0 || !hasTitle) && isItem(line),
-  );
-  if (start < 0) return lines.length;
-  while (
-    start > 1 &&
-    lines[start - 1] &&
-    !readsAsSentence(lines[start - 1] ?? '')
-  )
-    start--;
-  return withItsHeading(lines, start);
-}
-
-/** Where steps that have no heading begin. */
-function stepsStart(
-  lines: readonly string[],
-  isStep: (line: string, at: number) => boolean,
-) {
-  const start = lines.findIndex(
-    (line, at) => !sectionOpenedBy(line) && isStep(line, at),
-  );
-  return start < 0 ? lines.length : withItsHeading(lines, start);
-}
-
 /** Sorts lines by the headings above them, and by their own look where headings are missing. */
 export function outlineOf(lines: readonly string[]): Outline {
   const outline = sortByHeadings(lines);
   const { opening } = outline;
-  const hasIngredientsHeading = outline.ingredients.length > 0;
-
-  if (!hasIngredientsHeading)
+  if (outline.ingredients.length === 0) {
     outline.ingredients = opening.splice(ingredientsStart(opening));
-  if (outline.steps.length > 0) return outline;
-
+  }
   const { ingredients } = outline;
-  outline.steps =
-    ingredients.length > 0
-      ? ingredients.splice(
-          stepsStart(
-            ingredients,
-            (line, at) =>
-              readsAsSentence(line) &&
-              !(
-                hasIngredientsHeading &&
-                hasBullet(line) &&
-                (at <= 1 || ingredients[at - 1])
-              ),
-          ),
-        )
-      : opening.splice(
-          stepsStart(
-            opening,
-            (line, at) =>
-              at > 0 &&
-              (hasStepNumber(line) ||
-                (readsAsSentence(line) && mentionsCooking(line))),
-          ),
-        );
+  if (outline.steps.length === 0) {
+    outline.steps =
+      ingredients.length > 0
+        ? ingredients.splice(stepsAfterIngredients(ingredients))
+        : opening.splice(stepsAfterTitle(opening));
+  }
   return outline;
 }

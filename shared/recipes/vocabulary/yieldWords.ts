@@ -10,7 +10,8 @@ export const SERVINGS = list(`
   serving, servings, serving(s), serve, serves, portion, portions, portion(s), person, persons, people, adults, guests, pax,
   portionen, portion(en), personen, pers., pers, personne, personnes, part, parts, couverts,
   ración, raciones, porción, porciones, persona, personas, comensales,
-  porzione, porzioni, persone, portie, porties, persoon, porção, porções, pessoa, pessoas, doses, 人分, 人份`);
+  porzione, porzioni, persone, portie, porties, persoon, porção, porções, pessoa, pessoas, doses,
+  personer, portioner, porsjoner, porcje, porcji, porce, adag, as a main, as a side, as a starter, 人分, 人份`);
 
 /** Before any yield: "Makes 12 cookies". */
 export const MAKES = list(`
