@@ -9,7 +9,9 @@ export function IngredientLine({ ingredient: { amount, name, text } }: Props) {
   const nameEnd = text.indexOf(name, amount.length) + name.length;
   return (
     <Text>
-      <Text variant="label">{amount}</Text>
+      <Text variant="action" tone="accent">
+        {amount}
+      </Text>
       {text.slice(amount.length, nameEnd)}
       <Text tone="muted">{text.slice(nameEnd)}</Text>
     </Text>

@@ -60,10 +60,6 @@ export function RecipeRow({ recipe, detail, onPress }: Props) {
           </Text>
         ) : null}
       </View>
-      <View className="gap-2.5">
-        {favorite && <Icon glyph={Heart} size={16} tone="accent" filled />}
-        {isPrivate && <Icon glyph={Lock} size={16} tone="muted" />}
-      </View>
     </Touchable>
   );
 }
