@@ -4,6 +4,7 @@ import {
   type NavigationAction,
 } from '@react-navigation/native';
 import { useState } from 'react';
+import { Button } from '../controls/Button';
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface Props {
@@ -11,6 +12,8 @@ interface Props {
   title?: string;
   message?: string;
   onDiscard?: () => unknown;
+  /** Given, the dialog also offers "Finish later". It resolves to whether the work is safe to leave. */
+  onKeep?: () => Promise<boolean>;
 }
 
 /** While active, asks before the screen is left by any way: a button, a swipe or Android's back. */
@@ -19,6 +22,7 @@ export function DiscardGuard({
   title = 'Discard your changes?',
   message = 'They haven’t been saved.',
   onDiscard,
+  onKeep,
 }: Props) {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -28,6 +32,12 @@ export function DiscardGuard({
     await onDiscard?.();
     setLeaving(null);
     if (leaving) navigation.dispatch(leaving);
+  }
+
+  async function keep() {
+    const isKept = await onKeep?.();
+    setLeaving(null);
+    if (isKept && leaving) navigation.dispatch(leaving);
   }
 
   return (
@@ -40,6 +50,10 @@ export function DiscardGuard({
       visible={leaving !== null}
       onClose={() => setLeaving(null)}
       onConfirm={discard}
-    />
+    >
+      {onKeep && (
+        <Button label="Finish later" variant="tinted" onPress={keep} />
+      )}
+    </ConfirmDialog>
   );
 }

@@ -68,7 +68,7 @@ export function useDraftKeeper(form: RecipeForm, start: EditorStart) {
     return keep();
   }
 
-  return { keep, forget, isForgotten, error };
+  return { keep, forget, error };
 }
 
 export type DraftKeeper = ReturnType<typeof useDraftKeeper>;

@@ -1,6 +1,10 @@
 import { useId } from 'react';
 import { useAccount } from '../../contexts/AccountContext';
-import { DRAFTS_SHELF, type KeptDraft } from '../../services/editor/keptDraft';
+import {
+  DRAFTS_SHELF,
+  withPresentVisibility,
+  type KeptDraft,
+} from '../../services/editor/keptDraft';
 import { valuesOf } from '../../services/editor/recipeForm';
 import { newId } from '../../services/newId';
 import type { CapturedDraft } from '../../shared/schemas/recipe';
@@ -27,8 +31,10 @@ export function useEditorStart(recipeId?: string, draft?: CapturedDraft) {
         };
       }
       const kept = await shelves.open<KeptDraft>(DRAFTS_SHELF).get(recipeId);
-      if (kept) return { ...kept, origin: 'resumed' };
       const base = await recipes.one(recipeId);
+      if (kept) {
+        return { ...withPresentVisibility(kept, base), origin: 'resumed' };
+      }
       return (
         base && { recipeId, base, values: valuesOf(base), origin: 'saved' }
       );

@@ -6,18 +6,13 @@ import { BackHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
-import { useToast } from '../../components/overlays/Toast';
 import { VisibilitySwitch } from '../../components/recipe/VisibilitySwitch';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
 import { useDraftKeeper } from '../../hooks/editor/useDraftKeeper';
 import type { EditorStart } from '../../hooks/editor/useEditorStart';
-import { useLatePagePhoto } from '../../hooks/editor/usePagePhoto';
 import { useRecipeForm } from '../../hooks/editor/useRecipeForm';
-import { useSaveRecipe } from '../../hooks/recipes/useSaveRecipe';
-import { useStack } from '../../navigation/types';
-import type { CheckedRecipe } from '../../services/editor/recipeForm';
 import type { Draft } from '../../shared/schemas/recipe';
-import { DiscardGuard } from './DiscardGuard';
+import { DraftGuard } from './DraftGuard';
 import { EditorNotices } from './EditorNotices';
 import { CategoriesField } from './fields/CategoriesField';
 import { PhotoField } from './fields/PhotoField';
@@ -26,6 +21,7 @@ import { TitleField } from './fields/TitleField';
 import { PinnedNote } from './note/PinnedNote';
 import { PasteRecipe } from './PasteRecipe';
 import { RowList } from './rows/RowList';
+import { useSaveAndLeave } from './useSaveAndLeave';
 
 interface Props {
   start: EditorStart;
@@ -37,36 +33,11 @@ interface Props {
 /** The form. It watches no value itself, so typing re-renders only the field typed in. */
 export function Editor({ start, notice, fridgeIdea, paste }: Props) {
   const { recipeId, base, values, origin } = start;
-  const navigation = useStack();
-  const toast = useToast();
   const form = useRecipeForm(values);
   const keeper = useDraftKeeper(form, start);
-  const saveRecipe = useSaveRecipe();
-  const addLatePhoto = useLatePagePhoto();
+  const { save, error, isSaving, isSaved } = useSaveAndLeave(start, keeper);
+  const failure = error ?? keeper.error;
 
-  async function leaveForRecipe(imageUrl: string | null) {
-    await keeper.forget();
-    if (base) navigation.popTo('RecipeDetail', { recipeId });
-    else navigation.replace('RecipeDetail', { recipeId });
-    if (imageUrl)
-      await addLatePhoto(recipeId, imageUrl).catch(() =>
-        toast('Saved without the page’s photo'),
-      );
-  }
-
-  function save({
-    visibility,
-    categoryIds,
-    imageUrl,
-    ...draft
-  }: CheckedRecipe) {
-    saveRecipe.mutate(
-      { id: recipeId, draft, base, visibility, categoryIds },
-      { onSuccess: () => void leaveForRecipe(imageUrl) },
-    );
-  }
-
-  const failure = saveRecipe.error ?? keeper.error;
   return (
     <Screen
       header={
@@ -74,7 +45,7 @@ export function Editor({ start, notice, fridgeIdea, paste }: Props) {
           <Button
             compact
             label="Save"
-            disabled={saveRecipe.isPending || saveRecipe.isSuccess}
+            disabled={isSaving}
             onPress={form.handleSubmit(save)}
           />
         </BackHeader>
@@ -128,7 +99,7 @@ export function Editor({ start, notice, fridgeIdea, paste }: Props) {
           />
         </Card>
       </ScrollBody>
-      <DiscardGuard form={form} start={start} keeper={keeper} />
+      <DraftGuard form={form} start={start} keeper={keeper} isSaved={isSaved} />
     </Screen>
   );
 }

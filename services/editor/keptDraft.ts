@@ -12,3 +12,18 @@ export interface KeptDraft {
   values: RecipeValues;
   keptAt: number;
 }
+
+/** The switch on Recipe detail may have moved since. Unless the draft moved it too, it shows the truth. */
+export function withPresentVisibility(
+  kept: KeptDraft,
+  recipe: Recipe | null,
+): KeptDraft {
+  const { base, values } = kept;
+  if (!base || values.visibility !== base.visibility) return kept;
+  const visibility = recipe?.visibility ?? 'private';
+  return {
+    ...kept,
+    base: { ...base, visibility },
+    values: { ...values, visibility },
+  };
+}

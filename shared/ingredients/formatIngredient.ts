@@ -60,10 +60,10 @@ function withRemark(name: string, remark: string) {
 }
 
 /** `link` is that of the recipe's language, where it is known. */
-export function describeIngredient(
-  ingredient: Ingredient,
-  link: Link | null = null,
-): IngredientText {
+export function describeIngredient({
+  link = null,
+  ...ingredient
+}: Ingredient & { link?: Link | null }): IngredientText {
   const { qualifiers, remark } = unpackNote(
     ingredient.note,
     findUnit(ingredient.unit),

@@ -60,10 +60,10 @@ export function displayRecipe(
     yieldText:
       system && yieldText ? convertWords(yieldText, system) : yieldText,
     ingredients: inSections(ingredients, ingredient =>
-      describeIngredient(
-        system ? convertIngredient(ingredient, system) : ingredient,
+      describeIngredient({
+        ...(system ? convertIngredient(ingredient, system) : ingredient),
         link,
-      ),
+      }),
     ),
     steps: inSections(steps, ({ text }) => ({
       text: system ? convertTemperatures(text, system) : text,

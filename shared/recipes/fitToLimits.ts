@@ -2,12 +2,7 @@ import { formatIngredient } from '../ingredients/formatIngredient';
 import { RECIPE_LIMITS, type Draft, type Step } from '../schemas/recipe';
 import { joinPresent } from '../text/cleanText';
 import { cutIntoPieces, cutText } from '../text/cutText';
-
-export class RecipeTooLongError extends Error {
-  constructor() {
-    super('This is more text than one recipe can hold');
-  }
-}
+import { RecipeTooLongError } from './RecipeTooLongError';
 
 const inPieces = ({ text, section }: Step): Step[] =>
   cutIntoPieces(text, RECIPE_LIMITS.stepText).map(piece => ({

@@ -4,6 +4,7 @@ import { joinSteps } from './pasted/joinSteps';
 import { outlineOf } from './pasted/outline';
 import { pastedLines } from './pasted/pastedLines';
 import { readSharedText } from './pasted/sharedText';
+import { fewEnoughLines } from './RecipeTooLongError';
 import { tidyRecipe } from './tidyRecipe';
 
 /**
@@ -15,7 +16,7 @@ export function readPastedRecipe(text: string): CapturedDraft {
   if (shared) return { ...shared, servingsAssumed: false };
 
   const { opening, ingredients, steps, tips, facts } = outlineOf(
-    pastedLines(text),
+    fewEnoughLines(pastedLines(text)),
   );
   const [title = '', ...introduction] = opening.join('\n').trim().split('\n');
   return tidyRecipe({

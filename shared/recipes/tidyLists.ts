@@ -14,6 +14,7 @@ import {
   type Part,
 } from './lineMarks';
 import type { RawIngredient, RawLine } from './rawRecipe';
+import { fewEnoughLines } from './RecipeTooLongError';
 
 type ParsedBySource = Exclude<RawIngredient, RawLine>;
 
@@ -33,7 +34,7 @@ function underHeadings<Row extends { text?: string; section?: string | null }>(
   rows: Row[],
   part: Part,
 ) {
-  const headings = rows.map(({ text = '' }) => {
+  const headings = fewEnoughLines(rows).map(({ text = '' }) => {
     const line = cleanLine(text);
     return partOpenedBy(line) === part ? line : sectionOpenedBy(line);
   });

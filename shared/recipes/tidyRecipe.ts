@@ -6,7 +6,7 @@ import type { RawRecipe } from './rawRecipe';
 import { tidyIngredients, tidySteps } from './tidyLists';
 import { readYield } from './yields';
 
-export { RecipeTooLongError } from './fitToLimits';
+export { RecipeTooLongError } from './RecipeTooLongError';
 export type { RawRecipe } from './rawRecipe';
 
 export const UNTITLED = 'Untitled recipe';
