@@ -1,6 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ErrorBoundary } from 'react-error-boundary';
 import { CrashState } from '../components/states/CrashState';
+import { useWaitingRequests } from '../hooks/friends/useWaitingRequests';
+import { FriendsScreen } from '../screens/friends/FriendsScreen';
 import { MenusScreen } from '../screens/menus/MenusScreen';
 import { ProfileScreen } from '../screens/profile/ProfileScreen';
 import { RecipesScreen } from '../screens/recipes/RecipesScreen';
@@ -11,6 +13,7 @@ import type { TabParams } from './types';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs() {
+  const waitingRequests = useWaitingRequests();
   useOpenSentLinks();
   return (
     <Tab.Navigator
@@ -22,6 +25,11 @@ export function Tabs() {
     >
       <Tab.Screen name="Recipes" component={RecipesScreen} />
       <Tab.Screen name="Menus" component={MenusScreen} />
+      <Tab.Screen
+        name="Friends"
+        component={FriendsScreen}
+        options={{ tabBarBadge: waitingRequests }}
+      />
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );

@@ -1,3 +1,4 @@
 export type FriendsParams = {
   FriendCollection: { username: string };
+  FriendList: undefined;
 };

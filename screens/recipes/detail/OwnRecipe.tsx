@@ -10,7 +10,6 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { Card } from '../../../components/layout/Card';
 import { useToastOnError } from '../../../components/overlays/Toast';
 import { VisibilitySwitch } from '../../../components/recipe/VisibilitySwitch';
-import { useAccount } from '../../../contexts/AccountContext';
 import { useCategories } from '../../../hooks/categories/useCategories';
 import { useShareRecipe } from '../../../hooks/cook/useShareRecipe';
 import { useSetFavorite } from '../../../hooks/recipes/useSetFavorite';
@@ -31,7 +30,6 @@ const VISIBILITY_BADGES = {
 export function OwnRecipe({ recipe }: { recipe: Recipe }) {
   const { id } = recipe;
   const stack = useStack();
-  const { sync } = useAccount();
   const setFavorite = useSetFavorite();
   const setRating = useSetRating();
   const setVisibility = useSetVisibility();
@@ -60,7 +58,6 @@ export function OwnRecipe({ recipe }: { recipe: Recipe }) {
         setFavorite.mutate({ id, favorite }, toastOnError)
       }
       onRate={stars => setRating.mutate({ id, stars }, toastOnError)}
-      onRefresh={() => sync.now()}
       headerActions={
         <>
           <IconButton

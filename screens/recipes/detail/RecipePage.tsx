@@ -6,19 +6,23 @@ import { IconButton } from '../../../components/controls/IconButton';
 import { BackHeader } from '../../../components/layout/Headers';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
-import type { Refresh } from '../../../components/layout/useScrollProps';
 import { RecipeCover } from '../../../components/pictures/RecipePicture';
 import { RecipeBody } from '../../../components/recipe/RecipeBody';
 import { RecipeFacts } from '../../../components/recipe/RecipeFacts';
+import { usePullToRefresh } from '../../../hooks/friends/usePullToRefresh';
 import type { Recipe } from '../../../shared/schemas/recipe';
+import { Comments } from '../../friends/comments/Comments';
+import { CopyOrigin } from './CopyOrigin';
 import { RatingCard } from './RatingCard';
 import { Sources } from './Sources';
+import { useEndAboveKeyboard } from './useEndAboveKeyboard';
 
 interface Props {
   recipe: Recipe;
   servings: number;
   overline?: string;
   badges?: ReactNode;
+  byline?: ReactNode;
   notices?: ReactNode;
   headerActions?: ReactNode;
   footer?: ReactNode;
@@ -27,12 +31,13 @@ interface Props {
   onScale: (servings: number) => void;
   onFavorite: (favorite: boolean) => void;
   onRate: (stars: number | null) => void;
-  onRefresh: Refresh;
 }
 
 /** What the owner and a friend both see of a recipe. */
 export function RecipePage({ recipe, servings, overline, ...props }: Props) {
-  const { favorite } = recipe;
+  const { favorite, copiedFromId } = recipe;
+  const page = useEndAboveKeyboard();
+  const refresh = usePullToRefresh();
   return (
     <Screen
       footer={props.footer}
@@ -51,7 +56,7 @@ export function RecipePage({ recipe, servings, overline, ...props }: Props) {
         </BackHeader>
       }
     >
-      <ScrollBody onRefresh={props.onRefresh}>
+      <ScrollBody ref={page} onRefresh={refresh}>
         {props.notices}
         <RecipeCover recipe={recipe} />
         <View className="gap-1">
@@ -65,14 +70,17 @@ export function RecipePage({ recipe, servings, overline, ...props }: Props) {
           </Text>
           <RecipeFacts recipe={recipe}>{props.badges}</RecipeFacts>
         </View>
+        {props.byline}
         <RecipeBody
           recipe={recipe}
           servings={servings}
           onScale={props.onScale}
         />
         <Sources recipe={recipe} />
+        {copiedFromId && <CopyOrigin originId={copiedFromId} />}
         <RatingCard rating={recipe.rating} onRate={props.onRate} />
         {props.children}
+        <Comments recipe={recipe} />
       </ScrollBody>
     </Screen>
   );

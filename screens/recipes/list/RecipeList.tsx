@@ -1,10 +1,11 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useMemo, useRef, type ReactElement } from 'react';
+import { memo, useEffect, useRef, type ReactElement } from 'react';
 import { ListBody } from '../../../components/layout/ListBody';
 import { RecipeRow } from '../../../components/recipe/RecipeRow';
 import { ErrorState } from '../../../components/states/ErrorState';
-import { useAccount } from '../../../contexts/AccountContext';
+import { usePullToRefresh } from '../../../hooks/friends/usePullToRefresh';
+import { useWithFriendFavorites } from '../../../hooks/friends/useWithFriendFavorites';
 import { useRecipeList } from '../../../hooks/recipes/useRecipeList';
 import { useStack } from '../../../navigation/types';
 import { messageOf } from '../../../services/AppError';
@@ -33,9 +34,9 @@ interface Props {
 
 export function RecipeList({ filter, search, empty }: Props) {
   const list = useRef<FlashListRef<RecipeSummary>>(null);
-  const { sync } = useAccount();
+  const refresh = usePullToRefresh();
   const own = useRecipeList({ ...filter, search });
-  const recipes = useMemo(() => own.data, [own.data]);
+  const recipes = useWithFriendFavorites(own.data, filter, search);
 
   useScrollToTop(list);
   useEffect(() => {
@@ -52,7 +53,7 @@ export function RecipeList({ filter, search, empty }: Props) {
       keyExtractor={idOf}
       ListHeaderComponent={InProgress}
       ListEmptyComponent={recipes && empty}
-      onRefresh={() => sync.now()}
+      onRefresh={refresh}
     />
   );
 }
