@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useForm, useWatch } from 'react-hook-form';
 import { View } from 'react-native';
-import { Text } from '../../../components/base/Text';
-import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
 import { FormField } from '../../../components/fields/FormField';
 import { DiscardGuard } from '../../../components/overlays/DiscardGuard';
+import { Spinner } from '../../../components/states/Spinner';
 import { useAddComment } from '../../../hooks/friends/useAddComment';
 import { useOnline } from '../../../hooks/sync/useOnline';
 import { messageOf } from '../../../services/AppError';
@@ -33,7 +34,7 @@ export function CommentForm({ recipeId }: { recipeId: string }) {
   );
 
   return (
-    <View className="gap-2">
+    <>
       <FormField
         hideLabel
         multiline
@@ -41,30 +42,29 @@ export function CommentForm({ recipeId }: { recipeId: string }) {
         name="text"
         label="Comment"
         placeholder="Write a comment"
+        hint={online ? count : 'Needs connection'}
         readOnly={addComment.isPending}
+        trailing={
+          <View className="m-0.5 h-touch w-touch justify-center self-end">
+            {addComment.isPending ? (
+              <Spinner />
+            ) : (
+              <IconButton
+                icon={SendHorizontal}
+                label="Post comment"
+                tone="accent"
+                disabled={!online || length === 0}
+                onPress={post}
+              />
+            )}
+          </View>
+        }
       />
-      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
-        <Text
-          variant="small"
-          tone={length > COMMENT_LIMIT ? 'danger' : 'muted'}
-        >
-          {online ? count : 'Needs connection'}
-        </Text>
-        <Button
-          compact
-          label="Post comment"
-          busyLabel="Posting…"
-          variant="dark"
-          busy={addComment.isPending}
-          disabled={!online || length === 0}
-          onPress={post}
-        />
-      </View>
       <DiscardGuard
         active={length > 0}
         title="Discard your comment?"
         message="It hasn’t been posted."
       />
-    </View>
+    </>
   );
 }

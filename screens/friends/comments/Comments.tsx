@@ -22,8 +22,8 @@ export function Comments({ recipe }: { recipe: Recipe }) {
 
   function whyNone() {
     if (!isOpen) return 'Friends can comment once this recipe is public.';
-    if (!online) return 'Needs connection';
-    return comments ? 'No comments yet.' : 'Loading comments…';
+    if (comments) return 'No comments yet.';
+    return online ? 'Loading comments…' : 'Needs connection';
   }
 
   return (

@@ -38,36 +38,32 @@ export function AddFriendField() {
   });
 
   return (
-    <View className="flex-row items-start gap-2">
-      <FormField
-        hideLabel
-        control={control}
-        name="username"
-        label="Add friend"
-        placeholder="Add friend by username"
-        icon={AtSign}
-        className="flex-1"
-        autoCapitalize="none"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="search"
-        onSubmitEditing={find}
-        trailing={
-          findCook.isPending && (
-            <View className="pr-3">
-              <Spinner />
-            </View>
-          )
-        }
-      />
-      <IconButton
-        icon={UserRoundSearch}
-        label="Find cook"
-        variant="accent"
-        className="mt-[3px]"
-        disabled={!online || findCook.isPending}
-        onPress={find}
-      />
-    </View>
+    <FormField
+      control={control}
+      name="username"
+      label="Add friend"
+      placeholder="username"
+      icon={AtSign}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      enterKeyHint="search"
+      onSubmitEditing={find}
+      trailing={
+        findCook.isPending ? (
+          <View className="w-touch">
+            <Spinner />
+          </View>
+        ) : (
+          <IconButton
+            icon={UserRoundSearch}
+            label="Find cook"
+            tone="accent"
+            disabled={!online}
+            onPress={find}
+          />
+        )
+      }
+    />
   );
 }

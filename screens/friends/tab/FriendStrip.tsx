@@ -36,7 +36,7 @@ export function FriendStrip({ friends }: { friends: PublicProfile[] }) {
               <Touchable
                 key={friend.id}
                 aria-label={friend.displayName}
-                className="w-16 items-center gap-1.5"
+                className="max-w-[5rem] items-center gap-1.5"
                 onPress={() =>
                   stack.navigate('FriendCollection', {
                     username: friend.username,

@@ -19,8 +19,8 @@ export function NoFriends() {
           No friends yet
         </Text>
         <Text tone="muted" className="text-center">
-          Friends see each other’s public recipes. Type a friend’s username
-          above, or send them yours.
+          Add a friend above, or send them your username, to see each other’s
+          public recipes.
         </Text>
       </View>
       <View className="flex-row flex-wrap items-center justify-between gap-x-4 rounded-field bg-inset px-4 py-2.5">

@@ -1,15 +1,17 @@
-import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
-import { IconButton } from '../../../components/controls/IconButton';
 import { RowsCard } from '../../../components/layout/Card';
 import { Section } from '../../../components/layout/Section';
 import { useChangeFriendship } from '../../../hooks/friends/useChangeFriendship';
 import type { Friendship } from '../../../shared/schemas/friends';
 import { CookRow } from '../CookRow';
 
-const SHOWN_AT_FIRST = 4;
+const SHOWN_AT_FIRST = 3;
+const ANSWERS = [
+  { step: 'accept', label: 'Accept', variant: 'primary' },
+  { step: 'decline', label: 'Decline', variant: 'outline' },
+] as const;
 
 export function Requests({ requests }: { requests: Friendship[] }) {
   const [showsAll, setShowsAll] = useState(false);
@@ -44,35 +46,15 @@ function RequestRow({
   request: Friendship;
 }) {
   const { mutate: change, isPending } = useChangeFriendship();
-  const incoming = direction === 'incoming';
 
-  return (
-    <View className="flex-row flex-wrap items-center justify-end gap-2 py-3">
-      <CookRow
-        cook={cook}
-        detail={incoming ? undefined : 'Request sent'}
-        className="shrink grow basis-[9rem]"
-      />
-      {incoming ? (
-        <View className="flex-row items-center gap-1">
-          <Button
-            compact
-            label="Accept"
-            aria-label={`Accept ${cook.displayName}`}
-            variant="tinted"
-            disabled={isPending}
-            onPress={() => change({ step: 'accept', id })}
-          />
-          <IconButton
-            icon={X}
-            label={`Decline ${cook.displayName}`}
-            tone="muted"
-            className="-mr-2"
-            disabled={isPending}
-            onPress={() => change({ step: 'decline', id })}
-          />
-        </View>
-      ) : (
+  if (direction === 'outgoing') {
+    return (
+      <View className="flex-row flex-wrap items-center justify-end gap-x-2 py-3">
+        <CookRow
+          cook={cook}
+          detail="Request sent"
+          className="shrink grow basis-[9rem]"
+        />
         <Button
           label="Cancel"
           aria-label={`Cancel request to ${cook.displayName}`}
@@ -80,7 +62,26 @@ function RequestRow({
           disabled={isPending}
           onPress={() => change({ step: 'end', id })}
         />
-      )}
+      </View>
+    );
+  }
+  return (
+    <View className="gap-3 py-4">
+      <CookRow cook={cook} />
+      <View className="flex-row flex-wrap gap-2">
+        {ANSWERS.map(({ step, label, variant }) => (
+          <Button
+            key={step}
+            compact
+            label={label}
+            aria-label={`${label} ${cook.displayName}`}
+            variant={variant}
+            className="grow"
+            disabled={isPending}
+            onPress={() => change({ step, id })}
+          />
+        ))}
+      </View>
     </View>
   );
 }

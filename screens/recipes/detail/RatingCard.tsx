@@ -38,8 +38,8 @@ export function RatingCard({
             : `Average ${average.toFixed(1)} · ${pluralize('rating', count, true)}`}
         </Text>
       </View>
-      <View className="-mb-1.5 flex-row flex-wrap items-center justify-between">
-        <View role="radiogroup" aria-label="Rating" className="-ml-2 flex-row">
+      <View className="-mb-1.5 -mr-1 flex-row flex-wrap items-center justify-between">
+        <View role="radiogroup" aria-label="Rating" className="-mx-2 flex-row">
           {STARS.map(stars => {
             const lit = stars <= (mine ?? 0);
             return (

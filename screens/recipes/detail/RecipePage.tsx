@@ -33,6 +33,9 @@ interface Props {
   onRate: (stars: number | null) => void;
 }
 
+/** In the largest type, such a title would fill a small phone or break inside a word. */
+const isLong = (title: string) => title.length > 45 || /\S{16}/.test(title);
+
 /** What the owner and a friend both see of a recipe. */
 export function RecipePage({ recipe, servings, overline, ...props }: Props) {
   const { favorite, copiedFromId } = recipe;
@@ -65,7 +68,12 @@ export function RecipePage({ recipe, servings, overline, ...props }: Props) {
               {overline}
             </Text>
           ) : null}
-          <Text role="heading" variant="title" selectable className="pb-2.5">
+          <Text
+            role="heading"
+            variant={isLong(recipe.title) ? 'headline' : 'title'}
+            selectable
+            className="pb-2.5"
+          >
             {recipe.title}
           </Text>
           <RecipeFacts recipe={recipe}>{props.badges}</RecipeFacts>
