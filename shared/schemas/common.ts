@@ -2,9 +2,16 @@ import { z } from 'zod';
 
 export const idSchema = z.guid('Not a valid id').toLowerCase();
 
+const YEAR_10000 = Date.UTC(10_000, 0);
+
+/** Comes out in UTC and milliseconds, since PostgreSQL refuses some valid offsets and fractions. */
 export const timestampSchema = z.iso
   .datetime({ offset: true, error: 'Not an ISO 8601 time' })
-  .refine(time => Date.parse(time) >= 0, 'Times start in 1970');
+  .refine(time => Date.parse(time) >= 0 && Date.parse(time) < YEAR_10000, {
+    error: 'Times go from 1970 to 9999',
+    abort: true,
+  })
+  .overwrite(time => new Date(time).toISOString());
 
 export const currencySchema = z
   .string('Currency required')
