@@ -44,7 +44,7 @@ export function Cooking({ recipe, servings, saved }: Props) {
     recipe.id,
     resumeProgress(saved, recipe, servings),
   );
-  const { steps, ingredients } = useMemo(
+  const { steps, ingredients, yieldText } = useMemo(
     () => layOutRecipe(recipe, progress.servings, unitSystem),
     [recipe, progress.servings, unitSystem],
   );
@@ -78,7 +78,7 @@ export function Cooking({ recipe, servings, saved }: Props) {
         <BackHeader
           closes
           title={recipe.title}
-          subtitle={`Serves ${progress.servings}`}
+          subtitle={yieldText ?? `Serves ${progress.servings}`}
         >
           <IconButton
             icon={AlarmClockPlus}
@@ -101,14 +101,22 @@ export function Cooking({ recipe, servings, saved }: Props) {
         </>
       }
     >
-      <StepCounter
+      <StepPager
         at={at}
         count={steps.length}
-        onStartOver={
-          hasBegun(progress) ? () => change(freshProgress(servings)) : undefined
+        onGoTo={goTo}
+        header={
+          <StepCounter
+            at={at}
+            count={steps.length}
+            onStartOver={
+              hasBegun(progress)
+                ? () => change(freshProgress(servings))
+                : undefined
+            }
+          />
         }
-      />
-      <StepPager at={at} count={steps.length} onGoTo={goTo}>
+      >
         <StepText step={step} />
         <TimerOffers text={step.text} place={place} />
         <IngredientChecklist

@@ -35,8 +35,9 @@ export function Countdown({ timer, now }: TimerProps) {
       <View className="shrink">
         <Text variant="heading">{formatCountdown(left)}</Text>
         <Text variant="caption">
-          {timerName(timer)}
-          {isPaused(timer) && ' · paused'}
+          {isPaused(timer)
+            ? `Step ${timer.step + 1} · paused`
+            : timerName(timer)}
         </Text>
       </View>
     </View>

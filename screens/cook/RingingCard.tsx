@@ -16,20 +16,24 @@ export function RingingCard({ timer }: { timer: Timer }) {
   return (
     <View
       role="alert"
-      className="w-full max-w-dialog gap-4 rounded-3xl border-2 border-accent bg-surface p-4"
+      className="w-full max-w-dialog rounded-3xl bg-accent p-1"
       style={shadows.floating}
     >
-      <View className="flex-row items-center gap-3.5">
+      <View className="flex-row items-center gap-3.5 p-3">
         <IconDisc icon={BellRing} size={56} />
         <View className="flex-1">
-          <Text variant="headline">Time’s up</Text>
-          <Text variant="label" numberOfLines={1}>
+          <Text variant="headline" tone="on-fill">
+            Time’s up
+          </Text>
+          <Text variant="label" tone="on-fill" numberOfLines={1}>
             {timer.recipeTitle}
           </Text>
-          <Text variant="small">{timerName(timer)}</Text>
+          <Text variant="small" tone="on-fill">
+            {timerName(timer)}
+          </Text>
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row flex-wrap gap-2 rounded-[20px] bg-surface p-3">
         <Button
           label={`${formatLength(timer.extraSeconds)} more`}
           variant="outline"

@@ -29,11 +29,12 @@ export function StepButtons({
       <Button
         label="Ingredients"
         variant="outline"
+        className="grow"
         onPress={onShowIngredients}
       />
       <Button
         label={isLast ? 'Finish' : 'Next'}
-        className="grow"
+        className="grow-[4]"
         onPress={isLast ? onFinish : () => onGoTo(at + 1)}
       />
     </View>

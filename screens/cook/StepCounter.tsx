@@ -20,7 +20,7 @@ export function StepCounter({ at, count, onStartOver }: Props) {
   }
 
   return (
-    <View className="px-gutter pb-1">
+    <View>
       <View className="min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <Text role="heading" variant="overline">
           Step {at + 1} of {count}

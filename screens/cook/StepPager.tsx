@@ -20,13 +20,14 @@ export interface PagingProps {
   onGoTo: (position: number) => void;
 }
 
+interface Props extends PagingProps {
+  /** Scrolls with the page, but doesn't turn with it. */
+  header: ReactNode;
+  children: ReactNode;
+}
+
 /** A page that scrolls down, and turns when it is swiped sideways. */
-export function StepPager({
-  at,
-  count,
-  onGoTo,
-  children,
-}: PagingProps & { children: ReactNode }) {
+export function StepPager({ at, count, onGoTo, header, children }: Props) {
   const scroller = useRef<ScrollView>(null);
   const shown = useRef(at);
   const shift = useSharedValue(0);
@@ -57,9 +58,10 @@ export function StepPager({
 
   return (
     <ScrollBody ref={scroller}>
+      {header}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={[{ flexGrow: 1 }, slide]}>
-          <View className="gap-6 pt-4">{children}</View>
+          <View className="gap-6">{children}</View>
         </Animated.View>
       </GestureDetector>
     </ScrollBody>

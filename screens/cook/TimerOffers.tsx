@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import TimerIcon from 'lucide-react-native/icons/timer';
 import { View } from 'react-native';
+import { Badge } from '../../components/base/Badge';
 import { Button } from '../../components/controls/Button';
 import { useStartTimer } from '../../hooks/cook/useStartTimer';
 import { useTimerList } from '../../hooks/cook/useTimerList';
@@ -29,15 +30,20 @@ export function TimerOffers({ text, place }: Props) {
       {plans.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
           {plans.map(plan => {
-            const isSet = running.some(({ id }) => id === plan.id);
             const name = `${formatLength(plan.seconds)} timer`;
-            return (
+            return running.some(({ id }) => id === plan.id) ? (
+              <View
+                key={plan.id}
+                className="min-h-[50px] max-w-full justify-center"
+              >
+                <Badge hue="success" icon={Check} label={`${name} is set`} />
+              </View>
+            ) : (
               <Button
                 key={plan.id}
                 variant="tinted"
-                icon={isSet ? Check : TimerIcon}
-                label={isSet ? `${name} is set` : `Start ${name}`}
-                disabled={isSet}
+                icon={TimerIcon}
+                label={`Start ${name}`}
                 onPress={() => startTimer.mutate(plan)}
               />
             );

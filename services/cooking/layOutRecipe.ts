@@ -19,12 +19,17 @@ export function layOutRecipe(
   recipe: Draft,
   servings: number,
   unitSystem: UnitSystem,
-): { steps: CookStep[]; ingredients: CookIngredient[] } {
-  const { steps, ingredients } = displayRecipe(recipe, {
+): {
+  yieldText: string | null;
+  steps: CookStep[];
+  ingredients: CookIngredient[];
+} {
+  const { yieldText, steps, ingredients } = displayRecipe(recipe, {
     servings,
     unitSystem,
   });
   return {
+    yieldText,
     steps: steps.flatMap(({ title, items }) =>
       items.map(({ text }) => ({ text, section: title })),
     ),

@@ -1,0 +1,83 @@
+import { act, configure, screen, waitFor } from '@testing-library/react-native';
+import { colorScheme } from 'nativewind';
+import { Platform } from 'react-native';
+import { startServer, type Server } from '../../e2e/support/startServer';
+import { palettes } from '../../theme/palette';
+import { quietDevice } from './quietDevice';
+import { choose, fill, heading, renderApp, tap } from './renderApp';
+
+// Babel compiles React Native's modules as a screen first needs them.
+jest.setTimeout(300_000);
+configure({ asyncUtilTimeout: 20_000 });
+
+let server: Server;
+beforeAll(async () => void (server = await startServer()));
+afterAll(() => server.close());
+
+async function signIn(device = quietDevice(server.url)) {
+  const cook = await server.signUp();
+  renderApp(device);
+  await fill('E-mail address', cook.email);
+  await fill('Password', cook.password);
+  await tap('Sign in');
+  return { cook, device };
+}
+
+test('a cook signs in, saves a recipe and cooks from it', async () => {
+  expect(Platform.OS).toBe(platformUnderTest);
+  const { cook, device } = await signIn();
+  expect(device.hideSplash).toHaveBeenCalled();
+
+  await tap('Add a recipe');
+  await choose('Manual');
+  await fill('Title', 'Leek soup');
+  await fill('Ingredient 1', '1½ cups stock');
+  await fill('Step 1', 'Simmer 20–25 minutes.');
+  await tap('Save');
+
+  await heading('Leek soup');
+  await waitFor(async () => {
+    const { body } = await cook.get('/recipes');
+    expect(body.items).toMatchObject([
+      { title: 'Leek soup', visibility: 'private' },
+    ]);
+  });
+
+  await tap('Start cooking');
+  await tap('Start 20 min timer');
+  await screen.findByText('20 min timer is set');
+  expect(device.screen.keepAwake).toHaveBeenCalledTimes(1);
+  await waitFor(() =>
+    expect(device.alarms.schedule).toHaveBeenCalledWith(
+      expect.objectContaining({ title: 'Time’s up: Leek soup' }),
+    ),
+  );
+
+  await tap('Close');
+  expect(device.screen.keepAwake.mock.results[0].value).toHaveBeenCalled();
+});
+
+test('a link shared before signing in opens From link afterwards', async () => {
+  const device = quietDevice(server.url);
+  const page = `${server.url}/plum-cake?a=1&b=2`;
+  device.links.initial.mockResolvedValue(
+    `ladlebook://add?url=${encodeURIComponent(`So good\n${page}`)}`,
+  );
+
+  await signIn(device);
+  expect(await screen.findByDisplayValue(page)).toBeOnTheScreen();
+});
+
+test('classes become the theme’s fonts and colours, light and dark', async () => {
+  renderApp(quietDevice(server.url));
+  const label = await screen.findByText('E-mail address');
+  expect(label).toHaveStyle({
+    fontFamily: 'PlusJakartaSans-SemiBold',
+    fontSize: 13,
+    lineHeight: 18,
+    color: palettes.light.body.toLowerCase(),
+  });
+
+  act(() => colorScheme.set('dark'));
+  expect(label).toHaveStyle({ color: palettes.dark.body.toLowerCase() });
+});
