@@ -81,7 +81,7 @@ test('a menu goes from the plan to the shop and into the collection', async ({
   await planFor26(app, server);
 
   await test.step('regenerate cheaper', async () => {
-    await server.model.script(plans({ 'Red lentil dal': 3.2 }));
+    await server.model.script(plans({ 'Red lentil dal': 3.2, 'Bean stew': 4 }));
     await app.tap('Regenerate cheaper');
     await expect(app.text('2.80 EUR left')).toBeVisible();
     await expect(meal(app, 'Steak and chips')).toBeHidden();
