@@ -5,6 +5,8 @@ import { useScrollProps, type Refresh } from './useScrollProps';
 interface Props {
   ref?: Ref<ScrollView>;
   onRefresh?: Refresh;
+  /** 0 for a page that holds no control, so that a keyboard can still scroll it. */
+  tabIndex?: 0;
   children: ReactNode;
 }
 
