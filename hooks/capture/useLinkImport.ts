@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { newId } from '../../services/newId';
 import { pickLink } from '../../shared/links/pickLink';
@@ -17,6 +17,7 @@ export function useLinkImport(
   const [id] = useState(opened.jobId ?? newId);
   const { job, start, remove } = useAiJob('link', {
     id,
+    forgetOnLeaving: true,
     onDone({ draft }) {
       if (!draft) return;
       onDraft(draft);
@@ -27,12 +28,6 @@ export function useLinkImport(
     job?.input.url ?? linkOrText(opened.url ?? ''),
   );
   const [problem, setProblem] = useState<string>();
-
-  // Only a job that is still at work outlives the screen: the cook has seen the others.
-  const leave = useEffectEvent(() => {
-    if (job && job.state !== 'pending') remove();
-  });
-  useEffect(() => () => leave(), []);
 
   function submit(again: boolean) {
     const { data, error } = linkRequestSchema.safeParse({ url: text });

@@ -1,3 +1,4 @@
+import clsx from 'clsx';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { View } from 'react-native';
 import { Icon } from '../../components/base/Icon';
@@ -33,29 +34,33 @@ export function AiProgressView({ label, progress, onCancel }: Props) {
     : 'Just a moment';
 
   return (
-    <View className="gap-3">
-      <View className="flex-row flex-wrap items-center justify-end gap-x-3">
+    <View>
+      <View className="flex-row items-center gap-3">
         {waiting ? <Icon glyph={WifiOff} tone="info" /> : <Spinner />}
-        <View
-          role="status"
-          aria-live="polite"
-          className="shrink grow basis-[7rem]"
-        >
+        <View role="status" aria-live="polite" className="flex-1">
           <Text variant="label">{waiting ? 'Needs connection' : label}</Text>
           <Text variant="small" numberOfLines={2}>
             {waiting ? 'It carries on once you’re online' : detail}
           </Text>
         </View>
+      </View>
+      <View
+        className={clsx(
+          'flex-row items-center gap-4',
+          onCancel ? '-mb-2.5' : 'pt-3',
+        )}
+      >
+        <View className="flex-1">
+          <ProgressBar
+            label={label}
+            hue={waiting ? 'info' : 'accent'}
+            fraction={Math.max(progress?.fraction ?? 0, LEAST_FRACTION)}
+          />
+        </View>
         {onCancel && (
           <Button label="Cancel" variant="link" onPress={onCancel} />
         )}
       </View>
-      {!waiting && (
-        <ProgressBar
-          label={label}
-          fraction={Math.max(progress?.fraction ?? 0, LEAST_FRACTION)}
-        />
-      )}
     </View>
   );
 }

@@ -105,3 +105,22 @@ test('a scan that a busy model never got to can be tried again', async () => {
     errorCode: 'model_busy',
   });
 });
+
+test('a pile of scans is read one at a time, past one that was cancelled', async () => {
+  const { aiJobs } = phone.account;
+  model.script({ hang: true }, { answer: NOTE });
+  for (const id of ['a', 'b', 'c']) {
+    await aiJobs.start({
+      id,
+      kind: 'scan',
+      input: { photo: await phone.takePhoto() },
+    });
+  }
+  await until(() => model.requests.length);
+  expect(aiJobs.all.get()[2].progress.stage).toBe('queued');
+
+  await aiJobs.remove('b');
+  await aiJobs.remove('a');
+  expect(await settled()).toMatchObject({ id: 'c', state: 'done' });
+  expect(phone.network.count('POST /media')).toBe(2);
+});

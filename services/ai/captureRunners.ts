@@ -1,15 +1,13 @@
-import type { DishRequest } from '../../shared/schemas/ai';
-import type { Draft } from '../../shared/schemas/recipe';
 import type { ApiClient } from '../api/ApiClient';
-import { paths } from '../api/paths';
 import type { Recipes } from '../collection/Recipes';
 import type { Photos } from '../photos/Photos';
 import type { Shelves } from '../store/Shelves';
-import type { AiJob, RunOptions } from './AiJobs';
+import type { AiJob } from './AiJobs';
 import { fridgeRunner } from './fridge';
 import { linkRunner } from './link';
 import { scanRunner } from './scan';
-import { suggestRunner } from './suggest';
+import { suggestedRecipeRunner, suggestRunner } from './suggest';
+import { takingTurns } from './takingTurns';
 
 interface Parts {
   api: ApiClient;
@@ -18,16 +16,17 @@ interface Parts {
   shelves: Shelves;
 }
 
-export const captureRunners = ({ api, photos, recipes, shelves }: Parts) => ({
-  scan: scanRunner(api, photos),
-  link: linkRunner(api, recipes),
-  fridge: fridgeRunner(api, shelves),
-  suggest: suggestRunner(api, shelves),
-  suggestedRecipe: (
-    dish: Pick<DishRequest, 'title' | 'servings'>,
-    options: RunOptions,
-  ): Promise<Draft> => api.stream(paths.aiRecipe, dish, options),
-});
+export function captureRunners({ api, photos, recipes, shelves }: Parts) {
+  // A phone opens only about five connections to a server, and sync needs one.
+  const inTurn = takingTurns();
+  return {
+    link: linkRunner(api, recipes),
+    fridge: fridgeRunner(api, shelves),
+    scan: inTurn(scanRunner(api, photos)),
+    suggest: inTurn(suggestRunner(api, shelves)),
+    suggestedRecipe: inTurn(suggestedRecipeRunner(api)),
+  };
+}
 
 type Runners = ReturnType<typeof captureRunners>;
 

@@ -1,5 +1,6 @@
-import type { Idea } from '../../shared/schemas/ai';
+import type { DishRequest, Idea } from '../../shared/schemas/ai';
 import type { Page } from '../../shared/schemas/common';
+import type { Draft } from '../../shared/schemas/recipe';
 import type { ApiClient } from '../api/ApiClient';
 import { paths } from '../api/paths';
 import type { Shelves } from '../store/Shelves';
@@ -22,3 +23,11 @@ export const suggestRunner =
     await shelf.put(SUGGESTIONS.id, items);
     return items;
   };
+
+export const suggestedRecipeRunner =
+  (api: ApiClient) =>
+  (
+    dish: Pick<DishRequest, 'title' | 'servings'>,
+    options: RunOptions,
+  ): Promise<Draft> =>
+    api.stream(paths.aiRecipe, dish, options);

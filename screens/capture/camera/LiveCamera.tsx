@@ -1,7 +1,6 @@
+import Flashlight from 'lucide-react-native/icons/flashlight';
 import Images from 'lucide-react-native/icons/images';
 import X from 'lucide-react-native/icons/x';
-import Zap from 'lucide-react-native/icons/zap';
-import ZapOff from 'lucide-react-native/icons/zap-off';
 import { type ReactNode, useRef, useState } from 'react';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -93,7 +92,7 @@ export function LiveCamera({
             onPress={() => shutter.current && onShutter(shutter.current)}
           />
           <CameraButton
-            icon={torch ? Zap : ZapOff}
+            icon={Flashlight}
             label="Light"
             on={torch}
             disabled={!allowed}

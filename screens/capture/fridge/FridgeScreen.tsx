@@ -28,6 +28,7 @@ function FridgeForm({ last }: { last?: Fridge | null }) {
   const open = (draft: Draft) =>
     stack.navigate('Editor', { draft, fridge: true });
   const { job, start, remove } = useAiJob('fridge', {
+    forgetOnLeaving: true,
     onDone({ draft }) {
       remove();
       open(draft);

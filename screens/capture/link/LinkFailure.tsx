@@ -7,8 +7,8 @@ import type { CaptureJob } from '../../../services/ai/captureRunners';
 const CHECK_THE_LINK = 'Check the link, or try again later.';
 
 const ADVICE: Record<string, string> = {
-  site_refused: 'Copy the recipe in your browser, and paste its text here.',
-  no_recipe: 'If you can see one there, copy it and paste its text here.',
+  site_refused: 'You can still copy the recipe from your browser.',
+  no_recipe: 'If you can see one there, copy it from your browser.',
   site_unreachable: CHECK_THE_LINK,
   page_not_found: CHECK_THE_LINK,
 };

@@ -1,5 +1,8 @@
-import { Image, StyleSheet, View } from 'react-native';
+import { Image, View } from 'react-native';
 import { usePhotoUri } from '../../../hooks/photos/usePhotoUri';
+
+const backdrop = { position: 'absolute', inset: -24, opacity: 0.3 } as const;
+const whole = { position: 'absolute', inset: 16 } as const;
 
 interface Props {
   photo: string;
@@ -10,14 +13,22 @@ interface Props {
 export function NotePreview({ photo, readTo }: Props) {
   const uri = usePhotoUri(photo);
   return (
-    <View className="min-h-52 grow overflow-hidden rounded-card bg-inset">
+    <View className="min-h-52 grow overflow-hidden rounded-card bg-camera">
       {uri && (
-        <Image
-          aria-label="Your note"
-          source={{ uri }}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
-        />
+        <>
+          <Image
+            aria-hidden
+            source={{ uri }}
+            blurRadius={24}
+            style={backdrop}
+          />
+          <Image
+            aria-label="Your note"
+            source={{ uri }}
+            resizeMode="contain"
+            style={whole}
+          />
+        </>
       )}
       {readTo ? (
         <View

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
 import { BackHeader } from '../../../components/layout/Headers';
 import { Card } from '../../../components/layout/Card';
@@ -30,7 +31,7 @@ export function ScanNoteScreen({ navigation, route }: ScreenProps<'ScanNote'>) {
     return (
       <CameraView
         title="Scan note"
-        hint="Lay the note flat, in good light, and fill the frame"
+        hint="Lay the note flat and fill the frame"
         notice={
           <NeedsConnection message="Take the photo now, and it is read once you’re online." />
         }
@@ -52,15 +53,14 @@ export function ScanNoteScreen({ navigation, route }: ScreenProps<'ScanNote'>) {
       <ScrollBody>
         <NotePreview photo={job.input.photo} readTo={job.progress?.fraction} />
         {job.state === 'failed' ? (
-          <Banner title="Couldn’t send the photo" message={job.error}>
-            <Button
-              label="Try again"
-              variant="link"
-              onPress={() => start(job.input)}
-            />
-            {typeItIn}
-            <Button label="Discard" variant="link" onPress={remove} />
-          </Banner>
+          <View className="gap-3">
+            <Banner title="Couldn’t send the photo" message={job.error} />
+            <Button label="Try again" onPress={() => start(job.input)} />
+            <View className="flex-row flex-wrap justify-center gap-x-8">
+              {typeItIn}
+              <Button label="Discard photo" variant="link" onPress={remove} />
+            </View>
+          </View>
         ) : (
           <>
             <Card>
