@@ -85,17 +85,18 @@ export class ImportsService {
 
     const batch: ReadyRecipe[] = [];
     let [read, duplicates] = [0, 0];
+    const reportProgress = () =>
+      report({
+        read,
+        fraction: Math.min(1, reader.fraction),
+      } satisfies ImportProgress);
+    reportProgress();
     try {
       for await (const recipe of newOrDuplicate) {
         if (recipe === 'duplicate') duplicates++;
         else if (batch.push(recipe) === RECIPES_PER_TRANSACTION)
           await this.save(ownerId, batch.splice(0));
-        if (read++ % RECIPES_PER_PROGRESS_EVENT === 0) {
-          report({
-            read,
-            fraction: Math.min(1, reader.fraction),
-          } satisfies ImportProgress);
-        }
+        if (++read % RECIPES_PER_PROGRESS_EVENT === 0) reportProgress();
       }
     } finally {
       await this.save(ownerId, batch, reader.categories);

@@ -1,5 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import type { CapturedDraft } from '../../../shared/schemas/recipe';
+import {
+  type CapturedDraft,
+  RECIPE_LIMITS,
+} from '../../../shared/schemas/recipe';
 import { type ModelCall, ModelService } from '../ai/model/model.service';
 import { PageReader } from '../ai/reading/page-reader.service';
 import { Fetcher } from '../fetcher/fetcher';
@@ -34,7 +37,9 @@ export class LinksService {
       draft && {
         ...draft,
         sourceType: 'link',
-        sourceUrl: url,
+        // Where a shortened link led, so that the page is known again by any link to it.
+        sourceUrl:
+          fetched.url.length <= RECIPE_LIMITS.sourceUrl ? fetched.url : url,
         imageUrl: reading.recipe.imageUrl ?? null,
       }
     );
