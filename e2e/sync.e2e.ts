@@ -40,7 +40,7 @@ test('acceptance 12: offline', async ({ app, cook }) => {
   await airplaneMode(app, false);
   await expect.poll(titleOnServer).toBe('Leek and potato soup');
   await expect(app.text('Needs connection')).toHaveCount(0);
-  await expect(app.text('1 waiting')).toBeHidden();
+  await expect(app.page.getByLabel(/^Sync:/)).toBeHidden();
 });
 
 test('acceptance 12: offline, with a reload while the API is unreachable', async ({

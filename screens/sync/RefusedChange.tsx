@@ -4,11 +4,10 @@ import { Text } from '../../components/base/Text';
 import { Button } from '../../components/controls/Button';
 import { Card } from '../../components/layout/Card';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
-import { useToast } from '../../components/overlays/Toast';
+import { useToastOnError } from '../../components/overlays/Toast';
 import { useDiscardChange } from '../../hooks/sync/useDiscardChange';
 import { useRetryChange } from '../../hooks/sync/useRetryChange';
 import { useStack } from '../../navigation/types';
-import { messageOf } from '../../services/AppError';
 import type { UnsentChange } from '../../services/collection/unsentChanges';
 
 /** Opens the screen where the refused thing can be changed, if there is one. */
@@ -35,8 +34,7 @@ export function RefusedChange({ change }: { change: UnsentChange }) {
   const fix = useFix(change);
   const retry = useRetryChange();
   const discard = useDiscardChange();
-  const toast = useToast();
-  const onError = (error: Error) => toast(messageOf(error));
+  const toastOnError = useToastOnError();
 
   return (
     <Card className="gap-1">
@@ -51,7 +49,7 @@ export function RefusedChange({ change }: { change: UnsentChange }) {
           compact
           label="Try again"
           variant="outline"
-          onPress={() => retry.mutate(change, { onError })}
+          onPress={() => retry.mutate(change, toastOnError)}
         />
         <Button
           compact
@@ -69,7 +67,7 @@ export function RefusedChange({ change }: { change: UnsentChange }) {
         onClose={() => setConfirming(false)}
         onConfirm={() => {
           setConfirming(false);
-          discard.mutate(change, { onError });
+          discard.mutate(change, toastOnError);
         }}
       />
     </Card>

@@ -1,4 +1,5 @@
-import { Badge } from '../../components/base/Badge';
+import { Icon } from '../../components/base/Icon';
+import { Text } from '../../components/base/Text';
 import { Touchable } from '../../components/base/Touchable';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useLasting } from '../../hooks/useLasting';
@@ -17,13 +18,20 @@ export function SyncIndicator() {
   if (!slow && !troubled) return null;
 
   const { icon, hue, brief } = describeStatus(status);
+  const alarm = hue === 'info' ? undefined : hue;
+  const count = status.refused || status.unsent;
   return (
     <Touchable
       aria-label={`Sync: ${brief}`}
-      className="justify-center"
+      className="flex-row items-center justify-center gap-1"
       onPress={() => navigation.navigate('SyncStatus')}
     >
-      <Badge label={brief} icon={icon} hue={hue === 'info' ? undefined : hue} />
+      <Icon glyph={icon} tone={alarm ?? 'muted'} />
+      {count > 0 && (
+        <Text variant="smallLabel" tone={alarm}>
+          {count}
+        </Text>
+      )}
     </Touchable>
   );
 }
