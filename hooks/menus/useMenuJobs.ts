@@ -1,19 +1,26 @@
 import { useAccount } from '../../contexts/AccountContext';
-import { isNeeded } from '../../services/planning/tasks';
-import type { Menu } from '../../shared/schemas/menu';
+import type { MenuJob } from '../../services/planning/tasks';
+import type { AiProgress } from '../../shared/schemas/ai';
 import { useWatched } from '../useWatched';
 
-/** The AI work that a menu is waiting for, or that failed. */
-export function useMenuJobs(menu: Menu) {
-  const { planner } = useAccount();
-  const turn = useWatched(planner.presentTurn);
-  const jobs = useWatched(planner.jobs).filter(
-    ({ input }) => input.menuId === menu.id && isNeeded(input, menu),
-  );
+const WAITING: AiProgress = { stage: 'queued', fraction: 0 };
+
+/** A menu's jobs by their state, with live progress. */
+export function useMenuJobs(jobs: MenuJob[]) {
+  const running = useWatched(useAccount().planner.running);
+  const pending = jobs
+    .filter(({ state }) => state === 'pending')
+    .map(job => {
+      if (!running) return job;
+      return {
+        ...job,
+        progress: job.id === running.id ? running.progress : WAITING,
+      };
+    });
   return {
-    pending: jobs.filter(({ state }) => state === 'pending'),
+    pending,
     failed: jobs.filter(({ state }) => state === 'failed'),
-    running: jobs.find(({ input }) => input === turn?.ticket),
+    running: pending.find(({ id }) => id === running?.id),
   };
 }
 

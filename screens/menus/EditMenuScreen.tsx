@@ -55,7 +55,7 @@ function EditMenu({ menu }: { menu: Menu }) {
     >
       <ScrollBody>
         <FormField control={control} name="title" label="Title" />
-        <BudgetField control={control} />
+        <BudgetField control={control} label={`Budget in ${menu.currency}`} />
         <GridFields control={control} />
         {lost.length > 0 && (
           <Banner

@@ -21,7 +21,11 @@ export function PendingJob({ label, job }: { label: string; job: MenuJob }) {
 export function FailedJob({ title, job }: { title: string; job: MenuJob }) {
   const edit = useMenuEditor(job.input.menuId);
   return (
-    <Banner title={title} message={job.error}>
+    <Banner
+      hue={job.errorCode === 'no_model' ? 'info' : 'danger'}
+      title={title}
+      message={job.error}
+    >
       <Button
         label="Try again"
         variant="link"

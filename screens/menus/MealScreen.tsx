@@ -7,9 +7,10 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { RecipeBody } from '../../components/recipe/RecipeBody';
 import { EmptyState } from '../../components/states/EmptyState';
+import type { MenuView } from '../../hooks/menus/menuView';
 import type { ScreenProps } from '../../navigation/types';
+import { concerns } from '../../services/planning/tasks';
 import { itemAt, type Slot } from '../../shared/menus/slots';
-import type { Menu } from '../../shared/schemas/menu';
 import { MealHeading } from './meal/MealHeading';
 import { MealJobs } from './meal/MealJobs';
 import { MealSettings } from './meal/MealSettings';
@@ -22,12 +23,12 @@ export function MealScreen({ route }: ScreenProps<'Meal'>) {
   const { menuId, slot } = route.params;
   return (
     <WithMenu menuId={menuId}>
-      {({ menu }) => <Meal menu={menu} slot={slot} />}
+      {view => <Meal {...view} slot={slot} />}
     </WithMenu>
   );
 }
 
-function Meal({ menu, slot }: { menu: Menu; slot: Slot }) {
+function Meal({ menu, jobs, slot }: MenuView & { slot: Slot }) {
   const [swapping, setSwapping] = useState(false);
   const item = itemAt(menu.items, slot);
 
@@ -49,7 +50,11 @@ function Meal({ menu, slot }: { menu: Menu; slot: Slot }) {
     >
       <ScrollBody>
         {item && <MealHeading item={item} people={menu.people} />}
-        <MealJobs menu={menu} slot={slot} />
+        <MealJobs
+          menuId={menu.id}
+          item={item}
+          jobs={jobs.filter(job => concerns(job, slot))}
+        />
         {item ? (
           <MealSettings menu={menu} item={item} />
         ) : (

@@ -13,12 +13,12 @@ import { useMenus } from '../../hooks/menus/useMenus';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useStack } from '../../navigation/types';
 import { messageOf } from '../../services/AppError';
-import type { MenuEntry } from '../../services/planning/MenuBook';
+import type { MenuView } from '../../hooks/menus/menuView';
 import { SyncIndicator } from '../sync/SyncIndicator';
 import { MenuCard } from './list/MenuCard';
 
-const renderCard = ({ item }: { item: MenuEntry }) => <MenuCard {...item} />;
-const idOf = ({ menu }: MenuEntry) => menu.id;
+const renderCard = ({ item }: { item: MenuView }) => <MenuCard {...item} />;
+const idOf = ({ menu }: MenuView) => menu.id;
 
 export function MenusScreen() {
   const stack = useStack();

@@ -11,7 +11,7 @@ import { useAccount } from '../../contexts/AccountContext';
 import { useMenuEditor } from '../../hooks/menus/useMenuEditor';
 import { useMenuJobs } from '../../hooks/menus/useMenuJobs';
 import { useStack, type ScreenProps } from '../../navigation/types';
-import type { MenuEntry } from '../../services/planning/MenuBook';
+import type { MenuView } from '../../hooks/menus/menuView';
 import { BudgetCard } from './plan/BudgetCard';
 import { DeleteMenuButton } from './plan/DeleteMenuButton';
 import { MealGrid } from './plan/MealGrid';
@@ -22,17 +22,18 @@ import { describeMenu } from './wording';
 export function PlanScreen({ route }: ScreenProps<'Plan'>) {
   return (
     <WithMenu menuId={route.params.menuId}>
-      {entry => <Plan {...entry} />}
+      {view => <Plan {...view} />}
     </WithMenu>
   );
 }
 
-function Plan({ menu, saved }: MenuEntry) {
+function Plan(view: MenuView) {
+  const { menu, saved } = view;
   const stack = useStack();
   const toast = useToast();
   const { sync } = useAccount();
   const edit = useMenuEditor(menu.id);
-  const jobs = useMenuJobs(menu);
+  const jobs = useMenuJobs(view.jobs);
 
   async function save() {
     if (await edit(editor => editor.save())) toast('Menu saved');
@@ -51,18 +52,20 @@ function Plan({ menu, saved }: MenuEntry) {
         </BackHeader>
       }
       footer={
-        <View className="flex-row flex-wrap gap-2">
-          <Button
-            label="Shopping list"
-            icon={saved ? ShoppingBasket : undefined}
-            variant={saved ? 'primary' : 'outline'}
-            className="grow"
-            onPress={() => stack.navigate('Shopping', { menuId: menu.id })}
-          />
-          {!saved && (
-            <Button label="Save menu" className="grow" onPress={save} />
-          )}
-        </View>
+        (saved || menu.items.length > 0) && (
+          <View className="flex-row flex-wrap gap-2">
+            <Button
+              label="Shopping list"
+              icon={saved ? ShoppingBasket : undefined}
+              variant={saved ? 'primary' : 'outline'}
+              className="grow"
+              onPress={() => stack.navigate('Shopping', { menuId: menu.id })}
+            />
+            {!saved && (
+              <Button label="Save menu" className="grow" onPress={save} />
+            )}
+          </View>
+        )
       }
     >
       <ScrollBody onRefresh={() => sync.now()}>

@@ -5,20 +5,20 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useMenu } from '../../hooks/menus/useMenu';
-import type { MenuEntry } from '../../services/planning/MenuBook';
+import type { MenuView } from '../../hooks/menus/menuView';
 
 interface Props {
   menuId: string;
-  children: (entry: MenuEntry) => ReactNode;
+  children: (view: MenuView) => ReactNode;
 }
 
 /** Reads a menu for a screen. Another phone may delete it at any time. */
 export function WithMenu({ menuId, children }: Props) {
-  const { data: entry, error } = useMenu(menuId);
+  const { data: view, error } = useMenu(menuId);
 
   if (error) throw error;
-  if (entry === undefined) return null;
-  if (entry) return children(entry);
+  if (view === undefined) return null;
+  if (view) return children(view);
   return (
     <Screen header={<BackHeader />}>
       <ScrollBody>

@@ -94,8 +94,7 @@ export class MenuEditor {
   }
 
   private get jobs() {
-    const all = this.planner.jobs.get();
-    return all.filter(({ input }) => input.menuId === this.menuId);
+    return this.planner.jobsOf(this.menuId);
   }
 
   private async change(change: (menu: Menu) => MenuChange) {

@@ -1,3 +1,4 @@
+import type { AiProgress } from '../../shared/schemas/ai';
 import { DECLINED_LIMIT } from '../../shared/schemas/planning';
 import { AiJobs, type AiJob, type RunOptions } from '../ai/AiJobs';
 import type { ApiClient } from '../api/ApiClient';
@@ -19,13 +20,18 @@ import {
 } from './tasks';
 import { Turns } from './Turns';
 
+interface RunningJob {
+  id: string;
+  progress?: AiProgress;
+}
+
 /**
  * Does the menus' AI work, a job for each call and one call at a time. The jobs
  * are stored, so the work outlasts a screen, a lost connection and the app.
  */
 export class Planner {
-  /** Those that are pending or have failed. */
-  readonly jobs = new Watched<MenuJob[]>([]);
+  /** The call that is being made now. */
+  readonly running = new Watched<RunningJob | null>(null);
 
   private aiJobs!: AiJobs;
   private hurriedJobId: string | null = null;
@@ -38,24 +44,25 @@ export class Planner {
     mayStart: () => this.sync.state.get().online,
   });
 
-  readonly presentTurn = this.turns.present;
-
-  static async open(
-    shelf: Shelf<AiJob>,
-    book: MenuBook,
-    api: ApiClient,
-    sync: Sync,
-  ) {
-    const planner = new Planner(book, api, sync);
-    await planner.takeUp(shelf);
-    return planner;
-  }
-
-  private constructor(
+  constructor(
     private readonly book: MenuBook,
     private readonly api: ApiClient,
     private readonly sync: Sync,
   ) {}
+
+  /** Takes up the stored jobs. `onChange` hears of each job that is set, fails or goes. */
+  async open(shelf: Shelf<AiJob>, onChange: () => void) {
+    this.aiJobs = await AiJobs.open(shelf, this.sync, {
+      menu: (task: MenuTask, { signal }) => this.run(task, signal),
+    });
+    this.aiJobs.all.subscribe(onChange);
+    this.sync.state.subscribe(() => this.turns.advance());
+  }
+
+  jobsOf(menuId: string) {
+    const jobs = this.aiJobs.all.get() as MenuJob[];
+    return jobs.filter(({ input }) => input.menuId === menuId);
+  }
 
   /** Resolves once the tasks are stored. Setting a failed task again retries it. */
   async set(menuId: string, tasks: Task[]) {
@@ -76,30 +83,25 @@ export class Planner {
     await Promise.all(jobs.map(({ id }) => this.aiJobs.remove(id)));
   }
 
-  private async takeUp(shelf: Shelf<AiJob>) {
-    this.aiJobs = await AiJobs.open(shelf, this.sync, {
-      menu: (task: MenuTask, options) => this.run(task, options),
-    });
-    const show = (jobs: AiJob[]) => {
-      this.jobs.set(jobs.filter(({ state }) => state !== 'done') as MenuJob[]);
-    };
-    show(this.aiJobs.all.get());
-    this.aiJobs.all.subscribe(show);
-    this.sync.state.subscribe(() => this.turns.advance());
-  }
+  private async run(task: MenuTask, jobSignal: AbortSignal) {
+    const id = jobIdOf(task);
+    const onProgress = (progress?: AiProgress) =>
+      this.running.set({ id, progress });
 
-  private async run(task: MenuTask, { signal, onProgress }: RunOptions) {
-    await this.turns.take(task, signal, async turnSignal => {
+    await this.turns.take(task, jobSignal, async signal => {
       try {
-        await this.perform(task, { signal: turnSignal, onProgress });
+        onProgress();
+        await this.perform(task, { signal, onProgress });
       } catch (error) {
         // Sync finds out whether the server is gone, so that the other jobs needn't.
         if (hasCode(error, 'offline')) await this.sync.now();
         throw error;
+      } finally {
+        this.running.set(null);
       }
     });
     // The result is in the menu, so the job has nothing left to tell.
-    if (!signal.aborted) await this.aiJobs.remove(jobIdOf(task));
+    if (!jobSignal.aborted) await this.aiJobs.remove(id);
   }
 
   private async perform(task: MenuTask, options: RunOptions) {

@@ -1,5 +1,4 @@
 import { cancelledError } from '../AppError';
-import { Watched } from '../Watched';
 
 interface Turn<Ticket> {
   ticket: Ticket;
@@ -16,8 +15,7 @@ interface Rules<Ticket> {
 
 /** Runs work one at a time. Work that is interrupted starts over when its turn comes again. */
 export class Turns<Ticket> {
-  /** Whose turn it is. */
-  readonly present = new Watched<Turn<Ticket> | null>(null);
+  private present: Turn<Ticket> | null = null;
   private readonly waiting: (Turn<Ticket> & { begin: () => void })[] = [];
 
   constructor(private readonly rules: Rules<Ticket>) {}
@@ -39,7 +37,7 @@ export class Turns<Ticket> {
     } catch (error) {
       if (signal.aborted || !interruption.signal.aborted) throw error;
     } finally {
-      this.present.set(null);
+      this.present = null;
       this.advance();
     }
     return this.take(ticket, signal, work);
@@ -51,10 +49,10 @@ export class Turns<Ticket> {
     const [next] = this.waiting;
     if (!next || !mayStart()) return;
 
-    const present = this.present.get();
+    const { present } = this;
     if (!present) {
       this.waiting.shift();
-      this.present.set(next);
+      this.present = next;
       next.begin();
     } else if (isUrgent(next.ticket) && !isUrgent(present.ticket)) {
       present.interruption.abort();

@@ -25,11 +25,7 @@ export async function openPlanning(parts: AccountParts) {
     clock,
     announce,
   );
-  const planner = await Planner.open(
-    shelves.open('menuJobs'),
-    menuBook,
-    api,
-    sync,
-  );
+  const planner = new Planner(menuBook, api, sync);
+  await planner.open(shelves.open('menuJobs'), () => announce('menus'));
   return { menuBook, planner };
 }

@@ -27,8 +27,8 @@ export function mealsToCheapen(menu: Menu): MenuItem[] {
   return chosen;
 }
 
-export const undercuts = (offered: Priced, present: Priced | undefined) =>
-  present?.estCost != null &&
+export const undercuts = (offered: Priced, present: Priced) =>
+  present.estCost !== null &&
   !present.locked &&
   offered.estCost !== null &&
   offered.estCost < present.estCost;

@@ -1,17 +1,16 @@
 import Wallet from 'lucide-react-native/icons/wallet';
 import { useWatch } from 'react-hook-form';
+import type { FieldProps } from '../../../components/fields/Field';
 import { FormField } from '../../../components/fields/FormField';
 import { formatMoney } from '../../../shared/money/money';
 import { parseAmount } from '../../../shared/money/parseAmount';
 import type { MenuFormControl } from './useMenuForm';
 
-export function BudgetField({
-  control,
-  className,
-}: {
+interface Props extends Partial<FieldProps> {
   control: MenuFormControl;
-  className?: string;
-}) {
+}
+
+export function BudgetField({ control, ...field }: Props) {
   const [typed, currency, people, days, mealTypes] = useWatch({
     control,
     name: ['budgetAmount', 'currency', 'people', 'days', 'mealTypes'],
@@ -32,7 +31,7 @@ export function BudgetField({
       icon={Wallet}
       inputMode="decimal"
       maxLength={16}
-      className={className}
+      {...field}
     />
   );
 }

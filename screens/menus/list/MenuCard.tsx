@@ -6,9 +6,9 @@ import { Text } from '../../../components/base/Text';
 import { Touchable } from '../../../components/base/Touchable';
 import { RowsCard } from '../../../components/layout/Card';
 import { LinkRow } from '../../../components/layout/LinkRow';
-import { useMenuJobs } from '../../../hooks/menus/useMenuJobs';
+import { ofKind } from '../../../services/planning/tasks';
 import { useStack } from '../../../navigation/types';
-import type { MenuEntry } from '../../../services/planning/MenuBook';
+import type { MenuView } from '../../../hooks/menus/menuView';
 import { budgetLeft } from '../../../shared/menus/budget';
 import { slotKey } from '../../../shared/menus/slots';
 import { formatAmount, formatMoney } from '../../../shared/money/money';
@@ -18,10 +18,12 @@ import { describeMenu } from '../wording';
 
 const PICTURES_SHOWN = 4;
 
-export function MenuCard({ menu, saved }: MenuEntry) {
+export function MenuCard({ menu, saved, jobs }: MenuView) {
   const { id: menuId, title, items, currency } = menu;
   const stack = useStack();
-  const planning = useMenuJobs(menu).pending.length > 0;
+  const planning = ofKind(jobs, 'plan', 'recipe').some(
+    ({ state }) => state === 'pending',
+  );
   const budget = formatMoney(menu.budgetAmount, currency);
   const left = budgetLeft(menu);
 
@@ -60,7 +62,7 @@ export function MenuCard({ menu, saved }: MenuEntry) {
         <BudgetBar menu={menu} />
         <Text variant="smallLabel" tone={left < 0 ? 'danger' : 'body'}>
           {menu.estimatedTotal > 0
-            ? `About ${formatAmount(menu.estimatedTotal, currency)} of ${budget}`
+            ? `Estimated ${formatAmount(menu.estimatedTotal, currency)} of ${budget}`
             : `Budget ${budget}`}
         </Text>
       </Touchable>

@@ -4,9 +4,12 @@ import { Button } from '../../../components/controls/Button';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useMenuEditor } from '../../../hooks/menus/useMenuEditor';
 import { useMenuJobs } from '../../../hooks/menus/useMenuJobs';
-import { concerns, mealTask, ofKind } from '../../../services/planning/tasks';
-import { itemAt, type Slot } from '../../../shared/menus/slots';
-import type { Menu } from '../../../shared/schemas/menu';
+import {
+  mealTask,
+  ofKind,
+  type MenuJob,
+} from '../../../services/planning/tasks';
+import type { MenuItem } from '../../../shared/schemas/menu';
 import { FailedJob, PendingJob } from '../JobCards';
 
 const WORDS = [
@@ -27,13 +30,17 @@ const WORDS = [
   },
 ] as const;
 
+interface Props {
+  menuId: string;
+  item: MenuItem | undefined;
+  jobs: MenuJob[];
+}
+
 /** The model's work on one meal. Its recipe goes to the head of the line. */
-export function MealJobs({ menu, slot }: { menu: Menu; slot: Slot }) {
+export function MealJobs({ menuId, item, jobs }: Props) {
   const { planner } = useAccount();
-  const edit = useMenuEditor(menu.id);
-  const { pending, failed } = useMenuJobs(menu);
-  const jobs = [...pending, ...failed].filter(job => concerns(job, slot));
-  const item = itemAt(menu.items, slot);
+  const edit = useMenuEditor(menuId);
+  const { pending, failed } = useMenuJobs(jobs);
 
   const recipeJobId = ofKind(jobs, 'recipe')[0]?.id;
   useEffect(() => {
@@ -41,7 +48,7 @@ export function MealJobs({ menu, slot }: { menu: Menu; slot: Slot }) {
   }, [planner, recipeJobId]);
 
   for (const { kind, doing, failure } of WORDS) {
-    const [job] = ofKind(jobs, kind);
+    const [job] = ofKind([...pending, ...failed], kind);
     if (job?.state === 'failed') return <FailedJob title={failure} job={job} />;
     if (job) return <PendingJob label={doing} job={job} />;
   }

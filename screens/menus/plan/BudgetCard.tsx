@@ -47,8 +47,7 @@ export function BudgetCard({ menu, jobs }: PlanProps) {
       )}
       {unpriced > 0 && (
         <Text variant="small">
-          Not counting {pluralize('meal', unpriced, true)} of unknown cost. Open
-          a meal to set its cost.
+          Not counting {pluralize('meal', unpriced, true)} of unknown cost
         </Text>
       )}
       {left < 0 && <RegenerateCheaper menu={menu} jobs={jobs} />}

@@ -4,6 +4,7 @@ import { Text } from '../../../components/base/Text';
 import { concerns } from '../../../services/planning/tasks';
 import { itemAt, slotsOf, type Slot } from '../../../shared/menus/slots';
 import { SwapSheet } from '../SwapSheet';
+import { MEAL_NAMES, slotName } from '../wording';
 import { MealTile } from './MealTile';
 import { OpenSlot } from './OpenSlot';
 import type { PlanProps } from './PlanProps';
@@ -49,7 +50,14 @@ function Cell({ menu, jobs, slot }: PlanProps & { slot: Slot }) {
       {item ? (
         <MealTile menu={menu} jobs={jobs} item={item} onSwap={choose} />
       ) : (
-        <OpenSlot slot={slot} isComing={isComing} onPress={choose} />
+        <OpenSlot
+          slot={slot}
+          label={
+            menu.mealTypes.length > 1 ? MEAL_NAMES[slot.meal] : slotName(slot)
+          }
+          isComing={isComing}
+          onPress={choose}
+        />
       )}
       <SwapSheet
         menu={menu}

@@ -9,25 +9,26 @@ import { slotName } from '../wording';
 
 interface Props {
   slot: Slot;
+  label: string;
   /** The model is choosing a dish for it. */
   isComing: boolean;
   onPress: () => void;
 }
 
-export function OpenSlot({ slot, isComing, onPress }: Props) {
+export function OpenSlot({ slot, label, isComing, onPress }: Props) {
   return (
     <Touchable
       aria-label={`Choose ${slotName(slot)}`}
       aria-busy={isComing}
       className={clsx(
-        'min-h-[88px] grow flex-row flex-wrap content-center items-center justify-center gap-x-2 gap-y-1 rounded-card border p-3',
+        'grow flex-row flex-wrap content-center items-center justify-center gap-x-2 gap-y-1 rounded-card border px-3 py-8',
         isComing ? 'border-inset bg-inset' : 'border-dashed border-control',
       )}
       onPress={onPress}
     >
       <Icon glyph={isComing ? Sparkles : Plus} size={18} tone="accent" />
       <Text variant="smallLabel" tone="muted">
-        {slotName(slot)}
+        {label}
       </Text>
     </Touchable>
   );

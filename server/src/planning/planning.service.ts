@@ -6,6 +6,7 @@ import { withMeals } from '../../../shared/menus/meals';
 import { itemAt, slotsOf } from '../../../shared/menus/slots';
 import { roundMoney } from '../../../shared/money/money';
 import { scaleRecipe } from '../../../shared/recipes/scaleRecipe';
+import type { MenuItem } from '../../../shared/schemas/menu';
 import type {
   Plan,
   PlanRequest,
@@ -13,6 +14,7 @@ import type {
   PriceRequest,
   ReplaceRequest,
 } from '../../../shared/schemas/planning';
+import { isSameDish } from '../ai/inventing/same-dish';
 import { type ModelCall, ModelService } from '../ai/model/model.service';
 import { takeWithin } from '../ai/model/tokens';
 import { MealChooser } from './meal-chooser.service';
@@ -61,9 +63,14 @@ export class PlanningService {
       },
       call,
     );
-    const items = offers.filter(
-      offer => !cheaper || undercuts(offer, itemAt(present, offer)),
-    );
+    // The same dish with a lower estimate saves nothing.
+    const saves = (offer: MenuItem) => {
+      const meal = itemAt(present, offer);
+      return (
+        meal && undercuts(offer, meal) && !isSameDish(offer.title, meal.title)
+      );
+    };
+    const items = cheaper ? offers.filter(saves) : offers;
     return {
       items,
       estimatedTotal: totalCost(withMeals(present, items), currency),

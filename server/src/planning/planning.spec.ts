@@ -151,14 +151,12 @@ describe('POST /ai/menu/replace', () => {
     dinner(3, 'Soup', { estCost: 3, locked: true }),
   ];
   const replace = (days, fields) =>
-    cook
-      .post('/ai/menu/replace')
-      .send({
-        ...wishes,
-        items,
-        slots: days.map(day => ({ day, meal: 'dinner' })),
-        ...fields,
-      });
+    cook.post('/ai/menu/replace').send({
+      ...wishes,
+      items,
+      slots: days.map(day => ({ day, meal: 'dinner' })),
+      ...fields,
+    });
 
   test('offers another dish, for what the other meals leave of the budget', async () => {
     server.model.script(plans({ steak: 8 }), plans({ Dal: 4 }));
@@ -184,6 +182,14 @@ describe('POST /ai/menu/replace', () => {
       items: [{ title: 'Dal' }],
       estimatedTotal: 16,
     });
+  });
+
+  test('the same dish at a lower estimate is not cheaper', async () => {
+    server.model.script(plans({ Steak: 2, Dal: 4 }));
+
+    const { body } = await replace([1, 2], { cheaper: true }).expect(200);
+
+    expect(body.items).toMatchObject([{ day: 2, title: 'Dal' }]);
   });
 });
 
