@@ -1,3 +1,4 @@
+import { findRecipeInText } from '../../shared/recipes/findRecipeInText';
 import { type Random, shuffled } from './random';
 
 const NOTES = [
@@ -58,8 +59,19 @@ const NOTES = [
   },
 ];
 
+function copyRecipe({ page }: { page: string[] }) {
+  const found = findRecipeInText(page.join('\n'));
+  if (!found) return { none: true };
+  const texts = entries => entries.map(entry => entry.text ?? entry);
+  return {
+    title: page[0],
+    ingredients: texts(found.ingredients),
+    steps: texts(found.steps),
+  };
+}
+
 export const readingAnswers = {
   /** It can't see, so each photo is taken for one of a few notes. */
   scan: (_data: unknown, random: Random) => shuffled(NOTES, random)[0],
-  page: () => ({ none: true }),
+  page: copyRecipe,
 };

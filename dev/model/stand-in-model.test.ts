@@ -5,6 +5,7 @@ import {
   suggestQuestion,
   usableIdeas,
 } from '../../server/src/ai/inventing/suggest.question';
+import { pageQuestion } from '../../server/src/ai/reading/page.question';
 import { scanQuestion } from '../../server/src/ai/reading/scan.question';
 import { askDirectly } from '../../server/test/ask-directly';
 import { findForbidden } from '../../shared/diet/findForbidden';
@@ -81,4 +82,20 @@ test('suggests five usable dishes, starting from a favorite', () =>
 
 test('takes any photo for a note', async () => {
   expect(await firstAnswer(scanQuestion())).toHaveProperty('ingredients');
+});
+
+test('copies a page’s recipe, and finds none in the news', async () => {
+  const ingredients = ['3 leeks', '1 l stock', '30 g butter'];
+  const steps = [
+    'Soften the leeks in the butter.',
+    'Add the stock and simmer for 20 minutes.',
+  ];
+  const page = ['Leek soup', 'Ingredients', ...ingredients, 'Method', ...steps];
+  expect(await firstAnswer(pageQuestion(page))).toMatchObject({
+    ingredients,
+    steps,
+  });
+  expect(await firstAnswer(pageQuestion(['News', 'It rained.']))).toEqual({
+    none: true,
+  });
 });

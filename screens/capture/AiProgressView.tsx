@@ -6,6 +6,7 @@ import { Text } from '../../components/base/Text';
 import { Button } from '../../components/controls/Button';
 import { ProgressBar } from '../../components/states/ProgressBar';
 import { Spinner } from '../../components/states/Spinner';
+import { useKeepAwake } from '../../hooks/cook/useKeepAwake';
 import { useOnline } from '../../hooks/sync/useOnline';
 import type { AiProgress } from '../../shared/schemas/ai';
 
@@ -35,6 +36,7 @@ export function AiProgressView({ label, progress, onCancel }: Props) {
 
   return (
     <View>
+      {progress && <StayAwake />}
       <View className="flex-row items-center gap-3">
         {waiting ? <Icon glyph={WifiOff} tone="info" /> : <Spinner />}
         <View role="status" aria-live="polite" className="flex-1">
@@ -63,4 +65,10 @@ export function AiProgressView({ label, progress, onCancel }: Props) {
       </View>
     </View>
   );
+}
+
+/** A phone locks sooner than a slow model answers, and locking drops the call. */
+function StayAwake() {
+  useKeepAwake();
+  return null;
 }

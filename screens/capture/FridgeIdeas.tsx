@@ -4,16 +4,15 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/base/Text';
-import { Button } from '../../components/controls/Button';
 import { IconButton } from '../../components/controls/IconButton';
 import { Card } from '../../components/layout/Card';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { Banner } from '../../components/states/Banner';
 import { useAiJob } from '../../hooks/capture/useAiJob';
 import { useFridge } from '../../hooks/capture/useFridge';
-import { useOnline } from '../../hooks/sync/useOnline';
 import type { Draft } from '../../shared/schemas/recipe';
 import { AiProgressView } from './AiProgressView';
+import { OnlineButton } from './OnlineButton';
 
 interface Props {
   /** The idea that the Editor opened with. */
@@ -24,7 +23,6 @@ interface Props {
 
 /** At the top of the Editor: pages through the fridge's ideas, and asks for another. */
 export function FridgeIdeas({ draft, edited, onShow }: Props) {
-  const online = useOnline();
   const { data: fridge } = useFridge();
   const [shown, setShown] = useState(draft);
   const [offered, setOffered] = useState<Draft | null>(null);
@@ -57,12 +55,12 @@ export function FridgeIdeas({ draft, edited, onShow }: Props) {
       ) : (
         <View className="-my-2 -ml-3 -mr-2 flex-row flex-wrap items-center justify-between gap-y-1">
           <Pager ideas={fridge.ideas} shown={shown} onTurn={offer} />
-          <Button
+          <OnlineButton
             compact
             variant="tinted"
             icon={RefreshCw}
-            label={online ? 'Try another' : 'Needs connection'}
-            disabled={!online}
+            label="Try another"
+
             className="ml-1 grow"
             onPress={() => start(fridge.leftovers)}
           />

@@ -60,7 +60,7 @@ export function SuggestionCard({ idea: { title, reason } }: { idea: Idea }) {
       <Card className={CARD}>
         {about}
         <AiProgressView
-          label="Writing…"
+          label="Getting the recipe…"
           progress={job.progress && { ...job.progress, title: undefined }}
           onCancel={remove}
         />

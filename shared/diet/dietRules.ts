@@ -12,18 +12,35 @@ const DIETS: [name: RegExp, rulesOut: string[]][] = [
   [/kosc?her/, ['pork', 'shellfish']],
 ];
 
-// "Mostly vegan" and "vegetarian, but fish is fine" are the model's to weigh.
-const HEDGE =
-  /\b(not|non|mostly|mainly|sometimes|but|except|plus|or|ok|okay|fine|nicht|aber|mais|pero)\b/;
-const WITHOUT =
-  /\b(?:no|without|ohne|keine?|sans|sin|senza|zonder|sem) ((?:red )?\p{L}+)|(\p{L}+)[ -]free\b/gu;
+const CLAUSE_END = /[,;.!\n]|\b(?=(?:but|except|plus|aber|mais|pero)\b)/;
+/** "Not vegetarian", "mostly vegan" and "vegan or fish" are the model's to weigh. */
+const HEDGE = /\b(not?|non|nicht|mostly|mainly|sometimes|semi|or)[ -]$/;
+const ALLOWANCE = /^(but|except|plus|aber|mais|pero)\b|\b(ok|okay|fine)\b/;
+const WITHOUT = /\b(?:no|without|ohne|keine?|sans|sin|senza|zonder|sem) (.+)/;
+const FREE_OF = /\p{L}+(?=[ -]free\b)/gu;
+const BETWEEN_FOODS = /\b(?:no|and|n?or|und|oder|ni|please|bitte)\b/;
 
-/** The foods that words such as "vegetarian" or "no nuts" plainly rule out. */
-export function foodsRuledOutBy(words: string): string[] {
-  const text = foldText(words);
-  if (HEDGE.test(text)) return [];
-  return [
-    ...DIETS.flatMap(([name, foods]) => (name.test(text) ? foods : [])),
-    ...Array.from(text.matchAll(WITHOUT), match => match[1] ?? match[2] ?? ''),
-  ];
+/**
+ * Reads words such as "vegetarian, no nuts, but fish is fine": the foods that
+ * they plainly rule out, and the clauses that may allow some of those again.
+ */
+export function readDiet(words: string) {
+  const clauses = foldText(words).split(CLAUSE_END);
+  return {
+    ruledOut: clauses.flatMap(foodsRuledOutBy),
+    allowances: clauses.filter(
+      clause => ALLOWANCE.test(clause) && !foodsRuledOutBy(clause).length,
+    ),
+  };
+}
+
+const foodsRuledOutBy = (clause: string) => [
+  ...DIETS.flatMap(([name, foods]) => (isFirm(clause, name) ? foods : [])),
+  ...(WITHOUT.exec(clause)?.[1]?.split(BETWEEN_FOODS) ?? []),
+  ...(clause.match(FREE_OF) ?? []),
+];
+
+function isFirm(clause: string, diet: RegExp): boolean {
+  const [before = '', after] = clause.split(diet);
+  return after !== undefined && !HEDGE.test(before) && !/^\S* or /.test(after);
 }

@@ -90,6 +90,10 @@ describe('a diet', () => {
     ['halal', '100 ml white wine', 'alcohol'],
     ['low carb, gluten-free', '2 tbsp flour', 'gluten'],
     ['no pork', '4 rashers bacon', 'pork'],
+    ['no nuts or olives please', '10 green olives', 'olives'],
+    ['vegetarian and not spicy', '80 g ham', 'meat'],
+    ['vegetarian, but fish is fine', '80 g ham', 'meat'],
+    ['vegan but no tofu', '200 g tofu', 'tofu'],
   ])('%s rules out %s', (diet, text, food) => {
     expect(eating(diet, text)).toEqual({ text, food });
   });
@@ -101,10 +105,15 @@ describe('a diet', () => {
     ['vegetarisch', '3 Fleischtomaten'],
     ['vegan', '100 g vegan cream cheese'],
     ['pescatarian', '2 tuna steaks'],
+    ['pescatarian', '200 g crab meat'],
     ['halal', '1 tbsp red wine vinegar'],
     ['non-vegetarian', '1 chicken'],
     ['vegetarian, but fish is fine', '2 salmon fillets'],
     ['low carb', '300 g beef'],
+    ['mostly vegan', '2 eggs'],
+    ['vegetarian or fish', '2 cod fillets'],
+    ['no more than 30 minutes', 'salt, plus more to taste'],
+    ['no fresh herbs', '20 g fresh ginger'],
   ])('%s allows %s', (diet, line) => {
     expect(eating(diet, line)).toBeUndefined();
   });

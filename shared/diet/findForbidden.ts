@@ -1,7 +1,7 @@
 import pluralize from 'pluralize';
 import type { Profile } from '../schemas/profile';
 import { foldText } from '../search/foldText';
-import { foodsRuledOutBy } from './dietRules';
+import { readDiet } from './dietRules';
 import { FOOD_GROUPS, LOOKALIKES } from './foodGroups';
 
 /** The profile's wishes, and the note of one request, which may name a diet too. */
@@ -16,24 +16,32 @@ export interface Forbidden {
 }
 
 /** The first of some ingredients or titles that the cook doesn't eat. */
-export function findForbidden(
+export const findForbidden = (
+  texts: string[],
+  diet: Diet,
+): Forbidden | undefined => allForbidden(texts, diet)[0];
+
+export function allForbidden(
   texts: string[],
   { diet, avoidFoods, note }: Diet,
-): Forbidden | undefined {
-  const foods = [
+): Forbidden[] {
+  const rules = [
     ...avoidFoods.flatMap(food => food.split(/[,;/]/)),
     ...foodsRuledOutBy(diet ?? ''),
     ...foodsRuledOutBy(note ?? ''),
-  ];
-  if (foods.length === 0) return undefined;
+  ].map(food => ({ food: food.trim(), isNamedIn: matcherOf(toWords(food)) }));
 
-  const lines = texts.map(text => ({ text, words: toWords(text) }));
-  for (const food of foods) {
-    const isNamedIn = matcherOf(toWords(food));
-    const line = lines.find(({ words }) => isNamedIn(words));
-    if (line) return { text: line.text, food: food.trim() };
-  }
-  return undefined;
+  return texts.flatMap(text => {
+    const words = toWords(text);
+    const rule = rules.find(({ isNamedIn }) => isNamedIn(words));
+    return rule ? [{ text, food: rule.food }] : [];
+  });
+}
+
+function foodsRuledOutBy(words: string): string[] {
+  const { ruledOut, allowances } = readDiet(words);
+  const allowed = toWords(allowances.join(' '));
+  return ruledOut.filter(food => !matcherOf(toWords(food))(allowed));
 }
 
 const singular = (word: string) => pluralize.singular(word) || word;

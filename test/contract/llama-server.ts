@@ -22,6 +22,7 @@ export async function startLlamaServer(contextTokens: number) {
     'chat-template': 'chatml',
     parallel: 1,
     threads: 1,
+    seed: 1,
   };
   const server = spawn(
     'llama-server',

@@ -21,7 +21,9 @@ const TOKENS = [
 function leanTowards(character: string): number {
   if (character === '"') return 3;
   if (']},'.includes(character)) return 1.5;
-  return /[a-z0-9]/.test(character) ? 0 : -9;
+  // Grammars ignore a float's bounds, so numbers stay short, with no 0 or exponent.
+  if (/[1-9]/.test(character)) return -2;
+  return /[a-df-z]/.test(character) ? 0 : -9;
 }
 
 const u32 = (value: number) => Buffer.from(Uint32Array.of(value).buffer);

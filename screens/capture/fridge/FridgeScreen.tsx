@@ -1,6 +1,7 @@
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Sparkles from 'lucide-react-native/icons/sparkles';
 import { Keyboard } from 'react-native';
-import { Button } from '../../../components/controls/Button';
+import { IconButton } from '../../../components/controls/IconButton';
 import { BackHeader } from '../../../components/layout/Headers';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
@@ -8,11 +9,11 @@ import { Banner } from '../../../components/states/Banner';
 import { useAiJob } from '../../../hooks/capture/useAiJob';
 import { useFridge } from '../../../hooks/capture/useFridge';
 import { useLeftoversForm } from '../../../hooks/capture/useLeftoversForm';
-import { useOnline } from '../../../hooks/sync/useOnline';
 import { useStack } from '../../../navigation/types';
 import type { Fridge } from '../../../services/ai/fridge';
 import type { Draft } from '../../../shared/schemas/recipe';
 import { AiProgressView } from '../AiProgressView';
+import { OnlineButton } from '../OnlineButton';
 import { EarlierIdeas } from './EarlierIdeas';
 import { LeftoversFields } from './LeftoversFields';
 import { OwnMatches } from './OwnMatches';
@@ -24,7 +25,6 @@ export function FridgeScreen() {
 
 function FridgeForm({ last }: { last?: Fridge | null }) {
   const stack = useStack();
-  const online = useOnline();
   const open = (draft: Draft) =>
     stack.navigate('Editor', { draft, fridge: true });
   const { job, start, remove } = useAiJob('fridge', {
@@ -53,10 +53,9 @@ function FridgeForm({ last }: { last?: Fridge | null }) {
     ) : (
       <>
         {job?.error ? <Banner title={job.error} /> : null}
-        <Button
-          label={online ? 'Generate recipe' : 'Needs connection'}
-          icon={online ? Sparkles : undefined}
-          disabled={!online}
+        <OnlineButton
+          label="Generate recipe"
+          icon={Sparkles}
           onPress={generate}
         />
       </>
@@ -65,12 +64,7 @@ function FridgeForm({ last }: { last?: Fridge | null }) {
   const header = (
     <BackHeader title="From my fridge">
       {form.foods.length > 1 && (
-        <Button
-          label="Clear"
-          variant="link"
-          className="px-2"
-          onPress={form.clear}
-        />
+        <IconButton icon={RotateCcw} label="Start over" onPress={form.clear} />
       )}
     </BackHeader>
   );

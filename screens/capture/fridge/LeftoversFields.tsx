@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { ScrollView, View } from 'react-native';
 import { Text } from '../../../components/base/Text';
-import { Chip } from '../../../components/controls/Chip';
+import { Button } from '../../../components/controls/Button';
 import { Stepper } from '../../../components/controls/Stepper';
 import { ChipField } from '../../../components/fields/ChipField';
 import { TextField } from '../../../components/fields/TextField';
@@ -10,7 +10,7 @@ import { LinkRow } from '../../../components/layout/LinkRow';
 import type { LeftoversForm } from '../../../hooks/capture/useLeftoversForm';
 import { useProfile } from '../../../hooks/profile/useProfile';
 import { useStack } from '../../../navigation/types';
-import { type Diet, findForbidden } from '../../../shared/diet/findForbidden';
+import { type Diet, allForbidden } from '../../../shared/diet/findForbidden';
 import { FRIDGE_LIMITS } from '../../../shared/schemas/ai';
 
 const OFTEN_LEFT = [
@@ -30,15 +30,14 @@ const describe = ({ diet, avoidFoods }: Diet) =>
 
 export function LeftoversFields({ form }: { form: LeftoversForm }) {
   const stack = useStack();
-  const { foods, note, errors, change } = form;
+  const { entry, note, errors, change } = form;
   const profile = useProfile();
-  const isAvoided = (food: string) =>
-    !!findForbidden([food], { ...profile, note });
-  const leftOut = form.entry.chips.filter(isAvoided);
+  const avoided = (foods: string[]) =>
+    allForbidden(foods, { ...profile, note }).map(({ text }) => text);
+  const leftOut = avoided(entry.chips);
+  const notOffered = [...avoided(OFTEN_LEFT), ...entry.chips];
   const offered = OFTEN_LEFT.filter(
-    food =>
-      !isAvoided(food) &&
-      !form.entry.chips.some(chip => food.startsWith(chip.toLowerCase())),
+    food => !notOffered.some(other => food.startsWith(other.toLowerCase())),
   );
 
   return (
@@ -46,10 +45,10 @@ export function LeftoversFields({ form }: { form: LeftoversForm }) {
       <View className="gap-1">
         <ChipField
           label="What do you have left?"
-          placeholder="Add an ingredient"
-          value={form.entry}
+          placeholder="Such as leeks"
+          value={entry}
           error={errors.ingredients?.[0]}
-          onChange={entry => change({ entry })}
+          onChange={changed => change({ entry: changed })}
         />
         {leftOut.length > 0 && (
           <Text role="status" variant="small" tone="warning">
@@ -60,7 +59,7 @@ export function LeftoversFields({ form }: { form: LeftoversForm }) {
           foods={offered}
           onAdd={food =>
             change({
-              entry: { ...form.entry, chips: [...form.entry.chips, food] },
+              entry: { ...entry, chips: [...entry.chips, food] },
             })
           }
         />
@@ -100,18 +99,16 @@ function QuickAdd({
   onAdd: (food: string) => void;
 }) {
   return (
-    <View className="-mx-gutter pt-1">
-      <Text variant="caption" className="px-gutter">
-        Quick add
-      </Text>
+    <View className="-mx-gutter -mb-2">
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
       >
-        <View className="flex-row gap-2 px-gutter">
+        <View className="flex-row gap-5 px-gutter">
           {foods.map(food => (
-            <Chip
+            <Button
+              variant="link"
               key={food}
               label={food}
               aria-label={`Add ${food}`}

@@ -6,7 +6,7 @@ import { useStack } from '../../../navigation/types';
 import type { FoodMatch } from '../../../services/search/matchFoods';
 
 const describe = ({ matched, missing }: FoodMatch) =>
-  `Uses ${matched.join(', ')} · needs ${missing || 'nothing'} more`;
+  `Uses ${matched.join(', ')} · needs ${missing ? `${missing} more` : 'nothing else'}`;
 
 /** The cook's own recipes that use the most of these foods. */
 export function OwnMatches({ foods }: { foods: string[] }) {

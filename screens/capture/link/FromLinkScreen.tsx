@@ -1,6 +1,5 @@
 import Link from 'lucide-react-native/icons/link';
 import X from 'lucide-react-native/icons/x';
-import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
 import { TextField } from '../../../components/fields/TextField';
 import { Card } from '../../../components/layout/Card';
@@ -8,10 +7,10 @@ import { BackHeader } from '../../../components/layout/Headers';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { useLinkImport } from '../../../hooks/capture/useLinkImport';
-import { useOnline } from '../../../hooks/sync/useOnline';
 import { type ScreenProps, useStack } from '../../../navigation/types';
 import { AiProgressView } from '../AiProgressView';
 import { FreeToLeave } from '../FreeToLeave';
+import { OnlineButton } from '../OnlineButton';
 import { AlreadySaved } from './AlreadySaved';
 import { LinkFailure } from './LinkFailure';
 import { LinkIntro } from './LinkIntro';
@@ -23,7 +22,6 @@ export function FromLinkScreen({ route }: ScreenProps<'FromLink'>) {
 
 function LinkForm(opened: { url?: string; jobId?: string }) {
   const stack = useStack();
-  const online = useOnline();
   const link = useLinkImport(opened, draft =>
     stack.replace('Editor', { draft }),
   );
@@ -31,11 +29,7 @@ function LinkForm(opened: { url?: string; jobId?: string }) {
   const pending = job?.state === 'pending';
 
   const importButton = (
-    <Button
-      label={online ? 'Import recipe' : 'Needs connection'}
-      disabled={!online}
-      onPress={link.submit}
-    />
+    <OnlineButton label="Import recipe" onPress={link.submit} />
   );
   return (
     <Screen

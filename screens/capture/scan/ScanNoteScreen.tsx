@@ -1,3 +1,4 @@
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/controls/Button';
@@ -8,17 +9,18 @@ import { ScrollBody } from '../../../components/layout/ScrollBody';
 import { Banner } from '../../../components/states/Banner';
 import { useAccount } from '../../../contexts/AccountContext';
 import { useAiJob } from '../../../hooks/capture/useAiJob';
+import { useOnline } from '../../../hooks/sync/useOnline';
 import type { ScreenProps } from '../../../navigation/types';
 import { blankNote } from '../../../services/ai/scan';
 import { newId } from '../../../services/newId';
 import { AiProgressView } from '../AiProgressView';
 import { CameraView } from '../camera/CameraView';
 import { FreeToLeave } from '../FreeToLeave';
-import { NeedsConnection } from '../NeedsConnection';
 import { NotePreview } from './NotePreview';
 
 export function ScanNoteScreen({ navigation, route }: ScreenProps<'ScanNote'>) {
   const { photos } = useAccount();
+  const online = useOnline();
   const [id, setId] = useState(route.params?.jobId ?? newId);
   const { job, start, remove } = useAiJob('scan', { id, onDone: openEditor });
 
@@ -33,7 +35,14 @@ export function ScanNoteScreen({ navigation, route }: ScreenProps<'ScanNote'>) {
         title="Scan note"
         hint="Lay the note flat and fill the frame"
         notice={
-          <NeedsConnection message="Take the photo now, and it is read once you’re online." />
+          !online && (
+            <Banner
+              hue="info"
+              icon={WifiOff}
+              title="Needs connection"
+              message="Take the photo now, and it is read once you’re online."
+            />
+          )
         }
         onPhoto={async uri => start({ photo: await photos.keep(uri) })}
         onClose={() => navigation.goBack()}

@@ -67,6 +67,7 @@ test.each([
     ),
   ],
   ['one endless line', ['Garten '.repeat(70_000)]],
+  ['long numbers', Array(100).fill('1'.repeat(100))],
   ['text without spaces', ['庭'.repeat(400_000)]],
 ])('fits the context around the recipe, amid %s', async (_, filler) => {
   model.script({ answer: SOUP });

@@ -3,11 +3,13 @@ import { estimateDataTokens, takeWithin } from '../model/tokens';
 
 // Long enough for a step, short enough that no line outgrows the window.
 const LINE = /\S.{0,400}(?=\s|$)|\S{1,400}/gu;
+// A megabyte of one-letter lines would take a second to weigh.
+const MOST_LINES = 20_000;
 
 const HEADING =
   /^\W*(ingredi|zutaten|ingredienser|skladniki|ингредиент|材料|食材|method|instruc|direction|prepara|zubereitung|procedimento|bereiding|modo de|приготовлен|作り方|做法)/;
 const AMOUNT =
-  /^\W*(\d[\d.,/⁄–-]*\s*)+\p{L}|\d ?(k?g|[mcd]l|oz|lb|cups?|tb?sp|[et]l|г|мл)(?!\p{L})/u;
+  /^\W*\d[\d\s.,/⁄–-]*\p{L}|\d ?(k?g|[mcd]l|oz|lb|cups?|tb?sp|[et]l|г|мл)(?!\p{L})/u;
 const COOKING =
   /\d ?(min|°|мин|分)|\b(preheat|stir|whisk|simmer|bake|boil|fry|chop|drain|season|oven|\w*ofen|\w*ruhren|\w*braten|melang|cuire|horno|mezcl|forno|mescol|roer|mistur)/;
 
@@ -26,7 +28,8 @@ interface Line {
  * after a long story and before the comments.
  */
 export function recipeWindow(pageText: string, room: number): string[] {
-  const [title = '', ...lines] = pageText.match(LINE) ?? [];
+  const [title = '', ...lines] =
+    pageText.match(LINE)?.slice(0, MOST_LINES) ?? [];
   const left = room - estimateDataTokens(title);
   const core = densestStart(lines.map(weigh), left * CORE_SHARE);
   const after = takeWithin(lines.slice(core), left * FORWARD_SHARE);
