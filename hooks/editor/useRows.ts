@@ -1,80 +1,116 @@
-import { useMemo, useRef, useState } from 'react';
-import { useFieldArray } from 'react-hook-form';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import {
   blankRow,
   isBlank,
-  withText,
   type ListName,
   type Row,
 } from '../../services/editor/rows';
+import { newId } from '../../services/newId';
 import type { RecipeForm } from './useRecipeForm';
 
 /** A list's rows and what changes their order. `actions` keeps its identity, so rows can be memoised. */
 export function useRows(form: RecipeForm, list: ListName) {
-  const { fields, insert, move, remove, update } = useFieldArray({
+  const rows = useWatch({
     control: form.control,
     name: list,
+    compute: ({ order, byId }) =>
+      order.map(id => ({ id, isHeading: byId[id]?.isHeading ?? false })),
   });
   const [removed, setRemoved] = useState<{ index: number; row: Row } | null>(
     null,
   );
 
-  const inputs = useRef<(TextInput | null)[]>([]);
+  // The form's own `setFocus` waits a tick, in which the keyboard would close.
+  const inputs = useRef(new Map<string | undefined, TextInput | null>());
+  const awaitsFocus = useRef<string>(undefined);
+  useLayoutEffect(() => {
+    inputs.current.get(awaitsFocus.current)?.focus();
+    awaitsFocus.current = undefined;
+  }, [rows]);
 
   const actions = useMemo(() => {
-    const rows = () => form.getValues(list).map(({ row }) => row);
-    // The form's own `setFocus` waits a tick, in which the keyboard would close.
-    const focus = (index: number) => inputs.current[index]?.focus();
-    const add = (index: number, added: Row[]) =>
-      insert(
-        index,
-        added.map(row => ({ row })),
-        { focusName: `${list}.${index + added.length - 1}.row` },
-      );
+    const order = () => form.getValues(`${list}.order`);
+    const rowAt = (index: number) =>
+      form.getValues(list).byId[order()[index] ?? ''];
+    const focusAt = (index: number) =>
+      inputs.current.get(order()[index])?.focus();
+
+    function splice(
+      index: number,
+      count: number,
+      ids: string[],
+      from = order(),
+    ) {
+      const next = [
+        ...from.slice(0, index),
+        ...ids,
+        ...from.slice(index + count),
+      ];
+      form.setValue(`${list}.order`, next, { shouldDirty: true });
+    }
+
+    function insert(index: number, added: Row[]) {
+      const ids = added.map(row => {
+        const id = newId();
+        form.setValue(`${list}.byId.${id}`, row);
+        return id;
+      });
+      awaitsFocus.current = ids[ids.length - 1];
+      splice(index, 0, ids);
+    }
+
+    function remove(id: string) {
+      const index = order().indexOf(id);
+      const row = rowAt(index);
+      if (row && !isBlank(row)) setRemoved({ index, row });
+      splice(index, 1, []);
+    }
 
     return {
-      focus,
-      add,
-      move,
+      insert,
+      remove,
+      order,
+      setInput: (id: string, input: TextInput | null) =>
+        void inputs.current.set(id, input),
 
-      setInput(index: number, input: TextInput | null) {
-        inputs.current[index] = input;
+      /** A blank row that is there already serves as the new one. */
+      addAfter(id: string, added: Row[]) {
+        const index = order().indexOf(id) + 1;
+        const next = rowAt(index);
+        if (next && isBlank(next) && added.every(isBlank)) focusAt(index);
+        else insert(index, added);
       },
 
-      /** Adds a row at the end, or goes to a blank one that is there already. */
       addLast(isHeading: boolean) {
-        const index = rows().length - 1;
-        const last = rows()[index];
+        const index = order().length - 1;
+        const last = rowAt(index);
         if (!last || !isBlank(last) || last.isHeading)
-          add(index + 1, [blankRow(isHeading)]);
-        else if (isHeading) add(index, [blankRow(true)]);
-        else focus(index);
+          insert(index + 1, [blankRow(isHeading)]);
+        else if (isHeading) insert(index, [blankRow(true)]);
+        else focusAt(index);
       },
 
-      setHeading(index: number, row: Row, isHeading: boolean) {
-        update(index, { row: withText(list, { ...row, isHeading }, row.text) });
+      /** For the backspace key in an empty row. */
+      backOutOf(id: string) {
+        focusAt(order().indexOf(id) - 1);
+        remove(id);
       },
 
-      remove(index: number) {
-        const row = rows()[index];
-        if (row && !isBlank(row)) setRemoved({ index, row });
-        remove(index);
+      move(id: string, by: number) {
+        const others = order().filter(other => other !== id);
+        splice(order().indexOf(id) + by, 0, [id], others);
       },
     };
-  }, [form, list, insert, move, remove, update]);
+  }, [form, list]);
 
   function undoRemoval() {
-    if (removed)
-      insert(
-        Math.min(removed.index, fields.length),
-        { row: removed.row },
-        { shouldFocus: false },
-      );
+    if (removed) actions.insert(removed.index, [removed.row]);
     setRemoved(null);
   }
 
-  return { fields, actions, removed, undoRemoval };
+  return { rows, actions, removed, undoRemoval };
 }
 
 export type RowActions = ReturnType<typeof useRows>['actions'];

@@ -25,7 +25,7 @@ export function DraftGuard({
         !isSaved && (isDirty || origin === 'captured' || origin === 'resumed')
       }
       title={base ? 'Discard your changes?' : 'Discard this recipe?'}
-      message="It isn’t saved yet. You can also keep it as a draft on this phone and finish it later."
+      message="Nothing is saved yet. You can also keep a draft on this phone and finish later."
       onDiscard={keeper.forget}
       onKeep={keeper.keep}
     />

@@ -1,13 +1,13 @@
 import { tidyRecipe } from '../../shared/recipes/tidyRecipe';
-import { entriesOf, recipeFormSchema, valuesOf } from './recipeForm';
-import { blankRow, editRow } from './rows';
+import { recipeFormSchema, valuesOf } from './recipeForm';
+import { blankRow, editRow, listOf } from './rows';
 import { withPastedRecipe } from './withPastedRecipe';
 
 const check = values =>
   recipeFormSchema.safeParse({ ...valuesOf(), title: 'Soup', ...values });
 const withQuantity = (quantity, unit) =>
   check({
-    ingredients: entriesOf([
+    ingredients: listOf([
       {
         ...blankRow(),
         text: 'rice',

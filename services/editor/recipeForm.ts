@@ -10,7 +10,14 @@ import {
   type Visibility,
 } from '../../shared/schemas/recipe';
 import { ingredientOf, readLine } from './ingredientParts';
-import { blankRow, isBlank, rowsOf, type Row } from './rows';
+import {
+  inOrder,
+  isBlank,
+  listOf,
+  rowsOf,
+  type Row,
+  type RowList,
+} from './rows';
 
 const typedMinutes = z.string().transform(text => {
   if (!text.trim()) return null;
@@ -24,14 +31,14 @@ const typedList = <Item>(
   itemSchema: z.ZodType<Item>,
   read: (row: Row) => object,
 ) =>
-  z.array(z.object({ row: z.custom<Row>() })).transform((entries, context) => {
+  z.custom<RowList>().transform((list, context) => {
     let section: string | null = null;
-    return entries.flatMap(({ row }, index) => {
+    return inOrder(list).flatMap(({ id, row }) => {
       const checked = <Value>(schema: z.ZodType<Value>, input: unknown) => {
         const { data, error } = schema.safeParse(input);
         const message = error?.issues[0]?.message;
         if (message)
-          context.addIssue({ code: 'custom', message, path: [index, 'row'] });
+          context.addIssue({ code: 'custom', message, path: ['byId', id] });
         return data;
       };
       if (row.isHeading)
@@ -65,10 +72,6 @@ export const recipeFormSchema = draftSchema.extend({
 export type RecipeValues = z.input<typeof recipeFormSchema>;
 export type CheckedRecipe = z.output<typeof recipeFormSchema>;
 
-/** A list always has a row to type in. */
-export const entriesOf = (rows: Row[]) =>
-  (rows.length > 0 ? rows : [blankRow()]).map(row => ({ row }));
-
 /** The form's values for a saved recipe, a captured draft, or nothing yet. */
 export const valuesOf = (
   recipe: Partial<CapturedDraft & Recipe> = {},
@@ -79,8 +82,8 @@ export const valuesOf = (
   yieldText: recipe.yieldText ?? '',
   prepMin: String(recipe.prepMin ?? ''),
   cookMin: String(recipe.cookMin ?? ''),
-  ingredients: entriesOf(rowsOf(recipe.ingredients ?? [])),
-  steps: entriesOf(rowsOf(recipe.steps ?? [])),
+  ingredients: listOf(rowsOf(recipe.ingredients ?? [])),
+  steps: listOf(rowsOf(recipe.steps ?? [])),
   tips: recipe.tips ?? '',
   categoryIds: recipe.categoryIds ?? [],
   visibility: recipe.visibility ?? 'private',

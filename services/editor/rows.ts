@@ -10,6 +10,7 @@ import {
 } from '../../shared/schemas/recipe';
 import { cleanLine } from '../../shared/text/cleanText';
 import { cutIntoPieces } from '../../shared/text/cutText';
+import { newId } from '../newId';
 import { partsOf, readLine, type IngredientParts } from './ingredientParts';
 
 export type ListName = 'ingredients' | 'steps';
@@ -22,10 +23,27 @@ export interface Row {
   parts?: IngredientParts;
 }
 
+/** Rows go by id, so that adding or moving one changes no other row's field. */
+export interface RowList {
+  order: string[];
+  byId: Record<string, Row>;
+}
+
 export const blankRow = (isHeading = false): Row => ({ text: '', isHeading });
 
 export const isBlank = ({ text, parts }: Row) =>
   !text.trim() && !parts?.quantity.trim();
+
+/** A list starts with at least one row to type in. */
+export function listOf(rows: Row[]): RowList {
+  const byId = Object.fromEntries(
+    (rows.length > 0 ? rows : [blankRow()]).map(row => [newId(), row]),
+  );
+  return { order: Object.keys(byId), byId };
+}
+
+export const inOrder = ({ order, byId }: RowList) =>
+  order.flatMap(id => (byId[id] ? { id, row: byId[id] } : []));
 
 /** A recipe's list as rows, with a heading wherever the section changes. */
 export const rowsOf = (items: readonly (Ingredient | Step)[]): Row[] =>

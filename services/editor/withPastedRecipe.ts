@@ -2,8 +2,8 @@ import { readPastedRecipe } from '../../shared/recipes/readPastedRecipe';
 import { UNTITLED } from '../../shared/recipes/tidyRecipe';
 import { DEFAULT_SERVINGS } from '../../shared/schemas/recipe';
 import { joinPresent } from '../../shared/text/cleanText';
-import { entriesOf, valuesOf, type RecipeValues } from './recipeForm';
-import { isBlank, rowsOf, type ListName } from './rows';
+import { valuesOf, type RecipeValues } from './recipeForm';
+import { inOrder, isBlank, listOf, rowsOf, type ListName } from './rows';
 
 /** Fills the form from a pasted recipe. What the cook has typed already stays. */
 export function withPastedRecipe(
@@ -15,8 +15,8 @@ export function withPastedRecipe(
   const pastedTitle = draft.title === UNTITLED ? '' : draft.title;
   const title = typed.title.trim() || pastedTitle;
   const both = (list: ListName) =>
-    entriesOf([
-      ...typed[list]
+    listOf([
+      ...inOrder(typed[list])
         .map(({ row }) => row)
         .filter(row => row.isHeading || !isBlank(row)),
       ...rowsOf(draft[list]),

@@ -37,7 +37,7 @@ export function markedHeading(line: string) {
 
 /** The part of a recipe that a line such as "🥕 INGREDIENTS:" opens. */
 export function partOpenedBy(line: string): Part | null {
-  if (line.length > LONGEST_HEADING) return null;
+  if (line.length > LONGEST_HEADING || line.endsWith('.')) return null;
   const words = line.replace(DECORATION, '');
   return PARTS.find(([, heading]) => heading.test(words))?.[0] ?? null;
 }

@@ -22,7 +22,8 @@ export function TitleField({ form }: { form: RecipeForm }) {
       paste(text, { ...form.getValues(), title: '' });
     } else {
       onChange(cleanLine(text));
-      form.setFocus('ingredients.0.row');
+      const [first] = form.getValues('ingredients.order');
+      form.setFocus(`ingredients.byId.${first}`);
     }
   }
 

@@ -10,7 +10,11 @@ import { IconButton } from '../../../components/controls/IconButton';
 import type { RecipeForm } from '../../../hooks/editor/useRecipeForm';
 import type { RowActions } from '../../../hooks/editor/useRows';
 import { lineOf } from '../../../services/editor/ingredientParts';
-import { editRow, isBlank, type ListName } from '../../../services/editor/rows';
+import {
+  editRow,
+  withText,
+  type ListName,
+} from '../../../services/editor/rows';
 import { usePalette } from '../../../theme/usePalette';
 import { DragHandle } from './DragHandle';
 import { IngredientFields } from './IngredientFields';
@@ -22,9 +26,9 @@ import { useDraggableRow, type Reordering } from './useReordering';
 interface Props {
   form: RecipeForm;
   list: ListName;
-  index: number;
+  id: string;
+  isFirst: boolean;
   isLast: boolean;
-  /** Its place among the list's items, or among its headings, from 1. */
   number: number;
   actions: RowActions;
   reordering: Reordering;
@@ -33,7 +37,8 @@ interface Props {
 export const EditorRow = memo(function EditorRow({
   form,
   list,
-  index,
+  id,
+  isFirst,
   isLast,
   number,
   actions,
@@ -42,27 +47,22 @@ export const EditorRow = memo(function EditorRow({
   const palette = usePalette();
   const [isFocused, setFocused] = useState(false);
   const [isOpen, setOpen] = useState(false);
-  const { gesture, style, onLayout } = useDraggableRow(reordering, index);
+  const { gesture, style, onLayout } = useDraggableRow(reordering, id);
   const {
     field: { ref, value: row, onChange },
     fieldState: { error },
-  } = useController({ control: form.control, name: `${list}.${index}.row` });
+  } = useController({ control: form.control, name: `${list}.byId.${id}` });
 
   function type(text: string) {
     const [changed, ...added] = editRow(list, row, text);
     onChange(changed);
-    if (added.length === 0) return;
-    const next = form.getValues(list)[index + 1]?.row;
-    if (next && isBlank(next) && added.every(isBlank)) actions.focus(index + 1);
-    else actions.add(index + 1, added);
+    if (added.length > 0) actions.addAfter(id, added);
   }
 
   function removeIfEmpty(event: TextInputKeyPressEvent) {
-    if (event.nativeEvent.key !== 'Backspace' || row.text || index === 0)
-      return;
+    if (event.nativeEvent.key !== 'Backspace' || row.text || isFirst) return;
     event.preventDefault();
-    actions.focus(index - 1);
-    actions.remove(index);
+    actions.backOutOf(id);
   }
 
   const { item, firstPlaceholder } = LIST_WORDS[list];
@@ -87,7 +87,7 @@ export const EditorRow = memo(function EditorRow({
             <TextInput
               ref={input => {
                 ref(input);
-                actions.setInput(index, input);
+                actions.setInput(id, input);
               }}
               multiline
               scrollEnabled={false}
@@ -142,7 +142,19 @@ export const EditorRow = memo(function EditorRow({
                 }
               />
             )}
-            <RowTools {...{ row, index, isLast, actions }} />
+            <RowTools
+              {...{ id, isFirst, isLast, actions }}
+              isHeading={row.isHeading}
+              onToggleHeading={() =>
+                onChange(
+                  withText(
+                    list,
+                    { ...row, isHeading: !row.isHeading },
+                    row.text,
+                  ),
+                )
+              }
+            />
           </View>
         )}
       </View>

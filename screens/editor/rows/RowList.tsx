@@ -1,4 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
+import { useDeferredValue } from 'react';
 import { useFormState } from 'react-hook-form';
 import { View } from 'react-native';
 import { Text } from '../../../components/base/Text';
@@ -17,27 +18,34 @@ interface Props {
   list: ListName;
 }
 
+/** A row's place among the items, or among the headings, from 1. It is 0 if the row isn't there. */
+function numberOf(id: string, rows: { id: string; isHeading: boolean }[]) {
+  const kind = rows.find(row => row.id === id)?.isHeading;
+  return (
+    rows.filter(row => row.isHeading === kind).findIndex(row => row.id === id) +
+    1
+  );
+}
+
 /** The ingredients or the steps: lines to type or paste into, with headings between them. */
 export function RowList({ form, list }: Props) {
   const { title, item } = LIST_WORDS[list];
-  const { fields, actions, removed, undoRemoval } = useRows(form, list);
-  const reordering = useReordering(actions.move);
-  const headings = form.getValues(list).map(({ row }) => row.isHeading);
+  const { rows, actions, removed, undoRemoval } = useRows(form, list);
+  const reordering = useReordering(actions);
+  // A new row renumbers all below it, which can wait until it has the cursor.
+  const settled = useDeferredValue(rows);
 
-  const rows = fields.map(({ id }, index) => (
+  const shown = rows.map(({ id }, index) => (
     <EditorRow
       key={id}
-      isLast={index === fields.length - 1}
-      number={
-        headings
-          .slice(0, index + 1)
-          .filter(isHeading => isHeading === headings[index]).length
-      }
-      {...{ form, list, index, actions, reordering }}
+      number={numberOf(id, settled) || numberOf(id, rows)}
+      isFirst={index === 0}
+      isLast={index === rows.length - 1}
+      {...{ form, list, id, actions, reordering }}
     />
   ));
   if (removed)
-    rows.splice(
+    shown.splice(
       removed.index,
       0,
       <RemovedRow key="removed" text={removed.row.text} onUndo={undoRemoval} />,
@@ -50,7 +58,7 @@ export function RowList({ form, list }: Props) {
         aria-label={title}
         className="overflow-hidden rounded-card border border-control bg-surface"
       >
-        {rows}
+        {shown}
         <View className="flex-row flex-wrap justify-between gap-x-4 px-3.5 py-0.5">
           <Button
             variant="link"
@@ -87,9 +95,7 @@ function RemovedRow({ text, onUndo }: { text: string; onUndo: () => void }) {
 }
 
 function ListError({ form, list }: Props) {
-  const error = useFormState({ control: form.control, name: list }).errors[
-    list
-  ];
-  const message = error?.root?.message ?? error?.message;
+  const { errors } = useFormState({ control: form.control, name: list });
+  const message = errors[list]?.root?.message ?? errors[list]?.message;
   return message ? <Banner title={message} /> : null;
 }

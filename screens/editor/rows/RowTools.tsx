@@ -7,36 +7,44 @@ import { View } from 'react-native';
 import { Chip } from '../../../components/controls/Chip';
 import { IconButton } from '../../../components/controls/IconButton';
 import type { RowActions } from '../../../hooks/editor/useRows';
-import type { Row } from '../../../services/editor/rows';
 
 interface Props {
-  row: Row;
-  index: number;
+  id: string;
+  isHeading: boolean;
+  isFirst: boolean;
   isLast: boolean;
   actions: RowActions;
+  onToggleHeading: () => void;
 }
 
-export function RowTools({ row, index, isLast, actions }: Props) {
+export function RowTools({
+  id,
+  isHeading,
+  isFirst,
+  isLast,
+  actions,
+  onToggleHeading,
+}: Props) {
   return (
     <View className="flex-row flex-wrap items-center gap-2">
       <IconButton
         variant="inset"
         icon={ArrowUp}
         label="Move up"
-        disabled={index === 0}
-        onPress={() => actions.move(index, index - 1)}
+        disabled={isFirst}
+        onPress={() => actions.move(id, -1)}
       />
       <IconButton
         variant="inset"
         icon={ArrowDown}
         label="Move down"
         disabled={isLast}
-        onPress={() => actions.move(index, index + 1)}
+        onPress={() => actions.move(id, 1)}
       />
       <Chip
-        icon={row.isHeading ? List : Heading}
-        label={row.isHeading ? 'Make a line' : 'Make a section'}
-        onPress={() => actions.setHeading(index, row, !row.isHeading)}
+        icon={isHeading ? List : Heading}
+        label={isHeading ? 'Make a line' : 'Make a section'}
+        onPress={onToggleHeading}
       />
       <IconButton
         variant="inset"
@@ -44,7 +52,7 @@ export function RowTools({ row, index, isLast, actions }: Props) {
         className="ml-auto"
         icon={Trash}
         label="Remove"
-        onPress={() => actions.remove(index)}
+        onPress={() => actions.remove(id)}
       />
     </View>
   );

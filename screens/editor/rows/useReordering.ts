@@ -1,64 +1,73 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { LayoutChangeEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
-  type SharedValue,
 } from 'react-native-reanimated';
 import { useDevice } from '../../../contexts/DeviceContext';
+import type { RowActions } from '../../../hooks/editor/useRows';
 
 const MAKE_ROOM = { duration: 150 };
 
-/** Where a row lands when dragged by `distance`: past each row whose middle it has crossed. */
-function landingPlace(
-  heights: Reordering['heights'],
-  from: number,
-  distance: number,
-) {
-  const direction = Math.sign(distance);
-  let to = from;
-  let left = Math.abs(distance);
-  for (
-    let next = heights.get(to + direction)?.get();
-    next && left > next / 2;
-    next = heights.get(to + direction)?.get()
-  ) {
-    left -= next;
-    to += direction;
-  }
-  return to;
+/** The dragged row, and those that it has passed, which move by `room` to let it in. */
+interface Drag {
+  id: string;
+  passed: string[];
+  room: number;
 }
 
 /** What the rows of one list share while one of them is dragged. */
-export function useReordering(onMove: (from: number, to: number) => void) {
-  const drag = useSharedValue<{
-    from: number;
-    to: number;
-    height: number;
-  } | null>(null);
-  return useMemo(
-    () => ({ drag, onMove, heights: new Map<number, SharedValue<number>>() }),
-    [drag, onMove],
-  );
+export function useReordering({ order, move }: RowActions) {
+  const drag = useSharedValue<Drag | null>(null);
+
+  return useMemo(() => {
+    const heights = new Map<string, number>();
+
+    /** A row is passed once its middle is crossed. */
+    function passedBy(id: string, distance: number) {
+      const ids = distance < 0 ? [...order()].reverse() : order();
+      const passed: string[] = [];
+      let left = Math.abs(distance);
+      for (const other of ids.slice(ids.indexOf(id) + 1)) {
+        const height = heights.get(other) ?? 0;
+        if (left <= height / 2) break;
+        left -= height;
+        passed.push(other);
+      }
+      return passed;
+    }
+
+    return {
+      drag,
+      setHeight: (id: string, height: number) => void heights.set(id, height),
+
+      dragTo(id: string, distance: number) {
+        const passed = passedBy(id, distance);
+        if (passed.join() === drag.get()?.passed.join()) return;
+        drag.set({
+          id,
+          passed,
+          room: -Math.sign(distance) * (heights.get(id) ?? 0),
+        });
+      },
+
+      drop(id: string, distance: number) {
+        drag.set(null);
+        move(id, Math.sign(distance) * passedBy(id, distance).length);
+      },
+    };
+  }, [drag, move, order]);
 }
 
 export type Reordering = ReturnType<typeof useReordering>;
 
 /** A row's part in it: the gesture for its handle, and the style that moves it. */
-export function useDraggableRow(
-  { drag, heights, onMove }: Reordering,
-  index: number,
-) {
+export function useDraggableRow(reordering: Reordering, id: string) {
+  const { drag } = reordering;
   const { haptics } = useDevice();
-  const height = useSharedValue(0);
   const offset = useSharedValue(0);
-
-  useEffect(() => {
-    heights.set(index, height);
-    return () => void heights.delete(index);
-  }, [heights, index, height]);
 
   const gesture = useMemo(
     () =>
@@ -68,27 +77,20 @@ export function useDraggableRow(
         .onStart(() => haptics.tap())
         .onUpdate(({ translationY }) => {
           offset.set(translationY);
-          const to = landingPlace(heights, index, translationY);
-          if (to !== drag.get()?.to)
-            drag.set({ from: index, to, height: height.get() });
+          reordering.dragTo(id, translationY);
         })
-        .onEnd(({ translationY }, wasDropped) => {
-          drag.set(null);
-          if (wasDropped)
-            onMove(index, landingPlace(heights, index, translationY));
-        }),
-    [drag, haptics, height, heights, index, offset, onMove],
+        .onEnd(({ translationY }, wasLetGo) =>
+          reordering.drop(id, wasLetGo ? translationY : 0),
+        ),
+    [haptics, id, offset, reordering],
   );
 
   const style = useAnimatedStyle(() => {
     const now = drag.get();
     if (!now) return { zIndex: 0, transform: [{ translateY: 0 }] };
-    if (now.from === index)
+    if (now.id === id)
       return { zIndex: 1, transform: [{ translateY: offset.get() }] };
-    const isPassed =
-      index >= Math.min(now.from, now.to) &&
-      index <= Math.max(now.from, now.to);
-    const shift = isPassed ? Math.sign(now.from - now.to) * now.height : 0;
+    const shift = now.passed.includes(id) ? now.room : 0;
     return {
       zIndex: 0,
       transform: [{ translateY: withTiming(shift, MAKE_ROOM) }],
@@ -96,6 +98,6 @@ export function useDraggableRow(
   });
 
   const onLayout = ({ nativeEvent }: LayoutChangeEvent) =>
-    height.set(nativeEvent.layout.height);
+    reordering.setHeight(id, nativeEvent.layout.height);
   return { gesture, style, onLayout };
 }
