@@ -10,6 +10,8 @@ import { serveOpenApi } from './common/open-api';
 
 /** Longer than a proxy keeps an idle connection, so that it never reuses one as we close it. */
 const KEEP_ALIVE_MS = 125_000;
+/** Enough to upload a large import over a slow line. */
+const UPLOAD_TIME_LIMIT_MS = 3_600_000;
 
 /** Migrates the database and builds the server, ready to `listen`. */
 export async function createServer(
@@ -26,6 +28,7 @@ export async function createServer(
   app.set('trust proxy', parts.settings.TRUST_PROXY);
   app.set('etag', false);
   app.getHttpServer().keepAliveTimeout = KEEP_ALIVE_MS;
+  app.getHttpServer().requestTimeout = UPLOAD_TIME_LIMIT_MS;
   app.use(helmet(), compression(), forbidCaching);
   acceptJsonBodies(app);
   serveOpenApi(app);
