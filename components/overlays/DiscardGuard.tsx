@@ -11,6 +11,8 @@ interface Props {
   active: boolean;
   title?: string;
   message?: string;
+  confirmLabel?: string;
+  cancelLabel?: string;
   onDiscard?: () => unknown;
   /** Given, the dialog also offers "Finish later". It resolves to whether the work is safe to leave. */
   onKeep?: () => Promise<boolean>;
@@ -21,6 +23,8 @@ export function DiscardGuard({
   active,
   title = 'Discard your changes?',
   message = 'They haven’t been saved.',
+  confirmLabel = 'Discard',
+  cancelLabel = 'Keep editing',
   onDiscard,
   onKeep,
 }: Props) {
@@ -45,8 +49,8 @@ export function DiscardGuard({
       destructive
       title={title}
       message={message}
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
+      confirmLabel={confirmLabel}
+      cancelLabel={cancelLabel}
       visible={leaving !== null}
       onClose={() => setLeaving(null)}
       onConfirm={discard}

@@ -59,7 +59,7 @@ test.each([
   ['-1', 'Quantity must be more than 0'],
 ])('the quantity %j is refused on its row', (typed, message) => {
   expect(withQuantity(typed, '').error.issues).toMatchObject([
-    { path: ['ingredients', 0, 'row'], message },
+    { path: ['ingredients', 'byId', expect.any(String)], message },
   ]);
 });
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { parseMinutes } from '../../shared/recipes/durations';
+import { linkWordOf } from '../../shared/recipes/linkWord';
 import {
   DEFAULT_SERVINGS,
   draftSchema,
@@ -82,7 +83,9 @@ export const valuesOf = (
   yieldText: recipe.yieldText ?? '',
   prepMin: String(recipe.prepMin ?? ''),
   cookMin: String(recipe.cookMin ?? ''),
-  ingredients: listOf(rowsOf(recipe.ingredients ?? [])),
+  ingredients: listOf(
+    rowsOf(recipe.ingredients ?? [], linkWordOf(recipe.steps ?? [])),
+  ),
   steps: listOf(rowsOf(recipe.steps ?? [])),
   tips: recipe.tips ?? '',
   categoryIds: recipe.categoryIds ?? [],

@@ -1,4 +1,5 @@
-import { formatIngredient } from '../../shared/ingredients/formatIngredient';
+import { describeIngredient } from '../../shared/ingredients/formatIngredient';
+import type { Link } from '../../shared/ingredients/vocabulary/unitNames';
 import { sectionOpenedBy } from '../../shared/recipes/lineMarks';
 import { joinSteps } from '../../shared/recipes/pasted/joinSteps';
 import { pastedLines } from '../../shared/recipes/pasted/pastedLines';
@@ -46,13 +47,16 @@ export const inOrder = ({ order, byId }: RowList) =>
   order.flatMap(id => (byId[id] ? { id, row: byId[id] } : []));
 
 /** A recipe's list as rows, with a heading wherever the section changes. */
-export const rowsOf = (items: readonly (Ingredient | Step)[]): Row[] =>
+export const rowsOf = (
+  items: readonly (Ingredient | Step)[],
+  link: Link | null = null,
+): Row[] =>
   items.flatMap((item, at) => {
     const row =
       'text' in item
         ? { text: item.text, isHeading: false }
         : {
-            text: formatIngredient(item),
+            text: describeIngredient({ ...item, link }).text,
             isHeading: false,
             parts: partsOf(item),
           };

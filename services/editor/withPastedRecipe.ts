@@ -3,7 +3,7 @@ import { UNTITLED } from '../../shared/recipes/tidyRecipe';
 import { DEFAULT_SERVINGS } from '../../shared/schemas/recipe';
 import { joinPresent } from '../../shared/text/cleanText';
 import { valuesOf, type RecipeValues } from './recipeForm';
-import { inOrder, isBlank, listOf, rowsOf, type ListName } from './rows';
+import { inOrder, isBlank, listOf, type ListName } from './rows';
 
 /** Fills the form from a pasted recipe. What the cook has typed already stays. */
 export function withPastedRecipe(
@@ -15,12 +15,12 @@ export function withPastedRecipe(
   const pastedTitle = draft.title === UNTITLED ? '' : draft.title;
   const title = typed.title.trim() || pastedTitle;
   const both = (list: ListName) =>
-    listOf([
-      ...inOrder(typed[list])
+    listOf(
+      [typed[list], pasted[list]]
+        .flatMap(inOrder)
         .map(({ row }) => row)
         .filter(row => row.isHeading || !isBlank(row)),
-      ...rowsOf(draft[list]),
-    ]);
+    );
 
   return {
     ...typed,

@@ -55,7 +55,7 @@ export const EditorRow = memo(function EditorRow({
 
   function type(text: string) {
     const [changed, ...added] = editRow(list, row, text);
-    onChange(changed);
+    if (changed !== row) onChange(changed);
     if (added.length > 0) actions.addAfter(id, added);
   }
 
