@@ -59,6 +59,8 @@ test('"Try another" gives a different dish, and earlier ideas stay reachable', a
   await expect(app.text('Idea 2 of 2')).toBeVisible();
   await app.review('fridge-in-editor');
 
+  await app.tap('Close');
+  await app.tap('Keep editing');
   await app.tap('Previous idea');
   await expect(app.field('Title')).toHaveValue('Omelette');
   await app.field('Title').fill('My omelette');

@@ -63,6 +63,7 @@ function ollama({ path, body }: Asked, setup: Setup): Reply {
   if (path !== '/api/show' && path !== '/v1/chat/completions') {
     return [404, '404 page not found'];
   }
+  if (!body.model) return [400, { error: { message: 'model is required' } }];
   if (body.model !== MOCK_NAME) {
     return [404, { error: { message: `model '${body.model}' not found` } }];
   }

@@ -182,13 +182,16 @@ describe('llama-server', () => {
 });
 
 describe('Ollama', () => {
-  test('refuses an unknown model, and the log names the setting', async () => {
-    const settings = { name: 'other' };
-    expect(await failureOf('Ollama', {}, { settings })).toBe(
-      '502 model_misconfigured',
-    );
-    expect(warn.mock.calls).toEqual([[expect.stringMatching('MODEL_NAME')]]);
-  });
+  test.each(['other', undefined])(
+    'refuses the model name %s, and the log names the setting',
+    async name => {
+      const settings = { name };
+      expect(await failureOf('Ollama', {}, { settings })).toBe(
+        '502 model_misconfigured',
+      );
+      expect(warn.mock.calls).toEqual([[expect.stringMatching('MODEL_NAME')]]);
+    },
+  );
 
   test('is busy when its queue is full', async () => {
     expect(await failureOf('Ollama', { queueFull: true })).toBe(

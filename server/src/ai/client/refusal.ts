@@ -25,7 +25,7 @@ export class Refusal extends Error {
     if (this.status === 401 || this.status === 403) {
       return ['model_misconfigured', 'check MODEL_API_KEY'];
     }
-    if (this.status === 404) {
+    if (this.status === 404 || /model is required/.test(this.body)) {
       return ['model_misconfigured', 'check MODEL_URL and MODEL_NAME'];
     }
     if (this.status === 429 || this.status === 503) {
