@@ -111,7 +111,10 @@ test('a menu goes from the plan to the shop and into the collection', async ({
     await app.page.context().setOffline(true);
     await item(app, '5 shallots').click();
     await item(app, '300 g orzo').click();
-    await app.tap('Remove red lentils');
+    await app.tap('More on red lentils');
+    await expect(app.button(/^Red lentil dal/)).toBeVisible();
+    await app.review('shopping-item');
+    await app.tap('Remove from the list');
     await app.field('Add an item').fill('2 l oat milk');
     await app.tap('Add to the list');
     await expect(app.text('2 of 5 in the basket')).toBeVisible();

@@ -1,5 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import { useState } from 'react';
 import { Text } from '../../components/base/Text';
 import { IconButton } from '../../components/controls/IconButton';
 import { BackHeader } from '../../components/layout/Headers';
@@ -12,8 +13,12 @@ import { useDevice } from '../../contexts/DeviceContext';
 import { useShoppingList } from '../../hooks/menus/useShoppingList';
 import type { ScreenProps } from '../../navigation/types';
 import type { Menu } from '../../shared/schemas/menu';
-import { shoppingListAsText } from '../../shared/shopping/shoppingList';
+import {
+  shoppingListAsText,
+  type ShoppingLine,
+} from '../../shared/shopping/shoppingList';
 import { AddItemField } from './shopping/AddItemField';
+import { LineSheet } from './shopping/LineSheet';
 import { ShoppingProgress } from './shopping/ShoppingProgress';
 import { ShoppingRow } from './shopping/ShoppingRow';
 import { toRows } from './shopping/toRows';
@@ -33,6 +38,16 @@ function Shopping({ menu }: { menu: Menu }) {
   const { onError } = useToastOnError();
   const lines = useShoppingList(menu);
   const listed = lines.filter(line => !line.removed);
+
+  // The line outlasts `sheetOpen`, so that the sheet keeps its content as it slides away.
+  const [openedId, setOpenedId] = useState<string>();
+  const [sheetOpen, setSheetOpen] = useState(false);
+  const opened = lines.find(({ id }) => id === openedId);
+
+  function open({ id }: ShoppingLine) {
+    setOpenedId(id);
+    setSheetOpen(true);
+  }
 
   const shareList = () =>
     share
@@ -59,7 +74,11 @@ function Shopping({ menu }: { menu: Menu }) {
         getItemType={row => ('line' in row ? 'line' : 'heading')}
         renderItem={({ item: { key, ...row } }) =>
           'line' in row ? (
-            <ShoppingRow menuId={menu.id} {...row} />
+            <ShoppingRow
+              menuId={menu.id}
+              {...row}
+              onOpen={() => open(row.line)}
+            />
           ) : (
             <Text role="heading" variant="heading" className="pb-2.5 pt-5">
               {row.heading}
@@ -76,6 +95,14 @@ function Shopping({ menu }: { menu: Menu }) {
         }
         onRefresh={() => sync.now()}
       />
+      {opened && (
+        <LineSheet
+          menu={menu}
+          line={opened}
+          visible={sheetOpen}
+          onClose={() => setSheetOpen(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -48,7 +48,7 @@ export const FOODS_BY_AISLE = {
     skate, snapper, sole, squid, tilapia, trout, turbot, tuna fillet, caviar`,
 
   dairy: `brie, burrata, butter, camembert, cheddar, cheese, cream, creme,
-    crema, egg, emmental, feta, fontina, ghee, gorgonzola, gouda, gruyere,
+    crema, custard, egg, emmental, feta, fontina, ghee, gorgonzola, gouda, gruyere,
     half and half, halloumi, hummus, kefir, lard, manchego, margarine,
     mascarpone, milk, monterey jack, mozzarella, paneer, parmesan, parmigiano,
     pecorino, provolone, quark, queso, ricotta, roquefort, stilton, tempeh,

@@ -25,6 +25,7 @@ test.each([
   [['2 garlic cloves', '1 clove garlic, minced'], '3 cloves garlic'],
   [['100 g creme fraiche', '50 g crème fraîche'], '150 g crème fraîche'],
   [['1 tbsp olive oil', '3 tsp olive oil'], '2 tbsp olive oil'],
+  [['20 tbsp olive oil', '12 tbsp olive oil'], '475 ml olive oil'],
   [['2 EL Rapsöl', '3 TL Rapsöl'], '3 EL Rapsöl'],
   [['8 oz butter', '1 lb butter'], '1½ lb butter'],
   [['750 ml milk', '2 cups milk'], '1.225 l milk'],

@@ -28,13 +28,16 @@ const isCovered = ({ totals }: Need, { covers }: ShoppingEdit) =>
   );
 
 function neededLine(need: Need, edit: ShoppingEdit | undefined): ShoppingLine {
-  const { totals, ...food } = need;
+  const { id, name, aisle, meals, totals } = need;
   const single = totals.find(
     ({ quantity }) => totals.length === 1 && quantity <= RECIPE_LIMITS.quantity,
   );
   const needsMore = !!edit?.checked && !isCovered(need, edit);
   return {
-    ...food,
+    id,
+    name,
+    aisle,
+    meals,
     quantity: single?.quantity ?? null,
     unit: single?.unit ?? null,
     amount: totals.map(formatTotal).join(' + '),

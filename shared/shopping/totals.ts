@@ -1,5 +1,10 @@
 import { formatAmount, formatQuantity } from '../ingredients/formatIngredient';
-import { findUnit, inflectUnit, isMeasured } from '../ingredients/units';
+import {
+  findUnit,
+  inflectUnit,
+  isMeasured,
+  type Unit,
+} from '../ingredients/units';
 import type { UnitSystem } from '../schemas/profile';
 import { joinPresent } from '../text/cleanText';
 import type { Amount } from './amounts';
@@ -21,6 +26,8 @@ const SHOP_UNITS: Record<string, Record<string, number>> = {
   'spoon volume': { tbsp: 14.7, tsp: 0 },
 };
 
+const MOST_ML_IN_SPOONS = 180;
+
 const COOKS_FRACTIONS = [0, 1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4];
 
 /** Three thirds of an onion can add up to a hair over one. */
@@ -41,14 +48,20 @@ function roundUp(amount: number, written: string | null): number {
   return steps.find(step => withoutDust(step) >= exact) ?? Math.ceil(exact);
 }
 
+/** Spoons belong to no system, but nobody shops for 32 of them. */
+function systemOf(units: Unit[], amount: number) {
+  const written = ['metric', 'us'].find(name =>
+    units.some(unit => unit.system === name),
+  );
+  return written ?? (amount > MOST_ML_IN_SPOONS ? 'metric' : undefined);
+}
+
 function unitFor(amount: number, spellings: string[], preferred: UnitSystem) {
   const units = spellings.flatMap(spelling => findUnit(spelling) ?? []);
   const [first] = units;
   if (!first || !isMeasured(first)) return spellings[0];
 
-  const written = ['metric', 'us'].find(name =>
-    units.some(unit => unit.system === name),
-  );
+  const written = systemOf(units, amount);
   const system = written && (preferred === 'asWritten' ? written : preferred);
   const allAlike = units.every(({ id }) => id === first.id);
   if (allAlike && system === written && system !== 'metric') {

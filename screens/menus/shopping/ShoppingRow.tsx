@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
@@ -11,13 +12,13 @@ import type { ShoppingChange } from '../../../shared/schemas/menu';
 import type { ShoppingLine } from '../../../shared/shopping/shoppingList';
 import type { LineRow } from './toRows';
 
+interface Props extends LineRow {
+  menuId: string;
+  onOpen: () => void;
+}
+
 /** One slice of its aisle's card. */
-export function ShoppingRow({
-  menuId,
-  line,
-  isFirst,
-  isLast,
-}: LineRow & { menuId: string }) {
+export function ShoppingRow({ menuId, line, isFirst, isLast, onOpen }: Props) {
   const { haptics } = useDevice();
   const edit = useMenuEditor(menuId);
   const change = (fields: ShoppingChange) =>
@@ -45,12 +46,21 @@ export function ShoppingRow({
           <LineText line={line} />
         </CheckRow>
       )}
-      <IconButton
-        icon={line.removed ? Undo2 : X}
-        label={`${line.removed ? 'Put back' : 'Remove'} ${line.name}`}
-        tone={line.removed ? 'accent' : 'control'}
-        onPress={() => change({ removed: !line.removed })}
-      />
+      {line.removed || line.own ? (
+        <IconButton
+          icon={line.removed ? Undo2 : X}
+          label={`${line.removed ? 'Put back' : 'Remove'} ${line.name}`}
+          tone={line.removed ? 'accent' : 'control'}
+          onPress={() => change({ removed: !line.removed })}
+        />
+      ) : (
+        <IconButton
+          icon={Ellipsis}
+          label={`More on ${line.name}`}
+          tone="control"
+          onPress={onOpen}
+        />
+      )}
     </View>
   );
 }
@@ -68,7 +78,7 @@ function LineText({ line }: { line: ShoppingLine }) {
         ) : null}
         {name}
       </Text>
-      <Text variant="small" numberOfLines={2}>
+      <Text variant="small" numberOfLines={1}>
         {neededBy(meals)}
       </Text>
       {needsMore && (
@@ -83,5 +93,5 @@ function LineText({ line }: { line: ShoppingLine }) {
 function neededBy(meals: string[]) {
   if (meals.length === 0) return 'Added by you';
   const titles = meals.join(' · ');
-  return meals.length > 2 ? `${meals.length} meals: ${titles}` : titles;
+  return meals.length > 1 ? `${meals.length} meals: ${titles}` : titles;
 }

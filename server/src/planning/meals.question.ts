@@ -1,11 +1,11 @@
 import { z } from 'zod';
 import type { Diet } from '../../../shared/diet/findForbidden';
 import type { MealType } from '../../../shared/menus/slots';
-import { costSchema } from '../../../shared/schemas/menu';
 import { draftSchema } from '../../../shared/schemas/recipe';
 import { DIET_RULE, dietFault } from '../ai/inventing/invention';
 import { isSameDish } from '../ai/inventing/same-dish';
 import type { Question } from '../ai/model/question';
+import { costFault } from './cost-fault';
 
 /** What the model is told, for a new menu and for a swap alike. */
 export type MealsBrief = Diet & {
@@ -40,7 +40,7 @@ const TOKENS_A_MEAL = 30;
 
 const newMealSchema = z.object({
   title: draftSchema.shape.title.describe('a few words'),
-  cost: costSchema.positive(),
+  cost: z.number(),
 });
 
 const anyMealSchema = z.object({
@@ -61,7 +61,7 @@ export const ownRecipeOf = (meal: ProposedMeal, { ownRecipes }: MealsBrief) => {
   return choices.find(({ own }) => own === meal.own) ?? namesakes[0];
 };
 
-function faultIn(meals: ProposedMeal[], brief: MealsBrief) {
+function choiceFault(meals: ProposedMeal[], brief: MealsBrief) {
   const invented = meals.filter(meal => !ownRecipeOf(meal, brief));
   const stray = invented.find(({ own }) => own);
   if (stray) return `"ownRecipes" has no number ${stray.own}`;
@@ -99,6 +99,8 @@ export function mealsQuestion(
     }),
     answerTokens: TOKENS_A_MEAL * (count + 1),
     temperature: 0.8,
-    check: ({ meals }) => faultIn(meals, brief),
+    check: ({ meals }) =>
+      meals.map(({ cost }) => costFault(cost)).find(Boolean) ??
+      choiceFault(meals, brief),
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { costSchema } from '../../../shared/schemas/menu';
 import type { Question } from '../ai/model/question';
+import { costFault } from './cost-fault';
 
 export type PriceBrief = {
   dish: string;
@@ -19,7 +19,8 @@ export const priceQuestion = (
   task: 'price',
   instructions: INSTRUCTIONS,
   data: brief,
-  schema: z.object({ cost: costSchema.positive() }),
-  answerTokens: 20,
+  schema: z.object({ cost: z.number() }),
+  answerTokens: 30,
   temperature: 0,
+  check: ({ cost }) => costFault(cost),
 });
