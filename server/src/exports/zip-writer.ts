@@ -29,16 +29,14 @@ export class ZipWriter {
   /** Resolves when the file's turn comes, and rejects if the reader has left. */
   private add(path: string, bytes: Buffer, compress: boolean): Promise<void> {
     if (this.destination.destroyed) return this.sent;
+    // yazl keeps every callback to the end, so this one must let go of the bytes.
+    const unsent = [bytes];
     return new Promise((resolve, reject) => {
       this.stopWaiting = reject;
-      this.zip.addReadStreamLazy(
-        path,
-        { compress, size: bytes.length },
-        start => {
-          start(null, Readable.from(bytes));
-          resolve();
-        },
-      );
+      this.zip.addReadStreamLazy(path, { compress }, start => {
+        start(null, Readable.from(unsent.splice(0)));
+        resolve();
+      });
     });
   }
 }

@@ -60,7 +60,9 @@ test('text past a limit moves, and blocks nothing', async () => {
   await importFile(cook, file).expect(200);
 
   const [recipe] = await collectionOf(cook);
-  expect(recipe.tips).toBe(`${title}\n\nAB\n\nCategories: ${category}`);
+  expect(recipe.tips).toBe(
+    `${title}\n\nAB\n\nCategories: ${category}\n\nRating: 9`,
+  );
   expect(recipe.ingredients[0].note).toContain('end130');
   expect(recipe.categories).toHaveLength(1);
   expect(recipe.rating.mine).toBeNull();

@@ -1,8 +1,7 @@
 import { open, readFile } from 'node:fs/promises';
 import { posix } from 'node:path';
-import { buffer } from 'node:stream/consumers';
 import { promisify } from 'node:util';
-import { gunzip } from 'node:zlib';
+import { constants, gunzip } from 'node:zlib';
 import { fromBufferPromise, openPromise, type ZipFile } from 'yauzl';
 import { ApiError } from '../common/api-error';
 import {
@@ -85,7 +84,8 @@ export class Unpacker {
       const unzip = async () => {
         if (entry.isEncrypted())
           throw cannotImport('The archive is locked with a password');
-        return buffer(await zip.openReadStreamPromise(entry));
+        const stream = await zip.openReadStreamPromise(entry);
+        return Buffer.concat((await stream.toArray()) as Buffer[]);
       };
       files.set(path, {
         path,
@@ -112,7 +112,10 @@ export class Unpacker {
     if (size > IMPORT_LIMITS.fileBytes)
       throw cannotImport('The file is damaged, or larger than 32 MB');
     this.spend(size);
-    return promisify(gunzip)(bytes, { maxOutputLength: size });
+    return promisify(gunzip)(bytes, {
+      maxOutputLength: size,
+      chunkSize: size + constants.Z_MIN_CHUNK,
+    });
   }
 
   private spend(bytes: number) {

@@ -86,13 +86,13 @@ test.each([
   expect(() => recordsOf(csv)).toThrow(cause);
 });
 
-test('a row whose cells have slipped, and a footer, are named instead of imported', () => {
+test('a row whose cells have slipped, and a row of totals, are named instead of imported', () => {
   const [, , slipped, footer] = recordsOf(
-    `${CLEAN}\nSoup,2 leeks, sliced,Boil.,2,20,Soups\nSaved on Monday`,
+    `${CLEAN}\nSoup,2 leeks, sliced,Boil.,2,20,Soups\nTotal,,,9,60,`,
   );
   expect(slipped.name).toBe('Soup');
   expect(slipped.read).toThrow('more cells than the header');
-  expect(footer.read).toThrow('Only one cell');
+  expect(footer.read).toThrow('no ingredients, steps');
 });
 
 test('an unknown column is kept in the tips, and a list on one line is divided', () => {
@@ -105,6 +105,17 @@ test('an unknown column is kept in the tips, and a list on one line is divided',
     'stock',
     'salt',
   ]);
+});
+
+test("a spreadsheet's numbers keep their value, and a date that could be two days keeps its words", () => {
+  const [{ draft }] = recipesOf(
+    'Title;Method;Prep time;Cook time (hours);Created\nHam;Cure it.;1.440;1,5;01/02/2024',
+  );
+  expect(draft).toMatchObject({
+    prepMin: 1440,
+    cookMin: 90,
+    tips: 'Created: 01/02/2024',
+  });
 });
 
 test("Plan to Eat's headings become sections", () => {

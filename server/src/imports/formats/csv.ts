@@ -3,7 +3,7 @@ import type { PackedFile } from '../unpacker';
 import { type Column, columnOf } from './csv-columns';
 import { readCsvTable } from './csv-table';
 import type { RecipeRecord } from './format';
-import { tidyImport } from './tidy-import';
+import { pastDate, tidyImport } from './tidy-import';
 import { labelled, nutritionNote, photoAt } from './values';
 
 interface Cell {
@@ -12,6 +12,15 @@ interface Cell {
   value: string;
 }
 
+const CONTENT: Column[] = [
+  'ingredients',
+  'steps',
+  'description',
+  'tips',
+  'link',
+  'source',
+  'photo',
+];
 const YES = /^(?:true|yes|y|x|1|wahr|ja|vrai|oui|s[ií]|[★⭐✓✔])$/i;
 
 export function csvRecords(
@@ -44,12 +53,16 @@ function readRow(cells: Cell[], file: PackedFile) {
   const all = (wanted: Column) =>
     cells.filter(({ column }) => column === wanted).map(({ value }) => value);
   const first = (wanted: Column) => all(wanted)[0];
-  if (cells.length < 2)
-    throw cannotImport('Only one cell of its row is filled');
+  // Such as a footer, or a row of totals.
+  if (!CONTENT.some(first))
+    throw cannotImport('Its row has no ingredients, steps, notes or source');
 
   const [link, ...otherSources] = [...all('link'), ...all('source')];
   const unknown = cells
-    .filter(({ column }) => !column)
+    .filter(
+      ({ column, value }) =>
+        !column || (column === 'created' && !pastDate(value)),
+    )
     .map(({ header, value }) => labelled(header || 'Note', value));
   return tidyImport({
     title: first('title'),
@@ -57,9 +70,9 @@ function readRow(cells: Cell[], file: PackedFile) {
     steps: all('steps'),
     servings: first('servings'),
     yieldText: all('yield'),
-    prepTime: first('prepTime'),
-    cookTime: first('cookTime'),
-    totalTime: first('totalTime'),
+    prepTime: timeIn(cells, 'prepTime'),
+    cookTime: timeIn(cells, 'cookTime'),
+    totalTime: timeIn(cells, 'totalTime'),
     tips: [
       ...all('description'),
       ...all('tips'),
@@ -74,6 +87,15 @@ function readRow(cells: Cell[], file: PackedFile) {
     created: first('created'),
     photos: all('photo').map(address => photoAt(address, file)),
   });
+}
+
+/** A spreadsheet may write 1440 as "1,440", and name the unit in the header: "Cook time (hours)". */
+function timeIn(cells: Cell[], wanted: Column) {
+  const { header = '', value = '' } =
+    cells.find(({ column }) => column === wanted) ?? {};
+  if (!/^\d[\d\s.,]*$/.test(value)) return value;
+  const number = value.replace(/^([1-9]\d{0,2})[\s.,](\d{3})$/, '$1$2');
+  return /\((?:h|hrs?|hours?)\)/i.test(header) ? `${number} h` : number;
 }
 
 function ingredientLines(cell: string): string[] {

@@ -42,12 +42,7 @@ export function contentsOf(bytes: Buffer, file: PackedFile): FileContents {
 }
 
 function jsonContents(json: string, file: PackedFile): FileContents {
-  // Parsed, a file of nothing but brackets would take twenty times its size.
-  const { jsonObjects } = IMPORT_LIMITS;
-  if (json.split(/[{[]/, jsonObjects).length === jsonObjects)
-    throw tooManyRecipes();
-
-  const data: unknown = JSON.parse(json);
+  const data = parseJson(json);
   const categories = accountCategories(data);
   if (categories) return { records: [], categories };
 
@@ -57,6 +52,18 @@ function jsonContents(json: string, file: PackedFile): FileContents {
       ? items.map(item => jsonRecord(item, file))
       : undefined,
   };
+}
+
+function parseJson(json: string): unknown {
+  // Parsed, a file of nothing but brackets would take twenty times its size.
+  const { jsonObjects } = IMPORT_LIMITS;
+  if (json.split(/[{[]/, jsonObjects).length === jsonObjects)
+    throw tooManyRecipes();
+  try {
+    return JSON.parse(json);
+  } catch {
+    throw cannotImport("The file's JSON is damaged or cut short");
+  }
 }
 
 const formatOf = (item: unknown) =>

@@ -33,9 +33,15 @@ export function tidyImport({
   const unfitting = names.filter(
     (name, at) => name.length > CATEGORY_NAME_LIMIT || at >= MAX_CATEGORIES,
   );
+  const stars = starsIn(text(rating).normalize('NFKC'));
+  const unreadRating = !stars && /[1-9]/.test(text(rating)) ? rating : null;
   const draft = tidyRecipe({
     ...raw,
-    tips: [raw.tips, labelled('Categories', unfitting.join(', '))].flat(),
+    tips: [
+      raw.tips,
+      labelled('Categories', unfitting.join(', ')),
+      labelled('Rating', unreadRating),
+    ].flat(),
   });
   if (!raw.title && draft.ingredients.length + draft.steps.length === 0) {
     throw cannotImport('It has no title, ingredients or steps');
@@ -52,7 +58,7 @@ export function tidyImport({
       .slice(0, MAX_CATEGORIES)
       .map(name => cutText(name, CATEGORY_NAME_LIMIT).head),
     favorite,
-    stars: starsIn(text(rating)),
+    stars,
     createdAt: pastDate(created),
     photos: photos.filter(photo => photo !== undefined),
   };
