@@ -11,12 +11,17 @@ import {
 
 // Both select the `time` and `id` of recipes that sort below ($1, $2). A page needs $3 of them.
 
-/** Reads at most a page of each friend's index, however much they have shared. */
+const newestOfFriend = (count: string) => `LATERAL (
+  SELECT created_at AS time, id FROM recipes
+  WHERE owner_id = friend_id AND visibility = 'public' AND (created_at, id) < ($1, $2)
+  ORDER BY created_at DESC, id DESC LIMIT ${count})`;
+
+/** A page of n can only come from the n friends who shared last, so the others aren't read further. */
 const NEWEST = `
-  SELECT shared.* FROM friend_ids() friend_id, LATERAL (
-    SELECT created_at AS time, id FROM recipes
-    WHERE owner_id = friend_id AND visibility = 'public' AND (created_at, id) < ($1, $2)
-    ORDER BY created_at DESC, id DESC LIMIT $3) shared`;
+  WITH recent AS (
+    SELECT friend_id FROM friend_ids() friend_id, ${newestOfFriend('1')} latest
+    ORDER BY time DESC, id DESC LIMIT $3)
+  SELECT shared.* FROM recent, ${newestOfFriend('$3')} shared`;
 
 /** The subquery gives null for a recipe that can no longer be read. */
 const FAVORITES = `

@@ -18,9 +18,10 @@ export class ProfilesController {
   @Get('recipes')
   @ZodResponse({ status: 200, type: RecipePageDto })
   collection(
+    @CurrentUserId() userId: string,
     @Param() { username }: UsernameDto,
     @Query() query: RecipeQueryDto,
   ) {
-    return this.profiles.collection(username, query);
+    return this.profiles.collection(userId, username, query);
   }
 }

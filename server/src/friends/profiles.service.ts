@@ -40,12 +40,17 @@ export class ProfilesService {
     return { ...cook, friendship, recipeCount };
   }
 
-  /** The policies leave a friend the public recipes, and anyone else none. */
   async collection(
+    readerId: string,
     username: string,
     query: RecipeQueryDto,
   ): Promise<Page<RecipeSummary>> {
     const owner = await this.named(username);
+    const friendship = await this.friendships.between(readerId, owner.id);
+    // The policies would give none either, but after a scan whose time tells the collection's size.
+    if (friendship?.status !== 'accepted' && owner.id !== readerId) {
+      return { items: [], nextCursor: null };
+    }
     const page = await this.recipes.page(owner.id, query);
     return { ...page, items: page.items.map(recipe => ({ ...recipe, owner })) };
   }
