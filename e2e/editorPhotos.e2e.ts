@@ -42,6 +42,15 @@ test('a photo from the gallery is saved with the recipe, and can be removed', as
   await expect.poll(() => savedRecipe(cook)).toMatchObject({ photoUrl: null });
 });
 
+test('the camera takes the recipe’s photo', async ({ app, cook }) => {
+  await app.page.context().grantPermissions(['camera']);
+  await openEditor(app, cook);
+  await app.tap('Add a photo');
+  await app.tap('Take a photo');
+  await app.tap('Take photo');
+  await expect(app.role('img', 'Recipe photo')).toBeVisible();
+});
+
 test('a scanned note zooms above the form, and opens later from the recipe', async ({
   app,
   cook,

@@ -98,7 +98,7 @@ export function useRows(form: RecipeForm, list: ListName) {
         remove(id);
       },
 
-      move(id: string, by: number) {
+      move: (id: string, by: number) => {
         const others = order().filter(other => other !== id);
         splice(order().indexOf(id) + by, 0, [id], others);
       },

@@ -73,6 +73,8 @@ reads('units in seven languages', [
   ['2 cucharadas de aceite', 2, 'cucharadas', 'aceite'],
   ['una pizca de sal', 1, 'pizca', 'sal'],
   ["2 spicchi d'aglio", 2, 'spicchi', 'aglio'],
+  ['30 g di foglie di basilico', 30, 'g', 'foglie di basilico'],
+  ['1/4 de cucharadita de comino', 0.25, 'cucharadita', 'comino'],
   ['Sale q.b.', null, null, 'Sale', 'q.b.'],
   ['2 teentjes knoflook', 2, 'teentjes', 'knoflook'],
   ['2 colheres (sopa) de açúcar', 2, 'colheres (sopa)', 'açúcar'],

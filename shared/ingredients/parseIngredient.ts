@@ -9,7 +9,8 @@ import { cutText } from '../text/cutText';
 import { FRACTION_SIGNS } from '../text/numbers';
 import { isCountedFood } from './inflectFood';
 import { packNote, roleOf } from './qualifiers';
-import { isOnlyMeasures, readAmount, type Amount } from './readAmount';
+import { readAmount, type Amount } from './readAmount';
+import { isOnlyMeasures } from './readQualifier';
 import { splitFood } from './splitFood';
 
 type Parts = Pick<

@@ -50,12 +50,14 @@ export const SIZE = `${ONE_SIZE}(?:(?:,? |-|[ -](?:to|or)[ -])${ONE_SIZE}){0,2}`
 /** A pattern for "about", "a few" or "finely grated zest and juice of". */
 export const LEAD_IN = `(?:${HEDGE}|${anyOf(VAGUE_COUNTS)}|(?:[${LETTERS}&]{1,20} ){0,5}${anyOf(FRUIT_PARTS)} ${anyOf(FROM)}(?: ${HEDGE})?|(?:grated )?(?:juice|zest)(?: and (?:juice|zest))?)`;
 
+const LEADING_HEDGE = pattern`^${HEDGE}(?: |(?=\d))`;
 const IS_LEAD_IN = pattern`^${LEAD_IN}$`;
 const IS_SIZE = pattern`^${SIZE}$`;
 const BEFORE_MEASURE = pattern`^(?:(${anyOf(PLUS)}) ?|(?:or |each |from |à |je )?(?:${HEDGE} ?)?)`;
 const SAYS_EACH = pattern`${WORD_START}${anyOf(EACH)}${WORD_END}|^ ?à `;
 const SAYS_TOTAL = pattern`${WORD_START}${anyOf(IN_TOTAL)}${WORD_END}`;
 
+export const withoutHedge = (text: string) => text.replace(LEADING_HEDGE, '');
 export const saysEach = (text: string) => SAYS_EACH.test(text);
 export const saysTotal = (text: string) => SAYS_TOTAL.test(text);
 

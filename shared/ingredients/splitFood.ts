@@ -35,8 +35,14 @@ const FURTHER_AMOUNT = `(?:or|and|with|from|oder|ou|o) (?:an? )?(?:${NUMERAL}|on
 const CHOICE = `(?!${anyOf([...PREPARATIONS, ...MANNERS, ...NOTE_OPENERS, ...DESCRIPTIONS, ...NOT_CHOICES])}${WORD_END})[${LETTERS}'’-]{1,20}`;
 export const MORE_CHOICES = pattern`^(?:, ${CHOICE}(?: ${CHOICE}){0,2}){1,4},? or (?!\d)`;
 
+// Not the comma of "3,5%", nor the bracket of "Zwiebel(n)".
+const COMMA = String.raw`,(?!\d)|(?<!\d),|，`;
+const BRACKET = String.raw`\[|\((?!(?:e?[nsr]|e|x)\))`;
+const OTHER_STOP = String.raw`;|: | [-–—+] |—|(?<=[a-z]{4})\. `;
+const NOTE_OPENER = `${anyOf(NOTE_OPENERS)}(?!-)${WORD_END}`;
+
 const findNameEnds = finderOf(
-  pattern`,(?!\d)|(?<!\d),|[;，[]|\((?!(?:e?[nsr]|e|x)\))|: | [-–—+] |—|(?<=[a-z]{4})\. | (?=${anyOf(NOTE_OPENERS)}(?!-)${WORD_END}|${FURTHER_AMOUNT})|(?<!\b(?:and|or)) (?=${TRAILING_PREPARATION})`,
+  pattern`${COMMA}|${BRACKET}|${OTHER_STOP}| (?<!\b(?:and|or) )(?=${NOTE_OPENER}|${FURTHER_AMOUNT}|${TRAILING_PREPARATION})`,
 );
 
 function namesAFood(text: string) {
@@ -75,11 +81,8 @@ export function splitFood(text: string) {
     const bracket = readBracket(rest.slice(end).replace(/^, ?/, ''));
     if (!bracket) break;
     asides.push(unwrap(bracket.inside));
-    const gap = /^[,;.]/.test(bracket.rest)
-      ? ''
-      : rest[end] === ','
-        ? ', '
-        : ' ';
+    const separator = rest[end] === ',' ? ', ' : ' ';
+    const gap = /^[,;.]/.test(bracket.rest) ? '' : separator;
     rest = trimSeparators(rest.slice(0, end).trimEnd() + gap + bracket.rest);
     end = findNameEnd(rest);
   }

@@ -29,13 +29,11 @@ function takeSteps(lines: readonly string[]) {
   let end = 0;
   for (const [at, line] of lines.entries()) {
     const part = readHeading(line)?.part;
-    if (
-      end > 0 &&
-      (endsTheRecipe(line) ||
-        (part && part !== 'steps') ||
-        at - end >= MOST_FRAGMENTS)
-    )
-      break;
+    const isOver =
+      endsTheRecipe(line) ||
+      (part && part !== 'steps') ||
+      at - end >= MOST_FRAGMENTS;
+    if (end > 0 && isOver) break;
     if (readsAsSentence(line)) end = at + 1;
   }
   const start = lines.findIndex(
@@ -45,56 +43,65 @@ function takeSteps(lines: readonly string[]) {
   return lines.slice(start, end);
 }
 
-/** The recipe whose ingredients begin at line `start`, if steps follow them. */
-function recipeAt(lines: readonly string[], start: number) {
-  const below = lines.slice(start, start + MOST_LINES_IN_A_LIST);
-  const heading = below.findIndex(line => readHeading(line)?.part === 'steps');
-  const end =
-    heading >= 0
-      ? heading
-      : below.findIndex(line => readsAsSentence(line) && mentionsCooking(line));
+/** Parts the lines below a list's start into ingredients and steps. */
+function takeLists(lines: readonly string[]) {
+  const near = lines.slice(0, MOST_LINES_IN_A_LIST);
+  const heading = near.findIndex(line => readHeading(line)?.part === 'steps');
+  const isHeaded = heading >= 0;
+  const end = isHeaded
+    ? heading
+    : near.findIndex(line => readsAsSentence(line) && mentionsCooking(line));
   if (end < 0) return null;
 
-  const listed = below.slice(0, end);
+  const listed = lines.slice(0, end);
   const cutOff = listed.findIndex(endsTheRecipe);
-  const ingredients = listed
-    .slice(0, cutOff < 0 ? end : cutOff)
-    .filter(line => !readFacts(line));
-  const amounts = ingredients.filter(beginsWithAmount).length;
-  const firstStep = start + end + (heading >= 0 ? 1 : 0);
-  const steps = takeSteps(
-    lines.slice(firstStep, firstStep + MOST_LINES_IN_A_LIST),
+  return {
+    isHeaded,
+    end,
+    ingredients: listed
+      .slice(0, cutOff < 0 ? end : cutOff)
+      .filter(line => !readFacts(line)),
+    steps: takeSteps(lines.slice(isHeaded ? end + 1 : end)),
+  };
+}
+
+/** With no heading over its steps, a recipe must look like one. An index counts things too ("10 best soups"). */
+function looksLikeARecipe(ingredients: string[], steps: string[]) {
+  const beforeAmounts = ingredients.slice(
+    0,
+    ingredients.findIndex(beginsWithAmount),
   );
+  return (
+    !beforeAmounts.some(readsAsSentence) &&
+    ingredients.some(line => readAmount(withoutBullet(line))?.unit) &&
+    steps.some(mentionsCooking)
+  );
+}
 
-  // An index counts things too ("10 best soups"), but measures none.
-  const measuresFood =
-    heading >= 0 ||
-    ingredients.some(line => readAmount(withoutBullet(line))?.unit);
-  const followsItsHeading =
-    heading >= 0 ||
-    !ingredients
-      .slice(0, ingredients.findIndex(beginsWithAmount))
+const factsIn = (lines: readonly string[]) =>
+  lines
+    .map(line => readFacts(readHeading(line)?.more ?? line))
+    .reduce<Facts>((all, facts) => ({ ...all, ...facts }), {});
 
-      .some(readsAsSentence);
-  const isList =
-    measuresFood &&
-    followsItsHeading &&
-    amounts >= Math.max(FEWEST_AMOUNTS, ingredients.length / 3);
-  const areSteps =
-    heading >= 0 ? steps.length > 0 : steps.some(mentionsCooking);
-  if (!isList || !areSteps) return null;
+/** The recipe whose ingredients begin at line `start`, if steps follow them. */
+function recipeAt(lines: readonly string[], start: number) {
+  const lists = takeLists(lines.slice(start, start + 2 * MOST_LINES_IN_A_LIST));
+  if (!lists) return null;
 
-  const facts = lines
-    .slice(Math.max(0, start - LINES_OF_FACTS), start + end)
-    .reduce<Facts>(
-      (all, line) => ({
-        ...all,
-        ...readFacts(readHeading(line)?.more ?? line),
-      }),
-      {},
-    );
+  const { ingredients, steps, isHeaded, end } = lists;
+  const amounts = ingredients.filter(beginsWithAmount).length;
+  const isList = amounts >= Math.max(FEWEST_AMOUNTS, ingredients.length / 3);
+  const hasSteps = isHeaded
+    ? steps.length > 0
+    : looksLikeARecipe(ingredients, steps);
+  if (!isList || !hasSteps) return null;
+
+  const facts = factsIn(
+    lines.slice(Math.max(0, start - LINES_OF_FACTS), start + end),
+  );
   return {
     recipe: { ...facts, sourceUrl: null, ingredients, steps },
+    // A long list with little else in it is the best.
     score: amounts ** 2 / ingredients.length,
   };
 }

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { formatIngredient } from '../ingredients/formatIngredient';
 import { readPastedRecipe } from './readPastedRecipe';
 import { UNTITLED } from './tidyRecipe';
@@ -147,4 +148,40 @@ test.each([
     1,
     null,
   ]);
+});
+
+test('keeps every line, in whatever order they come', () => {
+  const LINES = [
+    '',
+    'Ingredients',
+    'Method',
+    'Notes',
+    'Serves 4',
+    'Serves 2 X',
+    'Makes 12 X',
+    'Prep: 5 min X',
+    'Tip: X',
+    'X',
+    'X:',
+    '## X',
+    '2 cups X',
+    '- X',
+    '1. Stir the X well.',
+    'Ingredients: X, salt',
+  ];
+  fc.assert(
+    fc.property(
+      fc.array(fc.constantFrom(...LINES), { maxLength: 20, size: 'max' }),
+      lines => {
+        const text = lines
+          .map((line, at) => line.replace('X', `keptword${at}x`))
+          .join('\n');
+        const wordsIn = all => new Set(all.match(/keptword\d+x/g));
+        expect(wordsIn(JSON.stringify(readPastedRecipe(text)))).toEqual(
+          wordsIn(text),
+        );
+      },
+    ),
+    { seed: 9, numRuns: 500 },
+  );
 });

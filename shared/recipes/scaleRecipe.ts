@@ -1,6 +1,6 @@
 import { scaleIngredient, type Scale } from '../ingredients/scaleIngredient';
 import type { Draft } from '../schemas/recipe';
-import { scaleYield } from './yields';
+import { scaleYield } from './scaleYield';
 
 export type Scalable = Pick<Draft, 'servings' | 'yieldText' | 'ingredients'>;
 

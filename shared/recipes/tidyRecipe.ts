@@ -4,7 +4,7 @@ import { findDurations, parseMinutes } from './durations';
 import { fitToLimits } from './fitToLimits';
 import type { RawRecipe } from './rawRecipe';
 import { tidyIngredients, tidySteps } from './tidyLists';
-import { readYield } from './yields';
+import { readYield } from './readYield';
 
 export { RecipeTooLongError } from './RecipeTooLongError';
 export type { RawRecipe } from './rawRecipe';

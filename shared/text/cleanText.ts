@@ -39,3 +39,7 @@ export const joinPresent = (
   parts: readonly (string | null | undefined | false)[],
   separator: string,
 ) => parts.filter(Boolean).join(separator);
+
+/** What follows `start`, with which the text begins. */
+export const after = (text: string, start: string) =>
+  text.slice(start.length).trimStart();

@@ -34,12 +34,9 @@ export function ingredientsStart(lines: readonly string[]) {
     (line, at) => (at > 0 || !hasTitle) && isItem(line),
   );
   if (start < 0) return lines.length;
-  while (
-    start > 1 &&
-    lines[start - 1] &&
-    !readsAsSentence(lines[start - 1] ?? '')
-  )
-    start--;
+  // Foods without an amount may stand above the first one that has one.
+  const isFood = (line = '') => line && !readsAsSentence(line);
+  while (start > 1 && isFood(lines[start - 1])) start--;
   return withItsHeading(lines, start);
 }
 

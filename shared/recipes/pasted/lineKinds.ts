@@ -1,4 +1,4 @@
-import { HEDGE } from '../../ingredients/qualifiers';
+import { withoutHedge } from '../../ingredients/qualifiers';
 import { readAmount } from '../../ingredients/readAmount';
 import { countWords, withoutBullet } from '../../text/cleanText';
 import { anyOf, pattern, WORD_END, WORD_START } from '../../text/patterns';
@@ -13,7 +13,6 @@ const VERB = `${WORD_START}${anyOf(COOKING_VERBS)}${WORD_END}`;
 const HAS_VERB = pattern`${VERB}`;
 // German puts the verb last: "Zwiebeln schälen", unlike "Öl zum Braten".
 const COMMAND = pattern`^(?:then |now |first |next |finally )?${VERB}(?! of )|(?<!zum|to) ${VERB}(?<=[el]n)\.?$`;
-const LEADING_HEDGE = pattern`^${HEDGE} `;
 const SENTENCE_END = /[.!?。]$/;
 
 export const mentionsCooking = (line: string) => HAS_VERB.test(line);
@@ -26,7 +25,7 @@ export function beginsWithAmount(line: string) {
   // "Slice the leeks" begins with no slice.
   if (!amount?.rest || (amount.quantity === null && COMMAND.test(text)))
     return false;
-  return findDurations(text.replace(LEADING_HEDGE, ''))[0]?.start !== 0;
+  return findDurations(withoutHedge(text))[0]?.start !== 0;
 }
 
 /** Whether the line reads as an instruction or other prose, and not as an ingredient. */

@@ -12,7 +12,7 @@ import { readFacts, type Facts } from './facts';
 type Place = Part | 'opening';
 
 /** A text's lines, sorted into the parts of a recipe. Blank lines are kept. */
-export type Outline = Record<Place, string[]> & { facts: Facts };
+type Outline = Record<Place, string[]> & { facts: Facts };
 
 const BETWEEN_ITEMS = /[,;] (?![^()]{0,80}\))/;
 const HEADING_WITH_MORE = pattern`^[#* ]{0,7}(${anyOf(Object.values(PART_HEADINGS).flat())})\*{0,2}( ?:\*{0,2} ?| )(.+)$`;

@@ -1,0 +1,90 @@
+import { readBracket } from '../text/brackets';
+import { after } from '../text/cleanText';
+import { anyOf, pattern } from '../text/patterns';
+import { findMeasures, readMeasure } from './measures';
+import { HEDGE, roleOf, SIZE, withoutHedge } from './qualifiers';
+import { isMeasured, type Unit } from './units';
+import { PLUS } from './vocabulary/amountWords';
+
+/** A qualifier, and the text that follows it. */
+export type Reading = { text: string; rest: string } | null;
+
+const MOST_SPELLINGS = 4;
+
+export const TIMES = /^[x×*-] ?(?=\d)|^[x×] /i;
+const SIZE_WORDS = pattern`^(${SIZE}),? `;
+const DIMENSION = /^[ -](?:thick|long|wide|diameter|square|round|deep)\b/i;
+const ALTERNATIVE = pattern`^ ?(?:[/|=x×]|or |by |-by-) ?(?:${HEDGE} ?)?`;
+const ADDITION = pattern`^(?:, )?${anyOf(PLUS)} ?`;
+/** "2 Dosen à 400 g", "1 lata de 400 g" */
+const HOLDING = /^(?:à|de|da|van) (?=\d)/;
+
+/** A measure with a unit, and its other spellings: "400g/14oz", "9 x 13-inch". */
+function readMeasures(text: string): Reading {
+  let length = 0;
+  for (let next = 0, count = 0; count < MOST_SPELLINGS; count++) {
+    const measure = readMeasure(text.slice(next));
+    if (!measure || (measure.unit && !isMeasured(measure.unit))) break;
+    next += measure.text.length;
+    if (measure.unit?.kind === 'length') {
+      next += DIMENSION.exec(text.slice(next))?.[0].length ?? 0;
+    }
+    if (measure.unit) length = next;
+    // "1lb 2oz" and "1 pint 5fl oz" go on after a mere space.
+    const mayGoOn = measure.unit?.id === 'pound' || measure.unit?.id === 'pint';
+    const joiner = ALTERNATIVE.exec(text.slice(next))?.[0] ?? (mayGoOn && ' ');
+    if (!joiner) break;
+    next += joiner.length;
+  }
+  return length
+    ? { text: text.slice(0, length), rest: text.slice(length).trimStart() }
+    : null;
+}
+
+/** Whether the text is a weight or a volume and no more: "about 200 g/7 oz". */
+export function isOnlyMeasures(text: string) {
+  const kind = findMeasures(text)[0]?.unit?.kind;
+  return (
+    (kind === 'mass' || kind === 'volume') &&
+    readMeasures(withoutHedge(text))?.rest === ''
+  );
+}
+
+function readBracketed(text: string, unit: Unit | null): Reading {
+  const bracket = readBracket(text);
+  return bracket && roleOf(bracket.inside, unit)
+    ? { text: bracket.inside, rest: bracket.rest }
+    : null;
+}
+
+function readSizeWords(text: string): Reading {
+  const [all, words] = SIZE_WORDS.exec(text) ?? [];
+  return all && words ? { text: words, rest: after(text, all) } : null;
+}
+
+/** Between a count and its unit: "large", "(400 g)", "x 400g", "14-ounce". */
+export function readBeforeUnit(text: string): Reading {
+  const rest = text.replace(TIMES, '');
+  return readSizeWords(rest) ?? readBracketed(rest, null) ?? readMeasures(rest);
+}
+
+/** Between a unit and its food: "(180 g)", "/10oz", "plus 2 tbsp", the "2oz" of "1lb 2oz". */
+export function readAfterUnit(text: string, unit: Unit): Reading {
+  const plus = ADDITION.exec(text)?.[0] ?? '';
+  const added = readMeasure(text.slice(plus.length));
+  const isSmallerPart =
+    added?.unit?.kind === unit.kind &&
+    added.unit.system === unit.system &&
+    added.unit.factor < unit.factor;
+  if (added?.unit && (plus || isSmallerPart)) {
+    const word = plus.replace(',', '').trim() || '+';
+    return {
+      text: `${word} ${added.text}`,
+      rest: after(text, plus + added.text),
+    };
+  }
+  return (
+    readBracketed(text, unit) ??
+    readMeasures(text.replace(ALTERNATIVE, '').replace(HOLDING, ''))
+  );
+}

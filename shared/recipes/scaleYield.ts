@@ -1,0 +1,44 @@
+import { inflectFood } from '../ingredients/inflectFood';
+import { replaceMeasures } from '../ingredients/measures';
+import {
+  isAmountOfFood,
+  scaleMeasure,
+  type Scale,
+} from '../ingredients/scaleIngredient';
+import { isMeasured } from '../ingredients/units';
+import { numberValue, NUMERAL } from '../text/numbers';
+import { pattern } from '../text/patterns';
+
+const COUNT_IN_WORDS = /(?<=^(?:makes )?)(?:one|two|three|four)\b/i;
+const CLAUSE_END = /^\)?(?:$|[,;.])/;
+const BEFORE_A_SIZE = /(?:of |à |de |[x×] ?)$/;
+const COUNTED_THING = pattern`^(\D{0,20}?(${NUMERAL}) )([^,;(]*[^,;( ])`;
+
+/** "2 cake" becomes "2 cakes". */
+const withNounAgreeing = (text: string) =>
+  text.replace(
+    COUNTED_THING,
+    (_all, start: string, count: string, thing: string) =>
+      start + inflectFood(thing, numberValue(count)),
+  );
+
+/** "Makes 1.5 litres" doubles to "Makes 3 litres". The size of a tin or of one piece stays. */
+export function scaleYield(text: string, scale: Scale) {
+  const inNumerals = text.replace(COUNT_IN_WORDS, word =>
+    String(numberValue(word)),
+  );
+  let countsPieces = false;
+
+  const scaled = replaceMeasures(inNumerals, (measure, before, after) => {
+    const isWeighed = measure.unit !== null && isMeasured(measure.unit);
+    // After a count of pieces, only a measure that stands alone is that of the whole.
+    const standsAlone = CLAUSE_END.test(after) && !BEFORE_A_SIZE.test(before);
+    const scales = measure.unit
+      ? isAmountOfFood(measure, after) &&
+        (standsAlone || !isWeighed || !countsPieces)
+      : isAmountOfFood(measure, after) || standsAlone;
+    countsPieces ||= scales && !isWeighed;
+    return scales ? scaleMeasure(measure, scale) : null;
+  });
+  return countsPieces ? withNounAgreeing(scaled) : scaled;
+}
