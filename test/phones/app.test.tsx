@@ -57,6 +57,41 @@ test('a cook signs in, saves a recipe and cooks from it', async () => {
   expect(device.screen.keepAwake.mock.results[0].value).toHaveBeenCalled();
 });
 
+test('the other tabs and their forms open', async () => {
+  await signIn();
+  for (const choice of ['Scan note', 'From link', 'From my fridge']) {
+    await tap('Add a recipe');
+    await choose(choice);
+    await tap(/^(Back|Close)$/);
+  }
+
+  await tap('Friends', 'tab');
+  await heading('Friends');
+
+  await tap('Profile', 'tab');
+  for (const row of [
+    'Edit profile',
+    'Diet and foods to avoid',
+    'Categories',
+    'Import from another app',
+    'Export everything',
+    'Sync',
+    'Change password',
+    'Delete my account and data',
+  ]) {
+    await tap(row);
+    await tap(/^(Back|Close)$/);
+  }
+
+  await tap('Menus', 'tab');
+  await tap('New menu');
+  await fill('Budget', '40');
+  await tap('Choose the meals myself');
+  expect(
+    await screen.findByRole('button', { name: /Day 1 dinner/ }),
+  ).toBeOnTheScreen();
+});
+
 test('a link shared before signing in opens From link afterwards', async () => {
   const device = quietDevice(server.url);
   const page = `${server.url}/plum-cake?a=1&b=2`;

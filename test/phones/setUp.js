@@ -1,4 +1,4 @@
-/* global jest */
+/* global afterEach, beforeEach, expect, jest */
 require('react-native-reanimated').setUpTests();
 
 jest.mock(
@@ -8,3 +8,19 @@ jest.mock(
 
 // Metro compiles this for a phone. Here, renderApp does.
 jest.mock('../../global.css', () => ({}));
+
+let printed;
+
+beforeEach(() => {
+  // A real server answers when it likes, not inside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  printed = [];
+  for (const level of ['log', 'warn', 'error']) {
+    jest
+      .spyOn(console, level)
+      .mockImplementation((...parts) => printed.push(parts.join(' ')));
+  }
+});
+
+// React Native and NativeWind report most misuse only by printing.
+afterEach(() => expect(printed).toEqual([]));
