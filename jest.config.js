@@ -1,4 +1,5 @@
 const nodeProject = require('./test/nodeProject');
+const phoneProject = require('./test/phones/phoneProject');
 
 module.exports = {
   testTimeout: 60_000,
@@ -17,5 +18,7 @@ module.exports = {
       displayName: 'server',
       testMatch: ['<rootDir>/server/**/*.spec.ts'],
     },
+    phoneProject('ios'),
+    phoneProject('android'),
   ],
 };
