@@ -11,7 +11,7 @@ export const loggingOptions = (level: Settings['LOG_LEVEL']): Params => ({
     quietReqLogger: true,
     quietResLogger: true,
     wrapSerializers: false,
-    serializers: { err: describeForLog },
+    serializers: { req: () => undefined, err: describeForLog },
     customSuccessObject: (request, response, { responseTime }: Timed) =>
       summarize(request as Request, response as Response, responseTime),
     customErrorObject: (request, response, _error, { responseTime }: Timed) =>

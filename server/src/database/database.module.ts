@@ -22,6 +22,8 @@ async function poolOptions(
       search_path: 'public',
       // The policies inflate cost estimates, and compiling then takes longer than the query.
       jit: 'off',
+      // The default suits spinning disks, and would sort each recipe's lines rather than read them in order.
+      random_page_cost: '1.1',
       statement_timeout: '60s',
       // Frees the locks of an instance that vanished.
       idle_in_transaction_session_timeout: '30s',

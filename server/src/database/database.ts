@@ -1,10 +1,14 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
+import { hash } from 'node:crypto';
 import { Injectable, Logger } from '@nestjs/common';
+import type { PoolClient } from 'pg';
 import {
   DataSource,
   type EntityManager,
   type EntityTarget,
   type ObjectLiteral,
+  QueryFailedError,
+  QueryRunnerAlreadyReleasedError,
 } from 'typeorm';
 import { ApiError } from '../common/api-error';
 import { NoConnectionError } from './database-errors';
@@ -52,10 +56,26 @@ export class Database {
 
   /** The rows that a statement selects or returns. */
   async rows<Row>(sql: string, parameters: unknown[] = []): Promise<Row[]> {
-    const { queryRunner } = this.manager;
-    if (!queryRunner) throw new Error('A query ran outside a transaction');
-    const { records } = await queryRunner.query(sql, parameters, true);
+    const { records } = await this.runner.query(sql, parameters, true);
     return records as Row[];
+  }
+
+  /**
+   * Like `rows`, but each connection plans the statement once. For fixed SQL that goes by key,
+   * where planning the policies costs more than running it. A list's best plan depends on the cook.
+   */
+  async prepared<Row>(sql: string, values: unknown[]): Promise<Row[]> {
+    const client = (await this.runner.connect()) as PoolClient;
+    try {
+      const { rows } = await client.query({
+        name: hash('sha1', sql),
+        text: sql,
+        values,
+      });
+      return rows as Row[];
+    } catch (error) {
+      throw new QueryFailedError(sql, values, error as Error);
+    }
   }
 
   /** For a statement that always gives a row. */
@@ -109,6 +129,14 @@ export class Database {
     transaction.afterCommit.push(work);
   }
 
+  private get runner() {
+    const { queryRunner } = this.manager;
+    if (!queryRunner) throw new Error('A query ran outside a transaction');
+    // Its connection may by now be in another cook's transaction.
+    if (queryRunner.isReleased) throw new QueryRunnerAlreadyReleasedError();
+    return queryRunner;
+  }
+
   private asUser<Result>(
     userId: string,
     work: Work<Result>,
@@ -117,12 +145,12 @@ export class Database {
     if (this.current.getStore()?.userId === userId) return work();
     return this.transact(userId, async () => {
       // One round trip: the last two functions do nothing when given null.
-      const { live } = await this.one<{ live: boolean | null }>(
+      const [session] = await this.prepared<{ live: boolean | null }>(
         `SELECT set_config('app.user_id', $1, true),
            session_is_live($2) AS live, lock_sync_counters($3)`,
         [userId, sessionId, reaching],
       );
-      if (live === false) throw ApiError.sessionEnded();
+      if (session?.live === false) throw ApiError.sessionEnded();
       return work();
     });
   }

@@ -21,8 +21,8 @@ export class Recipes1799400000005 extends SqlMigration {
       last_write_id uuid NOT NULL DEFAULT gen_random_uuid(),
       servings integer NOT NULL CHECK (servings BETWEEN 1 AND 50),
       visibility text NOT NULL DEFAULT 'private' CHECK (visibility IN ('private', 'public')),
-      search_title text NOT NULL DEFAULT '',
-      search_text text NOT NULL DEFAULT '',
+      search_title text COLLATE "C" NOT NULL DEFAULT '',
+      search_text text COLLATE "C" NOT NULL DEFAULT '',
       title text NOT NULL CHECK (length(title) BETWEEN 1 AND 120),
       status text NOT NULL DEFAULT 'saved' CHECK (status IN ('draft', 'saved')),
       source_type text NOT NULL DEFAULT 'manual'

@@ -51,7 +51,7 @@ export class SyncLog {
     writeId: string | undefined,
   ): Promise<boolean> {
     if (!writeId) return false;
-    const noted = await this.db.rows(
+    const noted = await this.db.prepared(
       'INSERT INTO applied_writes (owner_id, id) VALUES ($1, $2) ON CONFLICT DO NOTHING RETURNING id',
       [ownerId, writeId],
     );

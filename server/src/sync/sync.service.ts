@@ -86,7 +86,7 @@ export class SyncService {
     ownerId: string,
     seenCheckpointId?: string,
   ): Promise<Head> {
-    const [head] = await this.db.rows<Head>(
+    const [head] = await this.db.prepared<Head>(
       `SELECT counter.version::float8, ${ownProfileJson('$1')} AS profile,
          (SELECT id FROM sync_checkpoints
           WHERE owner_id = $1 AND version = counter.version) AS "checkpointId",

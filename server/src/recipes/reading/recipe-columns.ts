@@ -15,6 +15,9 @@ const RATING = `(
       round(avg(stars), 1) AS average, count(*) AS count
     FROM ratings WHERE recipe_id = r.id) rating)`;
 
+/** With EXISTS, PostgreSQL would read all of the cook's favorites for each page. */
+const FAVORITE = `(SELECT true FROM favorites WHERE recipe_id = r.id AND user_id = ${ME}) IS TRUE`;
+
 /** A RecipeSummary. */
 export const SUMMARY_COLUMNS = `
   r.id, r.owner_id AS "ownerId", r.title, r.servings, r.visibility,
@@ -24,7 +27,7 @@ export const SUMMARY_COLUMNS = `
   to_json(ARRAY(
     SELECT category_id FROM recipe_categories WHERE recipe_id = r.id ORDER BY category_id
   )) AS "categoryIds",
-  EXISTS (SELECT FROM favorites WHERE recipe_id = r.id AND user_id = ${ME}) AS favorite,
+  ${FAVORITE} AS favorite,
   ${RATING} AS rating`;
 
 /** A Recipe. */

@@ -13,17 +13,12 @@ import { Database } from '../../database/database';
 import { SqlParameters } from '../../database/sql';
 import type { RecipeQueryDto } from '../dto/recipes.dto';
 import { SUMMARY_COLUMNS } from './recipe-columns';
+import { contains, type Term } from './search-term';
 
 /** Compiling a pattern is slow, and more slips than this are no longer a typo. */
 const MAX_TYPOS = 3;
 
 const placeSchema = z.tuple([z.boolean(), timestampSchema, idSchema]);
-
-/** A word to find: as it was typed or, given a pattern, with a typo forgiven. */
-interface Term {
-  needle: string;
-  pattern?: string | null;
-}
 
 interface Listing {
   ownerId: string;
@@ -101,15 +96,8 @@ export class RecipeList {
 
   private select({ ownerId, limit, after }: Listing, terms: Term[]) {
     const { bind, values } = new SqlParameters();
-    // A GIN index would go unused under the policies, so this scans the cook's recipes.
     const allIn = (column: string) =>
-      terms
-        .map(({ needle, pattern }) =>
-          pattern
-            ? `${column} ~ ${bind(pattern)}`
-            : `strpos(${column}, ${bind(needle)}) > 0`,
-        )
-        .join(' AND ') || 'true';
+      terms.map(term => contains(column, term, bind)).join(' AND ') || 'true';
     const inTitle = `(${allIn('r.search_title')})`;
 
     const conditions = [

@@ -14,7 +14,7 @@ export class RecipeReader {
 
   /** A recipe of the reader's own or a friend's. What may not be read is a 404. */
   async get(readerId: string, id: string): Promise<Recipe> {
-    const [recipe] = await this.db.rows<Recipe>(
+    const [recipe] = await this.db.prepared<Recipe>(
       `SELECT ${RECIPE_COLUMNS} FROM recipes r WHERE r.id = $1`,
       [id],
     );
@@ -33,11 +33,11 @@ export class RecipeReader {
 
   /** The owner's recipes of these ids, in the same order. */
   own(ownerId: string, ids: string[]): Promise<Recipe[]> {
-    return this.db.rows<Recipe>(
-      `SELECT ${RECIPE_COLUMNS}
-       FROM unnest($2::uuid[]) WITH ORDINALITY AS wanted (id, place)
-       JOIN recipes r ON r.id = wanted.id AND r.owner_id = $1
-       ORDER BY wanted.place`,
+    // LIMIT keeps this a look-up for each id: a join would read the whole collection.
+    return this.db.prepared<Recipe>(
+      `SELECT recipe.* FROM unnest($2::uuid[]) wanted, LATERAL (
+         SELECT ${RECIPE_COLUMNS} FROM recipes r
+         WHERE r.id = wanted AND r.owner_id = $1 LIMIT 1) recipe`,
       [ownerId, ids],
     );
   }

@@ -68,6 +68,20 @@ test.each([
   ]);
 });
 
+test('a typo is forgiven at any place in a word', async () => {
+  const word = 'капуста';
+  for (let at = 0; at < word.length - 1; at++) {
+    const [before, [a, b], after] = [
+      word.slice(0, at),
+      word.slice(at),
+      word.slice(at + 2),
+    ];
+    for (const slip of [b, b + a, `ж${b}`, `${a}ж${b}`]) {
+      expect(await search(before + slip + after)).toEqual(['Солянка']);
+    }
+  }
+});
+
 test('an edit changes what finds a recipe', async () => {
   const { id } = await cook.saveRecipe({ title: 'Quince', ingredients: [] });
   await cook.saveRecipe({ id, title: 'Medlar', ingredients: [] });

@@ -83,7 +83,7 @@ export class RecipeStore {
     await this.db
       .repository(RecipeEntity)
       .update({ id }, { ...draftColumns(draft), ...changes });
-    await this.db.rows(
+    await this.db.prepared(
       `WITH old_steps AS (DELETE FROM steps WHERE recipe_id = $1 AND position > $2)
        DELETE FROM ingredients WHERE recipe_id = $1 AND position > $3`,
       [id, draft.steps.length, draft.ingredients.length],
@@ -105,7 +105,7 @@ export class RecipeStore {
           })),
         ),
       );
-    await this.db.rows(
+    await this.db.prepared(
       `WITH written_steps AS (
          INSERT INTO steps (owner_id, recipe_id, position, text, section)
          SELECT $1, * FROM json_to_recordset($2)
