@@ -56,7 +56,6 @@ export const ideaSchema = z.object({
   reason: requiredText('Reason', FRIDGE_LIMITS.note),
 });
 
-export type ScanRequest = z.infer<typeof scanRequestSchema>;
 export type FridgeRequest = z.infer<typeof fridgeRequestSchema>;
 export type SuggestRequest = z.infer<typeof suggestRequestSchema>;
 export type DishRequest = z.infer<typeof dishRequestSchema>;

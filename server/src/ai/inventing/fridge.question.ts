@@ -11,7 +11,7 @@ import { isSameDish } from './same-dish';
 
 const INSTRUCTIONS = `You are a practical home cook. Write one good recipe from what is left in "fridge".
 - Use as many of those foods as go well together, and no more of one than the cook has.
-- Add only store-cupboard basics, such as oil, salt, spices, flour, rice, pasta, onion or garlic.
+- Add only store-cupboard basics, such as oil, salt, spices and one staple.
 - Make a clearly different kind of dish from any in "alreadyOffered".
 - Write in the language of "fridge" and "note".
 ${RECIPE_RULES}`;
