@@ -31,6 +31,7 @@ const BLOCKS = new Set(
     footer, form, h1, h2, h3, h4, h5, h6, header, hr, legend, li, main, ol, p,
     pre, section, summary, table, td, th, tr, ul`),
 );
+const ROWS = new Set(['li', 'tr']);
 const EMPHASIS = new Set(
   list('b, h1, h2, h3, h4, h5, h6, legend, strong, summary, th, u'),
 );
@@ -97,6 +98,7 @@ class LineReader {
 
     this.endLine();
     if (this.rowsSeen === rowsBefore) this.joinIfRow(element, firstLine);
+    if (ROWS.has(element.name)) this.rowsSeen++;
   }
 
   private addText(
@@ -127,10 +129,8 @@ class LineReader {
     const first = this.lines[firstLine];
     if (!first || this.lines.length - firstLine > MAX_ROW_PIECES) return;
     const pieces = this.lines.slice(firstLine);
-    if (block.name !== 'li' && block.name !== 'tr' && !isAmountAndName(pieces))
-      return;
+    if (!ROWS.has(block.name) && !isAmountAndName(pieces)) return;
 
-    this.rowsSeen++;
     this.lines.splice(firstLine, pieces.length, {
       text: pieces.map(piece => piece.text).join(' '),
       element: first.element,
@@ -154,7 +154,7 @@ const isSpacedByStyle = ({ prev, attribs }: Element) =>
 /** Pieces in boxes that are styled alike, such as "2 eggs" and "salt", are a list instead. */
 const isAmountAndName = (pieces: Line[]) =>
   pieces.length > 1 &&
-  pieces.every(({ text }) => text.length <= 80) &&
+  pieces.every(({ text, isListItem }) => text.length <= 80 && !isListItem) &&
   pieces.some(({ text }) => BARE_AMOUNT.test(text)) &&
   pieces.filter(({ text }) => /^\p{N}/u.test(text)).length === 1 &&
   new Set(pieces.map(({ block }) => block?.attribs.class)).size > 1;

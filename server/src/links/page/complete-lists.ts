@@ -31,23 +31,24 @@ export function completeLists(
   };
 }
 
+/** How much of the data's wording is in the list as shown, from 0 to 1. */
+const overlap = (data: Entry[], shown: Entry[]) =>
+  shareAmong(allWords(data), allWords(shown));
+
 function fullerIngredients(data: Entry[], shown: Entry[]) {
-  const held = shareAmong(allWords(data), allWords(shown));
-  const amounts = data.filter(hasAmount).length;
-  const moreAmounts = shown.filter(hasAmount).length - amounts;
-  const isFuller =
-    (held >= 0.75 && moreAmounts > amounts / 2 + 1) ||
-    (held >= 0.95 && moreAmounts > 0);
-  return data.length === 0 || isFuller ? shown : data;
+  const lacksAmounts =
+    shown.filter(hasAmount).length > 1.5 * data.filter(hasAmount).length + 1;
+  return data.length === 0 || (lacksAmounts && overlap(data, shown) >= 0.75)
+    ? shown
+    : data;
 }
 
 function fullerSteps(data: Entry[], shown: Entry[]) {
-  const [dataWords, shownWords] = [allWords(data), allWords(shown)];
-  const isRunTogether = data.length === 1 && shown.length > 1;
-  const isFuller =
-    shareAmong(dataWords, shownWords) >= 0.75 &&
-    (isRunTogether || shownWords.size > 1.6 * dataWords.size);
-  return data.length === 0 || isFuller ? shown : data;
+  const held = overlap(data, shown);
+  const isCutShort =
+    held >= 0.75 && allWords(shown).size > 1.6 * allWords(data).size;
+  const isRunTogether = held >= 0.95 && data.length === 1;
+  return data.length === 0 || isCutShort || isRunTogether ? shown : data;
 }
 
 /** Where a row goes on after the data's words end, as in "2 eggs, beaten", takes the row. */

@@ -1,3 +1,4 @@
+import { RECIPE_LIMITS } from '../../../../shared/schemas/recipe';
 import type { Line } from '../html/text-lines';
 import type { Entry } from './page-recipe';
 import { wordsOf } from './words';
@@ -15,6 +16,7 @@ interface Match extends Place {
 
 const MIN_LIKENESS = 0.45;
 const MATCHES_PER_ENTRY = 10;
+const MAX_LINES_PER_WORD = 500;
 const MAX_LINES_APART = 12;
 const COST_OF_A_LINE_BETWEEN = 0.02;
 
@@ -31,8 +33,8 @@ export class EntryLocator {
       const words = wordsOf(text);
       for (const word of words) {
         const known = this.linesWithWord.get(word);
-        if (known) known.push(line);
-        else this.linesWithWord.set(word, [line]);
+        if (!known) this.linesWithWord.set(word, [line]);
+        else if (known.length < MAX_LINES_PER_WORD) known.push(line);
       }
       return words.size;
     });
@@ -40,7 +42,7 @@ export class EntryLocator {
 
   locate(entries: Entry[]): Place[] {
     const matches: Match[] = [];
-    entries.forEach(({ text }, entry) => {
+    entries.slice(0, RECIPE_LIMITS.ingredients).forEach(({ text }, entry) => {
       const chained = this.linesLike(text).map(({ line, likeness }) => {
         const match: Match = { entry, line, score: likeness };
         for (const previous of matches) {

@@ -1,6 +1,6 @@
-import { type Element, isTag } from 'domhandler';
+import type { Element } from 'domhandler';
 import { plainLines } from '../html/plain-text';
-import { linesOf, textOf } from '../html/text-lines';
+import { linesOf, parentOf, textOf } from '../html/text-lines';
 import { entriesOf } from './entries';
 import type { Page } from './page';
 import type { Entry, PageRecipe } from './page-recipe';
@@ -15,8 +15,10 @@ export function readMicrodata({ elements }: Page): PageRecipe {
     ({ attribs }) => attribs.itemprop ?? attribs.property,
   );
   const named = (name: RegExp) =>
-    marked.filter(({ attribs }) =>
-      name.test(attribs.itemprop ?? attribs.property ?? ''),
+    outermost(
+      marked.filter(({ attribs }) =>
+        name.test(attribs.itemprop ?? attribs.property ?? ''),
+      ),
     );
   // Authors and reviews have names and images too.
   const own = (name: RegExp) => named(name).filter(belongsToRecipe);
@@ -37,8 +39,19 @@ export function readMicrodata({ elements }: Page): PageRecipe {
   };
 }
 
-function belongsToRecipe({ parent }: Element): boolean {
-  if (!parent || !isTag(parent)) return false;
+/** Where both a list and its items are marked, the items would be read twice. */
+function outermost(marked: Element[]): Element[] {
+  const all = new Set(marked);
+  const isInsideAnother = (element: Element): boolean => {
+    const parent = parentOf(element);
+    return parent !== null && (all.has(parent) || isInsideAnother(parent));
+  };
+  return marked.filter(element => !isInsideAnother(element));
+}
+
+function belongsToRecipe(element: Element): boolean {
+  const parent = parentOf(element);
+  if (!parent) return false;
   return typeOf(parent) ? isRecipe(parent) : belongsToRecipe(parent);
 }
 

@@ -2,7 +2,7 @@ import {
   beginsWithAmount,
   readsAsSentence,
 } from '../../../../shared/recipes/pasted/lineKinds';
-import type { Line } from '../html/text-lines';
+import { type Line, parentOf } from '../html/text-lines';
 import {
   canNameSection,
   entriesOf,
@@ -11,10 +11,11 @@ import {
 } from './entries';
 import type { Entry, PageRecipe } from './page-recipe';
 import type { Runs } from './recipe-card';
-import { shareAmong, wordsOf } from './words';
+import { shownOnce } from './shown-once';
 
 const MAX_RUNS = 20;
 const MAX_RUN_LINES = 300;
+const LEADING_NUMBER = /^\d{1,2}-? (?=\p{Lu})/u;
 
 const isSentence = ({ text }: Line | Entry) =>
   /^\p{Lu}.{40,}[.!]$/u.test(text) || readsAsSentence(text);
@@ -29,7 +30,10 @@ export function pickLists(runs: Runs): PageRecipe {
   );
   // Some cards repeat each step's ingredients beside it.
   const steps = bestList(runs.steps, isSentence).filter(
-    line => isSentence(line) || !beginsWithAmount(line.text),
+    line =>
+      rowStyle(line) === 'ol' ||
+      isSentence(line) ||
+      !beginsWithAmount(line.text),
   );
   return {
     ingredients: shownOnce(entriesOf(ingredients)),
@@ -38,65 +42,43 @@ export function pickLists(runs: Runs): PageRecipe {
 }
 
 function bestList(runs: Line[][], fits: (line: Line) => boolean): Line[] {
-  const lists = runs.slice(0, MAX_RUNS).map(run =>
-    listWithin(
-      run.slice(0, MAX_RUN_LINES).filter(line => !isFurniture(line)),
-      fits,
-    ),
-  );
+  const lists = runs.slice(0, MAX_RUNS).map(run => {
+    const content = run
+      .slice(0, MAX_RUN_LINES)
+      .filter(line => !isFurniture(line));
+    return listWithin(content, fits);
+  });
   return lists.sort((a, b) => a.score - b.score).at(-1)?.lines ?? [];
 }
 
-const rowStyle = ({ block }: Line) =>
-  block?.name === 'li'
-    ? `li.${block.parent && 'name' in block.parent && block.parent.name}`
-    : `${block?.name}.${block?.attribs.class?.split(' ')[0]}`;
+function rowStyle({ block, isListItem }: Line): string {
+  if (isListItem) return block && parentOf(block)?.name === 'ol' ? 'ol' : 'ul';
+  return `${block?.name}.${block?.attribs.class?.split(' ')[0]}`;
+}
 
 /** A list's rows are built alike, which tells them from the buttons and remarks around them. */
 function listWithin(run: Line[], fits: (line: Line) => boolean) {
-  const counts = new Map<string, number>();
-  for (const style of run.filter(fits).map(rowStyle)) {
-    counts.set(style, (counts.get(style) ?? 0) + 1);
+  const scores = new Map<string, number>();
+  for (const line of run.filter(fits)) {
+    const style = rowStyle(line);
+    scores.set(style, (scores.get(style) ?? 0) + (line.isListItem ? 2 : 1));
   }
-  const weight = ([style, count]: [string, number]) =>
-    count * (style.startsWith('li.') ? 2 : 1);
-  const [commonest] = [...counts].sort((a, b) => weight(b) - weight(a));
-  if (!commonest) return { lines: [], score: 0 };
+  const [style = '', score = 0] =
+    [...scores].sort((a, b) => b[1] - a[1])[0] ?? [];
+  if (!score) return { lines: [], score: 0 };
 
-  const isRow = (line: Line) => rowStyle(line) === commonest[0];
-  const first = run.findIndex(isRow);
-  const above = run[first - 1];
-  const start =
-    above &&
-    (looksLikeHeading(above) ||
-      (above.block?.name === 'p' && canNameSection(above)))
-      ? first - 1
-      : first;
-  return {
-    lines: run.slice(start, run.findLastIndex(isRow) + 1),
-    score: weight(commonest),
-  };
+  const styles = run.map(rowStyle);
+  const [first, last] = [styles.indexOf(style), styles.lastIndexOf(style)];
+  const start = opensGroup(run[first - 1]) ? first - 1 : first;
+  return { lines: run.slice(start, last + 1), score };
 }
 
-/** Pages repeat a list for print, for another screen size or in other units. */
-function shownOnce(entries: Entry[]): Entry[] {
-  const words = entries.map(({ text }) =>
-    wordsOf(text.replace(/\p{N}/gu, ' ')),
-  );
-  const repeatsAfter = (length: number) =>
-    Number.isInteger(length) &&
-    length > 2 &&
-    words
-      .slice(length)
-      .every((again, at) => shareAmong(again, words[at] ?? new Set()) >= 0.3);
-  return entries.slice(
-    0,
-    [3, 2].map(copies => entries.length / copies).find(repeatsAfter),
-  );
-}
+const opensGroup = (line?: Line) =>
+  line &&
+  (looksLikeHeading(line) ||
+    (line.block?.name === 'p' && canNameSection(line)));
 
-const LEADING_NUMBER = /^\d{1,2}-? (?=\p{Lu})/u;
-
+/** A number in a box of its own has no full stop to tell it by. */
 function withoutNumbers(steps: Entry[]): Entry[] {
   const numbered = steps.filter(({ text }) => LEADING_NUMBER.test(text));
   return numbered.length > Math.max(1, steps.length / 2)

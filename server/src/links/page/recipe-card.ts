@@ -1,5 +1,5 @@
-import { type Element, isTag } from 'domhandler';
-import type { Line } from '../html/text-lines';
+import type { Element } from 'domhandler';
+import { type Line, parentOf } from '../html/text-lines';
 import type { Part } from './page-words';
 
 /** The words that recipe plugins and themes use in their classes and ids. */
@@ -25,10 +25,7 @@ export function namedRuns(lines: Line[]): Runs {
     if (!element || /^(?:html|body|main|article)$/.test(element.name))
       return undefined;
     if (!known.has(element)) {
-      const outer = partOf(
-        element.parent && isTag(element.parent) ? element.parent : null,
-      );
-      known.set(element, partNamedBy(element) ?? outer);
+      known.set(element, partNamedBy(element) ?? partOf(parentOf(element)));
     }
     return known.get(element);
   };
