@@ -5,6 +5,7 @@ import {
   pick,
 } from '@react-native-documents/picker';
 import type { Device, PickedDocument } from '../services/device/Device';
+import { move, pathOf, scratchPath, uriOf } from './fileSystem';
 
 async function pickAndCopy(): Promise<PickedDocument> {
   // No filter: the phone knows no type for most recipe apps' exports.
@@ -17,11 +18,13 @@ async function pickAndCopy(): Promise<PickedDocument> {
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') throw new Error(copy.copyError);
+  const path = await scratchPath('import');
+  await move(pathOf(copy.localUri), path);
 
   return {
     name,
     size,
-    part: { uri: copy.localUri, name, type: 'application/octet-stream' },
+    part: { uri: uriOf(path), name, type: 'application/octet-stream' },
   };
 }
 

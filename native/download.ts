@@ -1,7 +1,7 @@
 import BlobUtil from 'react-native-blob-util';
 import type { Files } from '../services/device/Device';
 import { newId } from '../services/newId';
-import { inCache, inDocuments, move, removeIfPresent } from './fileSystem';
+import { inDocuments, move, removeIfPresent, scratchPath } from './fileSystem';
 
 const LOOK_EVERY_MS = 2000;
 
@@ -23,7 +23,7 @@ export const download: Files['download'] = async (
   { headers, signal, onProgress },
 ) => {
   // The library also writes error replies and half files, so it writes elsewhere first.
-  const partial = inCache(`${newId()}.download`);
+  const partial = await scratchPath(newId());
   const request = BlobUtil.config({ path: partial }).fetch('GET', url, headers);
   const cancel = () => void request.cancel();
   const stopWatching = watchGrowth(partial, onProgress);

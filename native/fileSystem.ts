@@ -3,7 +3,6 @@ import BlobUtil from 'react-native-blob-util';
 const { fs } = BlobUtil;
 
 export const inDocuments = (path: string) => `${fs.dirs.DocumentDir}/${path}`;
-export const inCache = (path: string) => `${fs.dirs.CacheDir}/${path}`;
 
 export const uriOf = (path: string) => `file://${encodeURI(path)}`;
 export const pathOf = (uri: string) =>
@@ -15,7 +14,7 @@ export async function removeIfPresent(path: string) {
 }
 
 /** A move or a copy needs the folder to exist and, on iOS, the file not to. */
-export async function makeRoomFor(path: string) {
+async function makeRoomFor(path: string) {
   const folder = path.slice(0, path.lastIndexOf('/'));
   try {
     await fs.mkdir(folder);
@@ -28,4 +27,15 @@ export async function makeRoomFor(path: string) {
 export async function move(from: string, to: string) {
   await makeRoomFor(to);
   await fs.mv(from, to);
+}
+
+const scratch = `${fs.dirs.CacheDir}/scratch`;
+const scratchEmptied = removeIfPresent(scratch).catch(() => {});
+
+/** A free path for a file that goes at the app's next start. */
+export async function scratchPath(name: string) {
+  const path = `${scratch}/${name}`;
+  await scratchEmptied;
+  await makeRoomFor(path);
+  return path;
 }
