@@ -50,15 +50,13 @@ test('acceptance 4: scan', async ({ app, cook, server }) => {
 
   await app.tap(/^Save/);
   const saved = async () => (await cook.get('/sync')).body.recipes;
-  await expect
-    .poll(saved)
-    .toMatchObject([
-      {
-        sourceType: 'scan',
-        sourceImageUrl: expect.stringMatching('^/media/'),
-        photoUrl: null,
-      },
-    ]);
+  await expect.poll(saved).toMatchObject([
+    {
+      sourceType: 'scan',
+      sourceImageUrl: expect.stringMatching('^/media/'),
+      photoUrl: null,
+    },
+  ]);
   const uploads = 'SELECT id FROM media WHERE owner_id = $1';
   expect(await server.sql(uploads, [cook.id])).toHaveLength(1);
 });
