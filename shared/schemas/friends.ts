@@ -34,7 +34,6 @@ export const recipeCopySchema = z.object({
   id: idSchema.optional(),
 });
 
-export type FriendRequest = z.infer<typeof friendRequestSchema>;
 export type FriendshipAnswer = z.infer<typeof friendshipAnswerSchema>;
 export type Friendship = z.infer<typeof friendshipSchema>;
 export type CookProfile = z.infer<typeof cookProfileSchema>;

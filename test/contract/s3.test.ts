@@ -1,10 +1,9 @@
-import { ListObjectsV2Command } from '@aws-sdk/client-s3';
 import { S3MediaStore } from '../../server/src/media/s3-media-store';
 import { apiClient } from '../../server/test/cooks';
 import { behavesAsMediaStore } from '../../server/test/media-store-contract';
 import { isUpright, uploadPhoto } from '../../server/test/pictures';
+import { startSeaweedFs } from '../../server/test/seaweedfs';
 import { startTestServer } from '../../server/test/test-server';
-import { startSeaweedFs } from './seaweedfs';
 
 let seaweed;
 beforeAll(async () => {
@@ -14,13 +13,6 @@ afterAll(() => seaweed?.stop());
 
 const newStore = (changes = {}) =>
   new S3MediaStore({ ...seaweed.options, ...changes });
-
-async function keysOf({ id }) {
-  const { Contents = [] } = await seaweed.client.send(
-    new ListObjectsV2Command({ Bucket: seaweed.options.bucket, Prefix: id }),
-  );
-  return Contents.map(({ Key }) => Key);
-}
 
 describe('photos in SeaweedFS', () => {
   behavesAsMediaStore(newStore);
@@ -51,12 +43,12 @@ describe('two instances on one bucket', () => {
     const cook = await first.signUp();
     const elsewhere = apiClient(second.url, cook.accessToken);
     const photo = await uploadPhoto(cook);
-    expect(await keysOf(photo)).toHaveLength(2);
+    expect(await seaweed.keysStartingWith(photo.id)).toHaveLength(2);
 
     const { body } = await elsewhere.get(photo.url).expect(200);
     expect(await isUpright(body)).toBe(true);
 
     await elsewhere.delete('/me').expect(204);
-    expect(await keysOf(photo)).toEqual([]);
+    expect(await seaweed.keysStartingWith(photo.id)).toEqual([]);
   });
 });

@@ -30,15 +30,19 @@ export function RatingCard({
 
   return (
     <Card className="gap-1">
-      <View className="flex-row flex-wrap items-baseline justify-between gap-x-3">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <Text variant="label">{mine ? 'Your rating' : 'Rate this recipe'}</Text>
-        <Text variant="small">
-          {average === null
-            ? 'No ratings yet'
-            : `Average ${average.toFixed(1)} · ${pluralize('rating', count, true)}`}
-        </Text>
+        {mine !== null && (
+          <Button
+            label="Clear"
+            aria-label="Clear rating"
+            variant="link"
+            className="-my-3"
+            onPress={() => rate(null)}
+          />
+        )}
       </View>
-      <View className="-mb-1.5 -mr-1 flex-row flex-wrap items-center justify-between">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
         <View role="radiogroup" aria-label="Rating" className="-mx-2 flex-row">
           {STARS.map(stars => {
             const lit = stars <= (mine ?? 0);
@@ -61,14 +65,11 @@ export function RatingCard({
             );
           })}
         </View>
-        {mine !== null && (
-          <Button
-            label="Clear"
-            aria-label="Clear rating"
-            variant="link"
-            onPress={() => rate(null)}
-          />
-        )}
+        <Text variant="small">
+          {average === null
+            ? 'No ratings yet'
+            : `Average ${average.toFixed(1)} · ${pluralize('rating', count, true)}`}
+        </Text>
       </View>
     </Card>
   );

@@ -15,8 +15,6 @@ export const SECRET = 'Saffron';
 /** In every text that is for friends too. */
 export const SHARED = 'Sorrel';
 
-export type Scene = Awaited<ReturnType<typeof setScene>>;
-
 /** An owner with a row in every table, and a cook in each relation to them, named for it. */
 export async function setScene(server: TestServer) {
   const [owner, friend, requester, exFriend, stranger] = await Promise.all(

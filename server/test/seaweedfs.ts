@@ -1,4 +1,8 @@
-import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
+import {
+  CreateBucketCommand,
+  ListObjectsV2Command,
+  S3Client,
+} from '@aws-sdk/client-s3';
 import { spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -7,7 +11,7 @@ import { type AddressInfo, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { setTimeout } from 'node:timers/promises';
-import type { S3Options } from '../../server/src/media/s3-media-store';
+import type { S3Options } from '../src/media/s3-media-store';
 
 const LOOPBACK = '127.0.0.1';
 const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap(part => [
@@ -69,11 +73,17 @@ export async function startSeaweedFs() {
     credentials,
     forcePathStyle: true,
   });
+  const keysStartingWith = async (Prefix: string) => {
+    const list = new ListObjectsV2Command({ Bucket: bucket, Prefix });
+    const { Contents = [] } = await client.send(list);
+    return Contents.map(({ Key }) => Key);
+  };
+
   const deadline = Date.now() + 90_000;
   for (;;) {
     try {
       await client.send(new CreateBucketCommand({ Bucket: bucket }));
-      return { options, client, stop };
+      return { options, keysStartingWith, stop };
     } catch (error) {
       if (weed.exitCode !== null || Date.now() > deadline) {
         await stop();
