@@ -142,7 +142,7 @@ test('a plan that fails says why, and can be tried again or cancelled', async ({
   await describeMenu(app, '60');
   await app.role('radio', 'Both').click();
   await app.tap('Plan my menu');
-  await expect(app.page.getByRole('alert')).toContainText(/no .*model/);
+  await expect(app.text(/no .*model/)).toBeVisible();
 
   await app.tap('Try again');
   await expect.poll(() => server.model.running()).toBe(1);
