@@ -6,7 +6,8 @@ import { join } from 'node:path';
 export const PROJECT = join(__dirname, '../..');
 export const JWT_SECRET = randomBytes(48).toString('base64');
 
-const PRODUCTION_COMMAND = 'node server/dist/server/src/main.js';
+const PRODUCTION_COMMAND =
+  'node --max-old-space-size=1024 server/dist/server/src/main.js';
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 

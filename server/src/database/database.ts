@@ -1,7 +1,7 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
 import { hash } from 'node:crypto';
-import { Injectable, Logger } from '@nestjs/common';
-import type { PoolClient } from 'pg';
+import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
+import type { Client } from 'pg';
 import {
   DataSource,
   type EntityManager,
@@ -40,11 +40,23 @@ interface WriteAccess extends Access {
  * which for most routes is the request's. Outside of one, they see no rows.
  */
 @Injectable()
-export class Database {
+export class Database implements OnModuleInit {
   private readonly current = new AsyncLocalStorage<Transaction>();
   private readonly logger = new Logger(Database.name);
 
   constructor(private readonly source: DataSource) {}
+
+  /** A pooler can drop the connections' role without a word, and with it every policy. */
+  async onModuleInit() {
+    const [{ guarded }] = await this.source.query<[{ guarded: boolean }]>(
+      `SELECT row_security_active('recipes') AS guarded`,
+    );
+    if (!guarded) {
+      throw new Error(
+        'Row-level security is not in force: connect to PostgreSQL without a pooler',
+      );
+    }
+  }
 
   get manager(): EntityManager {
     return this.current.getStore()?.manager ?? this.source.manager;
@@ -65,7 +77,7 @@ export class Database {
    * where planning the policies costs more than running it. A list's best plan depends on the cook.
    */
   async prepared<Row>(sql: string, values: unknown[]): Promise<Row[]> {
-    const client = (await this.runner.connect()) as PoolClient;
+    const client = (await this.runner.connect()) as Client;
     try {
       const { rows } = await client.query({
         name: hash('sha1', sql),
@@ -167,14 +179,18 @@ export class Database {
     }
     const afterCommit: Work<unknown>[] = [];
     const runner = this.source.createQueryRunner();
-    await runner.connect().catch((cause: unknown) => {
+    const client = (await runner.connect().catch((cause: unknown) => {
       throw new NoConnectionError(cause);
-    });
+    })) as Client;
     const result = await runner.manager
       .transaction(manager =>
         this.current.run({ manager, userId, afterCommit }, work),
       )
-      .finally(() => runner.release());
+      .finally(() => {
+        // Even the rollback timed out, and the next request must not inherit this transaction.
+        if (runner.isTransactionActive) void client.end();
+        return runner.release();
+      });
 
     for (const task of afterCommit) {
       await task().catch((err: unknown) =>

@@ -197,6 +197,15 @@ describe('visibility', () => {
     ]);
   });
 
+  test("a publishing between two phones' hidings loses to the second", async () => {
+    await setVisibility('public', { updatedAt: at(10) });
+    await setVisibility('private', { updatedAt: at(11) });
+    await setVisibility('private', { updatedAt: at(13) });
+    expect(await setVisibility('public', { updatedAt: at(12) })).toMatchObject({
+      visibility: 'private',
+    });
+  });
+
   test('a replayed publishing changes nothing', async () => {
     const writeId = randomUUID();
     await setVisibility('public', { writeId });
@@ -229,6 +238,7 @@ describe('a deletion', () => {
     const writeId = randomUUID();
     await remove(12, { writeId });
     await edit('Back', 13, { visibility: 'public' });
+    await setVisibility('public', { updatedAt: at(11) });
     await remove(14, { writeId });
 
     expect(await stored()).toMatchObject({

@@ -1,4 +1,7 @@
-import type { Visibility } from '../../../../shared/schemas/recipe';
+import type {
+  RecipeWrite,
+  Visibility,
+} from '../../../../shared/schemas/recipe';
 import type { RecipeEntity } from '../entities/recipe.entity';
 
 /** The version that a write says it builds on. */
@@ -48,20 +51,32 @@ export const mayPublish = (
   !stored.hiddenAt ||
   time >= stored.hiddenAt;
 
-/** Whether a winning save also gets the visibility that it asks for. */
-export function maySetVisibility(
+/** The columns that a switch of visibility writes. */
+export const switchTo = (
+  visibility: Visibility,
   stored: RecipeEntity,
-  write: Base & { visibility?: Visibility },
   time: Date,
-): boolean {
+) => ({
+  visibility,
+  hiddenAt:
+    visibility === 'private' ? latest(time, stored.hiddenAt ?? time) : null,
+  revision: stored.revision + 1,
+});
+
+/** The switch that a winning save makes, if it asks for one and may have it. */
+export function switchBySave(
+  stored: RecipeEntity,
+  write: RecipeWrite,
+  time: Date,
+) {
+  const { visibility, baseRevision, baseWriteId } = write;
+  if (!visibility || visibility === stored.visibility) return null;
+
   const base = baseOf(stored, write);
   const missedSwitch =
-    base === 'current' &&
-    !write.baseWriteId &&
-    write.baseRevision !== stored.revision;
-  if (missedSwitch) return false;
-  return (
-    write.visibility === 'private' ||
-    (base !== 'stale' && mayPublish(stored, write, time))
-  );
+    base === 'current' && !baseWriteId && baseRevision !== stored.revision;
+  const isAllowed =
+    visibility === 'private' ||
+    (base !== 'stale' && mayPublish(stored, write, time));
+  return isAllowed && !missedSwitch ? switchTo(visibility, stored, time) : null;
 }

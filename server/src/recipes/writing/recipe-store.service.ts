@@ -12,6 +12,7 @@ type ChosenColumns = Pick<
   RecipeEntity,
   | 'id'
   | 'visibility'
+  | 'hiddenAt'
   | 'copiedFromId'
   | 'createdAt'
   | 'updatedAt'
@@ -52,6 +53,7 @@ export class RecipeStore {
         contentRevision: revision,
         lastWriteId: chosen.lastWriteId ?? randomUUID(),
         visibility: chosen.visibility ?? 'private',
+        hiddenAt: chosen.hiddenAt ?? null,
         copiedFromId: chosen.copiedFromId ?? null,
         createdAt: chosen.createdAt ?? now,
         updatedAt: chosen.updatedAt ?? now,

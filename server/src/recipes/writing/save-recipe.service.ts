@@ -9,10 +9,9 @@ import { photoMissing } from '../../media/media-url';
 import { SyncLog } from '../../sync/sync-log.service';
 import { RecipeEntity } from '../entities/recipe.entity';
 import { RecipeReader } from '../reading/recipe-reader.service';
-import { clampToNow, judge, latest, maySetVisibility } from './conflicts';
+import { clampToNow, judge, latest, switchBySave } from './conflicts';
 import { isSameDraft, LostVersionsService } from './lost-versions.service';
 import { RecipeStore } from './recipe-store.service';
-import { visibilityChanges } from './visibility.service';
 
 @Injectable()
 export class SaveRecipeService {
@@ -57,6 +56,7 @@ export class SaveRecipeService {
         draft: write,
         categoryIds: write.categoryIds,
         visibility: tombstone ? 'private' : write.visibility,
+        hiddenAt: tombstone?.deletedAt,
         revision: (tombstone?.lastRevision ?? 0) + 1,
         lastWriteId: write.writeId,
         createdAt: clampToNow(write.createdAt),
@@ -89,8 +89,7 @@ export class SaveRecipeService {
     const changes = {
       // A slow clock must not move the time back, or an older edit could then win.
       updatedAt: latest(time, stored.updatedAt),
-      ...(maySetVisibility(stored, write, time) &&
-        visibilityChanges(stored, write.visibility, time)),
+      ...switchBySave(stored, write, time),
     };
     if (withContent) {
       await this.store.replace(stored, write, {

@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type {
   Recipe,
-  Visibility,
   VisibilityWrite,
 } from '../../../../shared/schemas/recipe';
 import { ApiError } from '../../common/api-error';
@@ -9,21 +8,7 @@ import { Database } from '../../database/database';
 import { SyncLog } from '../../sync/sync-log.service';
 import { RecipeEntity } from '../entities/recipe.entity';
 import { RecipeReader } from '../reading/recipe-reader.service';
-import { clampToNow, mayPublish } from './conflicts';
-
-/** The columns to write for a switch of visibility, or null if it is none. */
-export function visibilityChanges(
-  stored: RecipeEntity,
-  visibility: Visibility | undefined,
-  time: Date,
-): Partial<RecipeEntity> | null {
-  if (!visibility || visibility === stored.visibility) return null;
-  return {
-    visibility,
-    hiddenAt: visibility === 'private' ? time : null,
-    revision: stored.revision + 1,
-  };
-}
+import { clampToNow, mayPublish, switchTo } from './conflicts';
 
 @Injectable()
 export class VisibilityService {
@@ -44,11 +29,13 @@ export class VisibilityService {
 
     const time = clampToNow(write.updatedAt);
     const isReplay = await this.log.isReplay(ownerId, write.writeId);
-    const isAllowed =
-      write.visibility === 'private' || mayPublish(stored, write, time);
-    const changes = visibilityChanges(stored, write.visibility, time);
-    if (changes && isAllowed && !isReplay)
-      await recipes.update({ id }, changes);
+    // A second hiding counts too: a publishing from between the two must lose to it.
+    const counts =
+      write.visibility === 'private' ||
+      (stored.visibility === 'private' && mayPublish(stored, write, time));
+    if (counts && !isReplay) {
+      await recipes.update({ id }, switchTo(write.visibility, stored, time));
+    }
     return this.reader.get(ownerId, id);
   }
 }
