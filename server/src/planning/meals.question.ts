@@ -61,7 +61,7 @@ export const ownRecipeOf = (meal: ProposedMeal, { ownRecipes }: MealsBrief) => {
   return choices.find(({ own }) => own === meal.own) ?? namesakes[0];
 };
 
-function choiceFault(meals: ProposedMeal[], brief: MealsBrief) {
+function choiceFault(meals: ProposedMeal[], brief: MealsBrief, diet: Diet) {
   const invented = meals.filter(meal => !ownRecipeOf(meal, brief));
   const stray = invented.find(({ own }) => own);
   if (stray) return `"ownRecipes" has no number ${stray.own}`;
@@ -74,7 +74,7 @@ function choiceFault(meals: ProposedMeal[], brief: MealsBrief) {
 
   return dietFault(
     invented.map(({ title }) => title),
-    brief,
+    diet,
   );
 }
 
@@ -87,6 +87,7 @@ export function mealsQuestion(
 ): Question<{ meals: ProposedMeal[] }> {
   const offersOwn = brief.ownRecipes.length > 0;
   const count = brief.wanted.length;
+  let answersSeen = 0;
   return {
     task: 'menu',
     instructions: offersOwn ? `${INSTRUCTIONS}\n${OWN_RULE}` : INSTRUCTIONS,
@@ -99,8 +100,17 @@ export function mealsQuestion(
     }),
     answerTokens: TOKENS_A_MEAL * (count + 1),
     temperature: 0.8,
-    check: ({ meals }) =>
-      meals.map(({ cost }) => costFault(cost)).find(Boolean) ??
-      choiceFault(meals, brief),
+    check({ meals }) {
+      // "Lentil meatballs" only sound like meat, so a title that seems to break the diet
+      // earns the retry but can't fail the plan. Each recipe's ingredients are checked later.
+      const diet =
+        answersSeen++ === 0
+          ? brief
+          : { diet: null, avoidFoods: brief.avoidFoods };
+      return (
+        meals.map(({ cost }) => costFault(cost)).find(Boolean) ??
+        choiceFault(meals, brief, diet)
+      );
+    },
   };
 }

@@ -51,6 +51,18 @@ describe('POST /ai/menu', () => {
     expect(server.model.requests).toHaveLength(2);
   });
 
+  test("a title that only sounds like meat doesn't fail a vegan's plan", async () => {
+    await cook.patch('/me').send({ diet: 'vegan' }).expect(200);
+    server.model.script(
+      plans({ 'Roast chicken': 9, Soup: 4 }),
+      plans({ 'Lentil meatballs': 6, Soup: 4 }),
+    );
+
+    const { body } = await plan().expect(200);
+
+    expect(body.items[0].title).toBe('Lentil meatballs');
+  });
+
   test('asks again for a dish that the cook avoids', async () => {
     await cook
       .patch('/me')
