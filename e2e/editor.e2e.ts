@@ -146,6 +146,7 @@ test('rows are dragged, moved, removed and brought back', async ({
   await app.tap('Remove');
   await expect.poll(steps).toEqual(['Boil.', 'Drink.']);
   await app.tap('Undo');
+  await expect(app.field('Step 3')).toHaveValue('Drink.');
   await app.tap('Options for step 1');
   await app.tap('Make a section');
   await app.tap('Save');
