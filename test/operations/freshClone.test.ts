@@ -20,7 +20,10 @@ test('a fresh clone builds and starts by the documented steps, and keeps a recip
   const start = (PORT: string) =>
     newServer(
       { DATABASE_URL: database.url, PORT },
-      { command: documentedSteps('Start'), cwd: join(folder, 'ladlebook') },
+      {
+        command: `exec ${documentedSteps('Start')}`,
+        cwd: join(folder, 'ladlebook'),
+      },
     );
   const first = await start('0');
   const cook = await signUp(first.url);

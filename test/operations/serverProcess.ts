@@ -2,22 +2,20 @@ import { spawn } from 'node:child_process';
 import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { join } from 'node:path';
+import { scripts } from '../../server/package.json';
 
 export const PROJECT = join(__dirname, '../..');
 export const JWT_SECRET = randomBytes(48).toString('base64');
-
-const PRODUCTION_COMMAND =
-  'node --max-old-space-size=1024 server/dist/server/src/main.js';
 
 export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
 
 /** The production build as a process of its own. Rejects with its output if it exits instead. */
 export async function startServerProcess(
   settings: Record<string, string | undefined>,
-  { command = PRODUCTION_COMMAND, cwd = PROJECT } = {},
+  { command = scripts.start, cwd = join(PROJECT, 'server') } = {},
 ) {
   const { PATH, HOME, PGUSER, PGPASSWORD } = process.env;
-  const child = spawn('sh', ['-c', `exec ${command}`], {
+  const child = spawn('sh', ['-c', command], {
     cwd,
     env: { PATH, HOME, PGUSER, PGPASSWORD, JWT_SECRET, PORT: '0', ...settings },
   });

@@ -41,7 +41,7 @@ export async function newServer(
   ...options: Parameters<typeof startServerProcess>
 ) {
   const server = await startServerProcess(...options);
-  afterThisTest(() => server.stop('SIGKILL'));
+  afterThisTest(() => server.stop());
   return server;
 }
 
