@@ -20,6 +20,9 @@ test('acceptance 1: empty start', async ({ app }) => {
   await app.tap('Categories');
   await expect(app.heading('No categories yet')).toBeVisible();
   await app.review('categories-empty');
+  await app.tap('Back');
+  await app.openTab('Menus');
+  await expect(app.heading('No menus yet')).toBeVisible();
 });
 
 test('signing in names a wrong password and a missing connection', async ({

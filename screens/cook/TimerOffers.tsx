@@ -32,10 +32,7 @@ export function TimerOffers({ text, place }: Props) {
           {plans.map(plan => {
             const name = `${formatLength(plan.seconds)} timer`;
             return running.some(({ id }) => id === plan.id) ? (
-              <View
-                key={plan.id}
-                className="min-h-[50px] max-w-full justify-center"
-              >
+              <View key={plan.id} className="max-w-full justify-center">
                 <Badge hue="success" icon={Check} label={`${name} is set`} />
               </View>
             ) : (

@@ -5,8 +5,10 @@ import { Button } from '../../components/controls/Button';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { useToastOnError } from '../../components/overlays/Toast';
 import { useSignOut } from '../../hooks/auth/useSignOut';
+import { useMenus } from '../../hooks/menus/useMenus';
 import { useSyncStatus } from '../../hooks/sync/useSyncStatus';
 import { useShelf } from '../../hooks/useShelf';
+import { DRAFTS_SHELF } from '../../services/editor/keptDraft';
 
 export function SignOutButton() {
   const { mutate, isPending } = useSignOut();
@@ -15,10 +17,12 @@ export function SignOutButton() {
   const [warning, setWarning] = useState(false);
 
   const { unsent } = useSyncStatus();
-  const drafts = useShelf('drafts').data?.length;
+  const drafts = useShelf(DRAFTS_SHELF).data?.length;
+  const menus = useMenus().data?.filter(menu => !menu.saved).length;
   const atRisk = [
     unsent && pluralize('unsent change', unsent, true),
     drafts && pluralize('unsaved draft', drafts, true),
+    menus && pluralize('unsaved menu', menus, true),
   ].filter(Boolean);
 
   return (
