@@ -55,6 +55,22 @@ test('acceptance 10: rating', async ({ app, cook, server, path }) => {
   expect((await cook.get(path)).body.rating.count).toBe(0);
 });
 
+test('offline, an open recipe stays readable and a rating is taken back', async ({
+  app,
+  cook,
+  path,
+}) => {
+  await cook.put(`${path}/rating`).send({ stars: 3 });
+  await openFromFeed(app, cook);
+  await app.page.context().setOffline(true);
+  await expect(app.text(/^You can keep reading/)).toBeVisible();
+  await expect(app.button('Save a copy')).toBeDisabled();
+
+  await app.role('radio', '5 stars').click();
+  await expect(app.text(/Check your connection/)).toBeVisible();
+  await expect(app.role('radio', '3 stars')).toBeChecked();
+});
+
 test('a recipe made private is gone from favorites, the feed and the collection', async ({
   app,
   cook,

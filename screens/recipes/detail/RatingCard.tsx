@@ -29,15 +29,15 @@ export function RatingCard({
   }
 
   return (
-    <Card className="gap-1">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+    <Card>
+      <View className="-mt-2.5 min-h-touch flex-row flex-wrap content-center items-center justify-between gap-x-3">
         <Text variant="label">{mine ? 'Your rating' : 'Rate this recipe'}</Text>
         {mine !== null && (
           <Button
             label="Clear"
             aria-label="Clear rating"
             variant="link"
-            className="-my-3"
+
             onPress={() => rate(null)}
           />
         )}
