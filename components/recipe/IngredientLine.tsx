@@ -6,13 +6,15 @@ interface Props {
 
 /** The line as it reads, with the amount in bold and the note set back. */
 export function IngredientLine({ ingredient: { amount, name, text } }: Props) {
-  const nameEnd = text.indexOf(name, amount.length) + name.length;
+  const nameStart = text.indexOf(name, amount.length);
+  const nameEnd = nameStart + name.length;
   return (
     <Text>
-      <Text variant="action" tone="accent">
-        {amount}
+      {/* The face's own space is so narrow that "1 l" would read as "11". */}
+      <Text variant="action" tone="accent" className="tracking-[0.8px]">
+        {text.slice(0, nameStart)}
       </Text>
-      {text.slice(amount.length, nameEnd)}
+      {name}
       <Text tone="muted">{text.slice(nameEnd)}</Text>
     </Text>
   );
