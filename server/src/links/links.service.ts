@@ -1,10 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import { RecipeTooLongError } from '../../../shared/recipes/tidyRecipe';
 import {
   type CapturedDraft,
   RECIPE_LIMITS,
 } from '../../../shared/schemas/recipe';
 import { type ModelCall, ModelService } from '../ai/model/model.service';
 import { PageReader } from '../ai/reading/page-reader.service';
+import { ApiError } from '../common/api-error';
 import { Fetcher } from '../fetcher/fetcher';
 import { openPage } from './page/page';
 import { draftWithoutModel, type Reading, readPage } from './page/read-page';
@@ -32,7 +34,7 @@ export class LinksService {
       !reading.isMarkedUp && reading.text !== '' && this.model.available;
     const draft = needsModel
       ? await this.askModel(reading, call)
-      : draftWithoutModel(reading);
+      : readByRules(reading);
     return (
       draft && {
         ...draft,
@@ -50,9 +52,18 @@ export class LinksService {
       return await this.pageReader.readRecipeFromText(reading.text, call);
     } catch (error) {
       // A model that is down must not do worse than having none.
-      const draft = draftWithoutModel(reading);
+      const draft = readByRules(reading);
       if (!draft) throw error;
       return draft;
     }
+  }
+}
+
+function readByRules(reading: Reading) {
+  try {
+    return draftWithoutModel(reading);
+  } catch (error) {
+    if (!(error instanceof RecipeTooLongError)) throw error;
+    throw new ApiError(422, 'recipe_too_long', error.message);
   }
 }

@@ -1,4 +1,5 @@
 import type { RawIngredient } from '../../../../shared/recipes/rawRecipe';
+import { RECIPE_LIMITS } from '../../../../shared/schemas/recipe';
 import { cleanLines, joinPresent } from '../../../../shared/text/cleanText';
 import type { JsonObject } from '../../links/page/json-values';
 import type { JsonFormat } from './format';
@@ -41,7 +42,7 @@ export const tandoor: JsonFormat = {
 /** Recipes that Tandoor itself once imported end with "Source" and the link. */
 const linkUnderSteps = ({ steps }: JsonObject) =>
   /\bSource\b.{0,200}?(https?:\S+)$/s.exec(
-    text(objectsIn(steps).at(-1)?.instruction),
+    text(objectsIn(steps).at(-1)?.instruction).slice(-RECIPE_LIMITS.sourceUrl),
   )?.[1];
 
 /** The words are a unit ("pieces") or the whole yield ("12 pieces"). */

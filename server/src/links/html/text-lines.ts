@@ -42,6 +42,7 @@ const BARE_AMOUNT = /^\p{N}[\p{N} .,/⁄–-]{0,12}[\p{L}.()]{0,12}$/u;
 
 /** A list item or table row in more pieces than this is layout, not one line. */
 const MAX_ROW_PIECES = 5;
+const MAX_LINES = 30_000;
 
 export const linesOf = (node: AnyNode): Line[] => new LineReader().read(node);
 
@@ -72,6 +73,7 @@ class LineReader {
   }
 
   private visit(node: AnyNode, setting: Setting) {
+    if (this.lines.length >= MAX_LINES) return;
     if (isText(node)) {
       this.addText(node.data, parentOf(node), setting);
     } else if (isTag(node)) {

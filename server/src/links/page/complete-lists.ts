@@ -5,6 +5,8 @@ import { hasAmount } from './pick-lists';
 import { withSections } from './sections';
 import { shareAmong, wordsOf } from './words';
 
+const MAX_ENTRIES = 300;
+
 const allWords = (entries: Entry[]) =>
   wordsOf(entries.map(({ text }) => text).join(' '));
 
@@ -17,6 +19,7 @@ export function completeLists(
   shown: PageRecipe,
   lines: Line[],
 ) {
+  if (data.ingredients.length + data.steps.length > MAX_ENTRIES) return {};
   const locator = new EntryLocator(lines);
   const ingredients = fullerIngredients(data.ingredients, shown.ingredients);
   const steps = fullerSteps(data.steps, shown.steps);

@@ -6,7 +6,7 @@ import {
 import { countWords } from '../../../../shared/text/cleanText';
 import type { Line } from '../html/text-lines';
 import { partHeadedBy } from './page-words';
-import type { Runs } from './recipe-card';
+import { MAX_RUNS, type Runs } from './recipe-card';
 
 const LONGEST_LIST = 150;
 
@@ -15,7 +15,7 @@ export function headedRuns(lines: Line[]): Runs {
   const runs: Runs = { ingredients: [], steps: [], tips: [], other: [] };
   lines.forEach((heading, index) => {
     const part = partHeadedBy(heading.text);
-    if (!part) return;
+    if (!part || runs[part].length >= MAX_RUNS) return;
     const below = lines.slice(index + 1, index + LONGEST_LIST);
     const box = commonBox(heading, below[1]);
     const end = below.findIndex(

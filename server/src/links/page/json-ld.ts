@@ -6,8 +6,10 @@ import { isWhole, type PageRecipe } from './page-recipe';
 import { hasType, nodesIn, readSchemaRecipe } from './schema-org';
 
 // Repair gets slow on long input, and no recipe is this long.
-const LONGEST_RECIPE = 100_000;
-const MAX_BLOCKS = 30;
+const LONGEST_RECIPE = 50_000;
+// Reviews can make a sound block far longer than its recipe.
+const LONGEST_BLOCK = 1_000_000;
+const MAX_BLOCKS = 15;
 const MAX_RECIPES = 20;
 
 export function readJsonLd({ elements }: Page): PageRecipe | undefined {
@@ -26,8 +28,9 @@ const contentOf = (script: Element) =>
 
 function recipeIn(blocks: string[]): PageRecipe | undefined {
   const nodes = blocks
+    .filter(block => /recipe/i.test(block))
     .slice(0, MAX_BLOCKS)
-    .flatMap(block => nodesIn(parseForgivingly(block)));
+    .flatMap(block => nodesIn(parseForgivingly(block.slice(0, LONGEST_BLOCK))));
   const recipes = nodes
     .filter(node => hasType(node, 'Recipe'))
     .slice(0, MAX_RECIPES)

@@ -1,4 +1,3 @@
-import { RECIPE_LIMITS } from '../../../../shared/schemas/recipe';
 import type { Line } from '../html/text-lines';
 import type { Entry } from './page-recipe';
 import { wordsOf } from './words';
@@ -42,7 +41,7 @@ export class EntryLocator {
 
   locate(entries: Entry[]): Place[] {
     const matches: Match[] = [];
-    entries.slice(0, RECIPE_LIMITS.ingredients).forEach(({ text }, entry) => {
+    entries.forEach(({ text }, entry) => {
       const chained = this.linesLike(text).map(({ line, likeness }) => {
         const match: Match = { entry, line, score: likeness };
         for (const previous of matches) {

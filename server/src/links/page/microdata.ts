@@ -5,15 +5,17 @@ import { entriesOf } from './entries';
 import type { Page } from './page';
 import type { Entry, PageRecipe } from './page-recipe';
 
+const MAX_PROPERTIES = 3000;
+
 const typeOf = ({ attribs }: Element) => attribs.itemtype ?? attribs.typeof;
 const isRecipe = (element: Element) =>
   /\brecipe\/?$/i.test(typeOf(element) ?? '');
 
 /** Reads schema.org properties written as attributes: microdata and RDFa. */
 export function readMicrodata({ elements }: Page): PageRecipe {
-  const marked = elements.filter(
-    ({ attribs }) => attribs.itemprop ?? attribs.property,
-  );
+  const marked = elements
+    .filter(({ attribs }) => attribs.itemprop ?? attribs.property)
+    .slice(0, MAX_PROPERTIES);
   const named = (name: RegExp) =>
     outermost(
       marked.filter(({ attribs }) =>

@@ -7,6 +7,7 @@ import { shareAmong, wordsOf } from './words';
 
 const MAX_HEADLINES = 30;
 const MAX_LINES = 1500;
+const LONGEST_TITLE = 200;
 const BEFORE_SITE_NAME = / [|–—·•»-] /;
 
 /** Fills in the title, picture, yield and times from the page, where its data has none. */
@@ -53,10 +54,11 @@ const headlinesOf = ({ elements }: Page, tag: string) =>
     .map(element => plainText(textOf(element)))
     .filter(Boolean);
 
-const sayTheSame = (one: string, other: string) =>
-  shareAmong(wordsOf(one), wordsOf(other)) +
-    shareAmong(wordsOf(other), wordsOf(one)) >
-  1.2;
+function sayTheSame(one: string, other: string) {
+  const these = wordsOf(one.slice(0, LONGEST_TITLE));
+  const those = wordsOf(other.slice(0, LONGEST_TITLE));
+  return (shareAmong(these, those) + shareAmong(those, these)) / 2 > 0.6;
+}
 
 /** The headline that the tab's title repeats, since the first one may be the site's name. */
 function titleOf(page: Page): string {

@@ -10,10 +10,9 @@ import {
   looksLikeHeading,
 } from './entries';
 import type { Entry, PageRecipe } from './page-recipe';
-import type { Runs } from './recipe-card';
+import { MAX_RUNS, type Runs } from './recipe-card';
 import { shownOnce } from './shown-once';
 
-const MAX_RUNS = 20;
 const MAX_RUN_LINES = 300;
 const LEADING_NUMBER = /^\d{1,2}-? (?=\p{Lu})/u;
 

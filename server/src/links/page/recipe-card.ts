@@ -16,7 +16,10 @@ const PART_NAMES: [Part, RegExp][] = [
   ],
 ];
 
+/** For each part of a recipe, the stretches of the page that may be it. */
 export type Runs = Record<Part, Line[][]>;
+
+export const MAX_RUNS = 20;
 
 /** The runs of lines that the page's markup names as a part of a recipe. */
 export function namedRuns(lines: Line[]): Runs {

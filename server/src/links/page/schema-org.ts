@@ -9,6 +9,7 @@ import {
 import type { Entry, PageRecipe } from './page-recipe';
 
 const MAX_NESTING = 20;
+const MAX_VALUES = 10;
 const LONGEST_STEP_NAME = 100;
 
 export const hasType = (node: JsonObject, type: string) =>
@@ -31,7 +32,10 @@ export function readSchemaRecipe(
   recipe: JsonObject,
   graph: JsonObject[] = [],
 ): PageRecipe {
-  const yieldText = textsOf(recipe.recipeYield ?? recipe.yield);
+  const yieldText = textsOf(recipe.recipeYield ?? recipe.yield).slice(
+    0,
+    MAX_VALUES,
+  );
   return {
     title: firstText(recipe.name) ?? firstText(recipe.headline),
     ingredients: ingredientsOf(
@@ -114,11 +118,13 @@ export function imagesOf(field: unknown, graph: JsonObject[] = []): string[] {
   const addressOf = (image?: JsonObject) => image?.url ?? image?.contentUrl;
   const withId = (id: unknown) =>
     graph.find(node => id && node['@id'] === id && addressOf(node));
-  return listOf(field).flatMap(image =>
-    textsOf(
-      isObject(image)
-        ? (addressOf(image) ?? addressOf(withId(image['@id'])))
-        : image,
-    ),
-  );
+  return listOf(field)
+    .slice(0, MAX_VALUES)
+    .flatMap(image =>
+      textsOf(
+        isObject(image)
+          ? (addressOf(image) ?? addressOf(withId(image['@id'])))
+          : image,
+      ),
+    );
 }
