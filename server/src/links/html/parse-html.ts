@@ -1,9 +1,11 @@
-import { type Document, DomHandler } from 'domhandler';
+import { type Document, DomHandler, isTag } from 'domhandler';
 import { Parser } from 'htmlparser2';
 
 // Browsers stop nesting at 512 too.
 const MAX_DEPTH = 512;
 const MAX_ELEMENTS = 100_000;
+
+const NEVER_INLINE = /^(?:div|li|ul|p|script|style|meta|link|path|option)$/;
 
 /** Keeps what came before a limit, so that no page costs unbounded time or memory. */
 export function parseHtml(html: string): Document {
@@ -26,4 +28,15 @@ class BoundedHandler extends DomHandler {
       this.stop();
     }
   }
+
+  /** The indentation between blocks would be a third of all nodes. */
+  override ontext(text: string) {
+    const parent = this.tagStack.at(-1);
+    const before = parent?.lastChild ?? parent;
+    const followsBlock =
+      before && isTag(before) && NEVER_INLINE.test(before.name);
+    if (!followsBlock || /\S/.test(text)) super.ontext(text);
+  }
+
+  override oncomment() {}
 }

@@ -2,6 +2,7 @@ import type { Line } from '../html/text-lines';
 import { EntryLocator, type Place } from './locate-entries';
 import type { Entry, PageRecipe } from './page-recipe';
 import { hasAmount } from './pick-lists';
+import { asShown } from './shown-rows';
 import { withSections } from './sections';
 import { shareAmong, wordsOf } from './words';
 
@@ -26,7 +27,7 @@ export function completeLists(
   const places = locator.locate(ingredients);
   return {
     ingredients: withSections(
-      withRemarks(ingredients, places, lines),
+      asShown(ingredients, places, lines),
       places,
       lines,
     ),
@@ -52,22 +53,4 @@ function fullerSteps(data: Entry[], shown: Entry[]) {
     held >= 0.75 && allWords(shown).size > 1.6 * allWords(data).size;
   const isRunTogether = held >= 0.95 && data.length === 1;
   return data.length === 0 || isCutShort || isRunTogether ? shown : data;
-}
-
-/** Where a row goes on after the data's words end, as in "2 eggs, beaten", takes the row. */
-function withRemarks(
-  entries: Entry[],
-  places: Place[],
-  lines: Line[],
-): Entry[] {
-  const rows = new Map(places.map(({ entry, line }) => [entry, lines[line]]));
-  return entries.map((entry, index) => {
-    const row = rows.get(index);
-    const text = row?.isListItem
-      ? row.text.replace(/^[^\p{L}\p{N}]+/u, '')
-      : '';
-    if (!text.startsWith(entry.text)) return entry;
-    const remark = text.slice(entry.text.length).replace(/^ (?=\p{L})/u, ', ');
-    return { ...entry, text: entry.text + remark };
-  });
 }

@@ -1,3 +1,4 @@
+import { readAmount } from '../../../../shared/ingredients/readAmount';
 import {
   beginsWithAmount,
   readsAsSentence,
@@ -24,7 +25,12 @@ export const hasAmount = (row: Line | Entry) =>
 
 /** Of the runs of lines that may be the recipe's lists, picks those that read most like them. */
 export function pickLists(runs: Runs): PageRecipe {
-  const ingredients = bestList(runs.ingredients, hasAmount).filter(
+  const ingredients = withoutOtherLists(
+    bestList(
+      runs.ingredients.slice(0, MAX_RUNS).map(joinLoneAmounts),
+      hasAmount,
+    ),
+  ).filter(
     line => line.isListItem || !isSentence(line) || beginsWithAmount(line.text),
   );
   // Some cards repeat each step's ingredients beside it.
@@ -38,6 +44,33 @@ export function pickLists(runs: Runs): PageRecipe {
     ingredients: shownOnce(entriesOf(ingredients)),
     steps: withoutNumbers(shownOnce(entriesOf(steps))),
   };
+}
+
+/** In a grid, "40 g" and "bacon" are neighbours with no row around them. */
+function joinLoneAmounts(run: Line[]): Line[] {
+  const isLone = run.map(
+    ({ text }) =>
+      /^\p{N}.{0,12}$/u.test(text) &&
+      readAmount(`${text} food`)?.rest === 'food',
+  );
+  return run.flatMap((line, at) => {
+    if (isLone[at]) return [];
+    return isLone[at - 1] && !beginsWithAmount(line.text)
+      ? { ...line, text: `${run[at - 1]?.text} ${line.text}` }
+      : line;
+  });
+}
+
+/** A further list with neither amounts nor a heading is of tools or links. */
+function withoutOtherLists(rows: Line[]): Line[] {
+  const last = rows.findLastIndex(hasAmount);
+  const list = rows[last]?.block?.parent;
+  const next = rows.findIndex(
+    (row, at) => at > last && row.block?.parent !== list,
+  );
+  const isUnheaded =
+    next > 0 && rows[last]?.block?.name === 'li' && !opensGroup(rows[next]);
+  return isUnheaded ? rows.slice(0, next) : rows;
 }
 
 function bestList(runs: Line[][], fits: (line: Line) => boolean): Line[] {

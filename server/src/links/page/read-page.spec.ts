@@ -270,6 +270,12 @@ describe('what the page shows completes its data', () => {
     );
   });
 
+  test('a unit that only the page has is kept', () => {
+    expectTart(
+      tartWith({ recipeIngredient: LINES.with(0, '200 flour') }) + card(),
+    );
+  });
+
   test('a remark that only the page has is kept', () => {
     const draft = read(
       script(TART) + card(LINES.with(2, '3 eggs <em>beaten</em>')),
@@ -306,6 +312,23 @@ describe('without JSON-LD', () => {
       <div class="card-directions">${STEPS.map((step, at) => `<h4>Step ${at + 1}</h4><p>${step}</p>`).join('')}
         <div class="advert"><p>Try our new pans today, at half the usual price.</p></div></div>`);
     expect(draft).toMatchObject({ servings: 6, prepMin: 15 });
+  });
+
+  test.each([
+    [
+      'a grid of amounts and foods',
+      LINES.map(line =>
+        line.replace(/(.*) (\w+)$/, '<div>$1</div><div>$2</div>'),
+      ).join(''),
+    ],
+    [
+      'a list with links below it',
+      `<ul>${items(LINES)}</ul><ul>${items(['Send to my phone'])}</ul>`,
+    ],
+  ])('%s', (_layout, ingredients) => {
+    expectTart(
+      `<h1>Tart</h1><div id="ingredients">${ingredients}</div><ol class="method">${items(STEPS)}</ol>`,
+    );
   });
 
   test('a list that shares only its units is not taken for a repeat', () => {

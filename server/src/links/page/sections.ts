@@ -77,11 +77,16 @@ function headingAbove(top: number, lines: Line[], others: Line[]) {
 /** Some data lists a group's heading as if it were an ingredient. */
 function headingsListedAsEntries(places: Place[], lines: Line[]) {
   const standingOut = places.filter(({ line }) => lines[line]?.standsOut);
+  // A row that is only bold may be a food without an amount, on a page that sets foods in bold.
+  const lastRow = lines[places.at(-1)?.line ?? 0]?.block;
+  const isOddRow = ({ block, text }: Line) =>
+    block?.attribs.class !== lastRow?.attribs.class ||
+    /^\p{Lu}\P{Ll}+$/u.test(text);
   const headings = standingOut.filter(place => {
     const line = lines[place.line];
     return (
       line &&
-      !line.isListItem &&
+      (!line.isListItem || isOddRow(line)) &&
       canNameSection(line) &&
       place !== places.at(-1)
     );
