@@ -1,4 +1,5 @@
 import FolderOpen from 'lucide-react-native/icons/folder-open';
+import type { ReactNode } from 'react';
 import { Button } from '../../components/controls/Button';
 import { BackHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
@@ -30,58 +31,80 @@ export function ImportScreen() {
   } = useImport();
   const wasCutOff = hasCode(error, 'cancelled') || hasCode(error, 'offline');
 
-  const footer = running ? (
-    <Button
-      label="Cancel"
-      variant="outline"
-      disabled={running.stage === 'syncing'}
-      onPress={cancel}
-    />
-  ) : (
-    <>
-      {report && (
-        <Button
-          label="Show my recipes"
-          onPress={() => stack.popTo('Tabs', { screen: 'Recipes' })}
+  if (running) {
+    const canStop = running.stage !== 'syncing';
+    return (
+      <Frame
+        key="running"
+        footer={
+          <Button
+            label="Cancel"
+            variant="outline"
+            disabled={!canStop}
+            onPress={cancel}
+          />
+        }
+      >
+        <RunningImport {...running} />
+        <DiscardGuard
+          active={canStop}
+          title="Stop the import?"
+          message={HOW_TO_RESUME}
+          confirmLabel="Stop import"
+          cancelLabel="Keep going"
         />
-      )}
-      <Button
-        label={report ? 'Import another file' : 'Choose a file'}
-        variant={report ? 'outline' : 'primary'}
-        icon={FolderOpen}
-        disabled={!online}
-        busy={isPending}
-        onPress={() => start()}
-      />
-    </>
-  );
+      </Frame>
+    );
+  }
+
+  const choosing = {
+    icon: FolderOpen,
+    disabled: !online,
+    busy: isPending,
+    onPress: () => start(),
+  };
+  if (report) {
+    return (
+      <Frame
+        key="report"
+        footer={
+          <Button
+            label="Show my recipes"
+            onPress={() => stack.popTo('Tabs', { screen: 'Recipes' })}
+          />
+        }
+      >
+        <ImportOutcome report={report} />
+        <Button label="Import another file" variant="outline" {...choosing} />
+      </Frame>
+    );
+  }
 
   return (
+    <Frame
+      key={error?.message}
+      footer={<Button label="Choose a file" {...choosing} />}
+    >
+      <TransferProblem title="Couldn’t import this file" error={error} />
+      {wasCutOff && (
+        <Banner hue="info" title="Import stopped" message={HOW_TO_RESUME} />
+      )}
+      <ImportIntro />
+    </Frame>
+  );
+}
+
+/** Each state has a key of its own, so that it opens scrolled to its top. */
+function Frame({
+  footer,
+  children,
+}: {
+  footer: ReactNode;
+  children: ReactNode;
+}) {
+  return (
     <Screen header={<BackHeader title="Import" />} footer={footer}>
-      <ScrollBody tabIndex={0}>
-        {!running && !report && (
-          <>
-            <TransferProblem title="Couldn’t import this file" error={error} />
-            {wasCutOff && (
-              <Banner
-                hue="info"
-                title="Import stopped"
-                message={HOW_TO_RESUME}
-              />
-            )}
-            <ImportIntro />
-          </>
-        )}
-        {running && <RunningImport {...running} />}
-        {report && <ImportOutcome report={report} />}
-      </ScrollBody>
-      <DiscardGuard
-        active={running !== null && running.stage !== 'syncing'}
-        title="Stop the import?"
-        message={HOW_TO_RESUME}
-        confirmLabel="Stop import"
-        cancelLabel="Keep going"
-      />
+      <ScrollBody tabIndex={0}>{children}</ScrollBody>
     </Screen>
   );
 }

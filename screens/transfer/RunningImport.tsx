@@ -24,7 +24,9 @@ export function RunningImport({
     <EmptyState icon={FileDown} title={TITLES[stage]} message={fileName}>
       <ProgressBar label={TITLES[stage]} fraction={fraction} />
       <Text variant="small" className="pt-1 text-center">
-        {stage === 'reading' && `${pluralize('recipe', read, true)} so far. `}
+        {stage === 'reading' &&
+          read > 0 &&
+          `${pluralize('recipe', read, true)} so far. `}
         Keep Ladlebook open.
       </Text>
     </EmptyState>

@@ -21,7 +21,7 @@ export const siteRefused = failure(
 export const pageNotFound = failure(
   422,
   'page_not_found',
-  'The site has no page at this link',
+  'The site has nothing at this link',
 );
 export const imageTooLarge = failure(
   413,

@@ -40,8 +40,11 @@ export function pickLists(runs: Runs): PageRecipe {
       isSentence(line) ||
       !beginsWithAmount(line.text),
   );
+  // A menu of "recipes by ingredient" is named like a list of ingredients too.
+  const amounts = ingredients.filter(hasAmount).length;
+  const isList = amounts >= Math.max(2, ingredients.length / 4);
   return {
-    ingredients: shownOnce(entriesOf(ingredients)),
+    ingredients: isList ? shownOnce(entriesOf(ingredients)) : [],
     steps: withoutNumbers(shownOnce(entriesOf(steps))),
   };
 }

@@ -347,6 +347,24 @@ describe('without JSON-LD', () => {
       <h2>Comments</h2><p>I made this for my whole family and they all loved it.</p>`);
   });
 
+  test("a site's menus are no recipe", () => {
+    const byIngredient = items([
+      'Chicken',
+      'Leeks',
+      'Plums',
+      '5-ingredient dinners',
+    ]);
+    const byMethod = items([
+      'Bake something for the weekend.',
+      'Grill it all summer long.',
+    ]);
+    expect(
+      read(
+        `<ul class="by-ingredient">${byIngredient}</ul><ul class="by-method">${byMethod}</ul>`,
+      ),
+    ).toBeNull();
+  });
+
   test('ingredients without steps are no recipe', () => {
     expect(
       read(
