@@ -31,3 +31,13 @@ export function coalesced(task: () => Promise<void>) {
     return (running ??= Promise.resolve().then(runWhileWanted));
   };
 }
+
+/** Runs `task` when first asked, and again only if it failed. */
+export function once<Result>(task: () => Promise<Result>) {
+  let result: Promise<Result> | null = null;
+  return () =>
+    (result ??= task().catch((error: unknown) => {
+      result = null;
+      throw error;
+    }));
+}

@@ -1,4 +1,5 @@
 import type { Recipe } from '../../shared/schemas/recipe';
+import { once } from '../pacing';
 import type { WriteQueue } from '../queue/WriteQueue';
 import type { WriteToRecipe } from '../queue/writes';
 import {
@@ -11,7 +12,7 @@ import { applyToRecipe } from './applyToRecipe';
 
 /** The recipes as the cook sees them: the mirror's, with the queued writes made on top. */
 export class RecipeView {
-  private last?: { sources: unknown[]; list: Promise<ListedRecipe[]> };
+  private last?: { sources: unknown[]; list: () => Promise<ListedRecipe[]> };
 
   constructor(
     private readonly mirror: Mirror,
@@ -33,9 +34,9 @@ export class RecipeView {
     const mirrored = this.mirror.recipes.readSoFar();
     const sources = [mirrored, this.queue.entries.get()];
     if (!this.last?.sources.every((source, at) => source === sources[at])) {
-      this.last = { sources, list: this.listWithWrites(mirrored) };
+      this.last = { sources, list: once(() => this.listWithWrites(mirrored)) };
     }
-    return this.last.list;
+    return this.last.list();
   }
 
   private async listWithWrites(mirrored: ListedRecipe[]) {

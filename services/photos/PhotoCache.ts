@@ -17,6 +17,8 @@ const toDataUri = (blob: Blob) =>
 
 /** Gets photos ready to show. The cook's own are kept on disk; all others never touch it. */
 export class PhotoCache {
+  private tidiedFor?: { recipes: unknown; avatarUrl: string | null };
+
   constructor(
     private readonly files: PhotoFiles,
     private readonly api: ApiClient,
@@ -43,17 +45,24 @@ export class PhotoCache {
   }
 
   /** Removes the photos that nothing names, and fetches missing thumbnails. What fails waits for the next sync. */
-  readonly catchUp = coalesced(() =>
-    this.files
-      .removeAllBut(() => this.photosInUse())
-      .then(() => this.fetchThumbnails())
-      .catch(() => {}),
-  );
+  readonly catchUp = coalesced(() => this.tidy().catch(() => {}));
 
-  private async fetchThumbnails() {
+  private async tidy() {
     const { avatarUrl } = this.mirror.state.profile;
     const recipes = await this.mirror.recipes.all();
-    const wanted = [avatarUrl, ...recipes.map(recipe => recipe.photoUrl)];
+    const { tidiedFor } = this;
+    if (tidiedFor?.recipes === recipes && tidiedFor.avatarUrl === avatarUrl)
+      return;
+
+    await this.files.removeAllBut(() => this.photosInUse());
+    await this.fetchThumbnails([
+      avatarUrl,
+      ...recipes.map(recipe => recipe.photoUrl),
+    ]);
+    this.tidiedFor = { recipes, avatarUrl };
+  }
+
+  private async fetchThumbnails(wanted: (string | null)[]) {
     const missing = await this.files.withoutThumbnail(
       wanted.filter(photo => photo !== null),
     );

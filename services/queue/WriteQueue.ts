@@ -73,7 +73,12 @@ export class WriteQueue {
   }
 
   retry(entries: QueuedWrite[]) {
-    return this.commit(entries.map(entry => ({ ...entry, refusal: null })));
+    const positions = new Set(entries.map(entry => entry.position));
+    return this.commit(
+      this.refused()
+        .filter(entry => positions.has(entry.position))
+        .map(entry => ({ ...entry, refusal: null })),
+    );
   }
 
   async remove(entries: QueuedWrite[]) {

@@ -16,6 +16,17 @@ function matcherFor(needle: string, recipes: ListedRecipe[]): Matcher {
 const matches = (recipe: ListedRecipe, matcher: Matcher) =>
   matcher(recipe.titleWords) || matcher(recipe.ingredientWords);
 
+/** Null if some word isn't among the ingredients either. */
+function wordsNotInTitle(recipe: ListedRecipe, matchers: Matcher[]) {
+  let count = 0;
+  for (const matcher of matchers) {
+    if (matcher(recipe.titleWords)) continue;
+    if (!matcher(recipe.ingredientWords)) return null;
+    count += 1;
+  }
+  return count;
+}
+
 /**
  * The recipes that have every word of the query. The more of them in the
  * title, the earlier; equals keep their order. The words were folded when each
@@ -41,10 +52,9 @@ export function searchRecipes(
     (): ListedRecipe[] => [],
   );
   for (const recipe of recipes) {
-    const notInTitle = matchers.filter(matcher => !matcher(recipe.titleWords));
-    if (notInTitle.every(matcher => matcher(recipe.ingredientWords))) {
-      byWordsNotInTitle[notInTitle.length]?.push(recipe);
-    }
+    const distance = wordsNotInTitle(recipe, matchers);
+    if (distance !== null) byWordsNotInTitle[distance]?.push(recipe);
   }
-  return byWordsNotInTitle.flat();
+  // Many times quicker than `flat`.
+  return byWordsNotInTitle.reduce((all, next) => all.concat(next));
 }

@@ -1,5 +1,5 @@
 import type { Recipe, RecipeSummary } from '../../shared/schemas/recipe';
-import { inSlices } from '../pacing';
+import { inSlices, once } from '../pacing';
 import { newestFirst, toListed, type ListedRecipe } from './listedRecipe';
 import type { RecordChange, Records } from './Records';
 
@@ -22,7 +22,9 @@ export class RecipeMirror {
   private readonly byId = new Map<string, ListedRecipe>();
   private sorted: ListedRecipe[] | null = null;
   private unreadKeys: string[] = [];
-  private reading: Promise<void> | undefined;
+  private readonly readRest = once(() =>
+    inSlices(this.unreadKeys, READ_SLICE, keys => this.readSummaries(keys)),
+  );
 
   private constructor(private readonly records: Records) {}
 
@@ -79,12 +81,6 @@ export class RecipeMirror {
     ]);
     ids.forEach(id => this.byId.delete(id));
     this.sorted = null;
-  }
-
-  private readRest() {
-    return (this.reading ??= inSlices(this.unreadKeys, READ_SLICE, keys =>
-      this.readSummaries(keys),
-    ));
   }
 
   private async readSummaries(keys: string[]) {

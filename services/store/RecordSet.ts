@@ -1,8 +1,12 @@
+import { once } from '../pacing';
 import type { RecordChange, Records } from './Records';
 
 /** The few records of one kind: read once when first needed, then kept in memory. */
 export class RecordSet<Item extends { id: string }> {
-  private loading: Promise<Map<string, Item>> | undefined;
+  private readonly byId = once(async () => {
+    const items = await this.records.readAll<Item>(this.prefix);
+    return new Map(items.map(item => [item.id, item]));
+  });
 
   constructor(
     private readonly records: Records,
@@ -25,11 +29,5 @@ export class RecordSet<Item extends { id: string }> {
     ]);
     items.forEach(item => byId.set(item.id, item));
     removedIds.forEach(id => byId.delete(id));
-  }
-
-  private byId() {
-    return (this.loading ??= this.records
-      .readAll<Item>(this.prefix)
-      .then(items => new Map(items.map(item => [item.id, item]))));
   }
 }

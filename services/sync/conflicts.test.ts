@@ -129,6 +129,21 @@ describe('two phones change one recipe', () => {
     });
   });
 
+  story(
+    'a later hiding holds against a publishing that arrives after it',
+    async later => {
+      const { a, b, id } = await fixture.twoPhones({ visibility: 'public' });
+      await a.account.recipes.setVisibility(id, 'private');
+      await a.sync();
+      later();
+      await a.account.recipes.setVisibility(id, 'public');
+      later();
+      await b.account.recipes.setVisibility(id, 'private');
+      await syncInTurn(b, a);
+      expect(await a.recipe(id)).toMatchObject({ visibility: 'private' });
+    },
+  );
+
   story('hiding in the Editor holds even if that save loses', async later => {
     const { a, b, id } = await fixture.twoPhones({ visibility: 'public' });
     await a.edit(id, { title: 'Secret', visibility: 'private' });

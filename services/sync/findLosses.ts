@@ -1,9 +1,5 @@
-import {
-  draftSchema,
-  type Draft,
-  type Recipe,
-  type RecipeWrite,
-} from '../../shared/schemas/recipe';
+import { draftOf } from '../../shared/recipes/draftOf';
+import type { Draft, Recipe } from '../../shared/schemas/recipe';
 import type { SyncPage } from '../../shared/schemas/sync';
 import { profileChanges } from '../collection/profileChanges';
 import { inSlices } from '../pacing';
@@ -29,7 +25,7 @@ function versionRescues(held: Recipe, restored?: Recipe): Write[] {
     kind: 'saveRecipe',
     recipeId: held.id,
     save: {
-      ...draftSchema.parse(draft),
+      ...draftOf(draft),
       categoryIds: held.categoryIds,
       createdAt: held.createdAt,
       updatedAt: new Date(time).toISOString(),
