@@ -53,6 +53,8 @@ export const dishRequestSchema = z.object({
 
 export const ideaSchema = z.object({
   title: titleSchema,
+  /** What code holds to the diet, again whenever that changes. */
+  mainIngredients: z.array(z.string()).default([]),
   reason: requiredText('Reason', FRIDGE_LIMITS.note),
 });
 

@@ -150,6 +150,12 @@ describe('llama-server', () => {
     },
   );
 
+  test('is busy when it never finishes loading', async () => {
+    expect(await failureOf('llama-server', { loadingFor: Infinity })).toBe(
+      '503 model_busy',
+    );
+  });
+
   test('refuses a bad key, and the log names the setting', async () => {
     const settings = { apiKey: 'wrong' };
     expect(await failureOf('llama-server', {}, { settings })).toBe(

@@ -8,14 +8,15 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { ApiError } from '../../common/api-error';
 import { LanguageModel, type ModelRequest } from '../model/language-model';
 import { modelError, UnusableAnswer } from '../model/model-error';
+import { readChatReply } from './chat-reply';
 import { toChatRequest } from './chat-request';
-import { readChatStream } from './chat-stream';
 import type { ModelSettings } from './model-settings';
 import { Refusal } from './refusal';
 import { isBlind } from './vision';
 
 // Loading a model and reading a photo can take a CPU minutes before the first word.
 const PATIENCE = { silenceMs: 10 * 60_000, loadingPollMs: 1000 };
+const MOST_LOADING_POLLS = 100;
 
 /** Speaks the OpenAI-compatible chat protocol to Ollama, llama-server or vLLM. */
 export class ChatClient extends LanguageModel {
@@ -50,8 +51,7 @@ export class ChatClient extends LanguageModel {
     const timer = setTimeout(() => silence.abort(), this.patience.silenceMs);
     const signal = AbortSignal.any([cancelled, silence.signal]);
     try {
-      const body = await this.openOnceLoaded(request, signal);
-      for await (const piece of readChatStream(body)) {
+      for await (const piece of await this.openOnceLoaded(request, signal)) {
         timer.refresh();
         if (piece) yield piece;
       }
@@ -65,11 +65,12 @@ export class ChatClient extends LanguageModel {
 
   /** Ollama holds a request while it loads a model; llama-server refuses it. */
   private async openOnceLoaded(request: ModelRequest, signal: AbortSignal) {
-    for (;;) {
+    for (let polls = 0; ; polls += 1) {
       try {
         return await this.open(request, signal);
       } catch (error) {
-        if (!(error instanceof Refusal && error.stillLoading)) throw error;
+        const loading = error instanceof Refusal && error.stillLoading;
+        if (!loading || polls === MOST_LOADING_POLLS) throw error;
         await sleep(this.patience.loadingPollMs, null, { signal });
       }
     }
@@ -79,13 +80,17 @@ export class ChatClient extends LanguageModel {
     if (request.image && (await isBlind(this.http, this.settings, signal))) {
       throw modelError('model_cannot_see');
     }
-    const { status, data: body } = await this.http.post<Readable>(
+    const {
+      status,
+      headers,
+      data: body,
+    } = await this.http.post<Readable>(
       '/chat/completions',
       toChatRequest(request, this.settings.name),
       { responseType: 'stream', signal },
     );
     if (status !== 200) throw new Refusal(status, await text(body));
-    return body.setEncoding('utf8');
+    return readChatReply(body, String(headers['content-type']));
   }
 
   private explain(error: unknown): Error {

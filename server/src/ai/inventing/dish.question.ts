@@ -1,12 +1,9 @@
 import type { Diet } from '../../../../shared/diet/findForbidden';
+import { formatIngredient } from '../../../../shared/ingredients/formatIngredient';
 import type { DishRequest } from '../../../../shared/schemas/ai';
+import type { Draft } from '../../../../shared/schemas/recipe';
 import type { Question } from '../model/question';
-import {
-  dietFault,
-  type Invention,
-  inventionSchema,
-  RECIPE_RULES,
-} from './invention';
+import { dietFault, inventionFor, RECIPE_RULES } from './invention';
 
 const INSTRUCTIONS = `You are a practical home cook. Write a reliable recipe for the dish named in "dish".
 - Use what an ordinary supermarket sells. If there is a "budget", the amounts used should cost about that in all.
@@ -16,7 +13,7 @@ ${RECIPE_RULES}`;
 export const dishQuestion = (
   { title, servings, note, budget, currency }: DishRequest,
   diet: Diet,
-): Question<Invention> => ({
+): Question<Draft> => ({
   task: 'recipe',
   instructions: INSTRUCTIONS,
   data: {
@@ -26,8 +23,9 @@ export const dishQuestion = (
     note,
     budget: budget && currency ? `${budget} ${currency}` : null,
   },
-  schema: inventionSchema,
+  ...inventionFor('ai_menu'),
   answerTokens: 400,
   temperature: 0.4,
-  check: recipe => dietFault(recipe.ingredients, { ...diet, note }),
+  check: recipe =>
+    dietFault(recipe.ingredients.map(formatIngredient), { ...diet, note }),
 });

@@ -1,12 +1,9 @@
 import type { Diet } from '../../../../shared/diet/findForbidden';
+import { formatIngredient } from '../../../../shared/ingredients/formatIngredient';
 import type { FridgeRequest } from '../../../../shared/schemas/ai';
+import type { Draft } from '../../../../shared/schemas/recipe';
 import type { Question } from '../model/question';
-import {
-  dietFault,
-  type Invention,
-  inventionSchema,
-  RECIPE_RULES,
-} from './invention';
+import { dietFault, inventionFor, RECIPE_RULES } from './invention';
 import { isSameDish } from './same-dish';
 
 const INSTRUCTIONS = `You are a practical home cook. Write one good recipe from what is left in "fridge".
@@ -19,7 +16,7 @@ ${RECIPE_RULES}`;
 export const fridgeQuestion = (
   { ingredients, servings, note, seenTitles }: FridgeRequest,
   diet: Diet,
-): Question<Invention> => ({
+): Question<Draft> => ({
   task: 'fridge',
   instructions: INSTRUCTIONS,
   data: {
@@ -29,12 +26,12 @@ export const fridgeQuestion = (
     note,
     alreadyOffered: seenTitles,
   },
-  schema: inventionSchema,
+  ...inventionFor('ai_fridge'),
   answerTokens: 400,
   // The first dish should be the obvious one, and later ones less so.
   temperature: seenTitles.length > 0 ? 0.9 : 0.6,
   check: recipe =>
     seenTitles.some(seen => isSameDish(seen, recipe.title))
       ? `The cook has already seen this dish: ${recipe.title}`
-      : dietFault(recipe.ingredients, { ...diet, note }),
+      : dietFault(recipe.ingredients.map(formatIngredient), { ...diet, note }),
 });

@@ -178,7 +178,7 @@ describe('POST /ai/suggest', () => {
   test('needs neither a body nor any recipes', async () => {
     model.script({ answer: { ideas: [idea('Dal', 'lentils')] } });
     const { body } = await cook.post('/ai/suggest').expect(200);
-    expect(body.items).toEqual([{ title: 'Dal', reason: 'Easy.' }]);
+    expect(body.items).toEqual([idea('Dal', 'lentils')]);
   });
 
   test('draws on the favorites and categories that the cook may read', async () => {

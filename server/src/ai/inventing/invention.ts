@@ -3,18 +3,23 @@ import {
   type Diet,
   findForbidden,
 } from '../../../../shared/diet/findForbidden';
-import { draftSchema } from '../../../../shared/schemas/recipe';
+import {
+  draftSchema,
+  type SourceType,
+} from '../../../../shared/schemas/recipe';
+import { recipeAnswerSchema, toDraft } from '../model/recipe-answer';
 
-const lines = z.array(z.string().trim().min(1)).min(1).max(60);
+const { title, servings } = draftSchema.shape;
+const lines = z.array(z.string().min(1)).min(1);
 const minutes = z.int().min(0).max(9999).nullable().default(null);
 
 /**
  * A recipe of the model's own. It writes in this order, so it has restated the
  * servings before the amounts, and knows the steps before it times them.
  */
-export const inventionSchema = z.object({
-  title: draftSchema.shape.title,
-  servings: draftSchema.shape.servings,
+const inventionSchema = z.object({
+  title,
+  servings,
   ingredients: lines.describe('each as "amount unit food, preparation"'),
   steps: lines.describe('in order, without numbers'),
   prepMin: minutes,
@@ -23,6 +28,17 @@ export const inventionSchema = z.object({
 });
 
 export type Invention = z.infer<typeof inventionSchema>;
+
+export const inventionFor = (source: SourceType) => ({
+  askFor: inventionSchema,
+  schema: recipeAnswerSchema
+    .extend({ title, servings })
+    .transform(answer => toDraft(answer, source))
+    .refine(
+      ({ ingredients, steps }) => ingredients.length > 0 && steps.length > 0,
+      'It needs ingredients and steps',
+    ),
+});
 
 export const DIET_RULE =
   '- Keep strictly to "diet", and use nothing from "avoidFoods", not even inside a stock or a sauce.';

@@ -1,20 +1,18 @@
 import { Injectable } from '@nestjs/common';
 import { findForbidden } from '../../../../shared/diet/findForbidden';
 import { scaleRecipe } from '../../../../shared/recipes/scaleRecipe';
-import { tidyRecipe } from '../../../../shared/recipes/tidyRecipe';
 import type {
   DishRequest,
   FridgeRequest,
   Idea,
   SuggestRequest,
 } from '../../../../shared/schemas/ai';
-import type { Draft, SourceType } from '../../../../shared/schemas/recipe';
+import type { Draft } from '../../../../shared/schemas/recipe';
 import { ApiError } from '../../common/api-error';
 import { type ModelCall, ModelService } from '../model/model.service';
 import { takeWithin } from '../model/tokens';
 import { dishQuestion } from './dish.question';
 import { fridgeQuestion } from './fridge.question';
-import type { Invention } from './invention';
 import { suggestQuestion, type Tastes, usableIdeas } from './suggest.question';
 import { TastesService } from './tastes.service';
 
@@ -40,14 +38,14 @@ export class Inventor {
     }
     const question = fridgeQuestion({ ...request, ingredients }, diet);
     const recipe = await this.model.ask(question, call);
-    return toDraft(recipe, request.servings, 'ai_fridge');
+    // The model may have written for other servings than it was asked to.
+    return scaleRecipe(recipe, request.servings);
   }
 
   async recipeFor(request: DishRequest, call: ModelCall): Promise<Draft> {
     const diet = await this.tastes.dietOf(call.userId);
     const recipe = await this.model.ask(dishQuestion(request, diet), call);
-    const { title, servings } = request;
-    return toDraft({ ...recipe, title }, servings, 'ai_menu');
+    return scaleRecipe({ ...recipe, title: request.title }, request.servings);
   }
 
   async suggest(
@@ -71,13 +69,3 @@ const fitTastes = (tastes: Tastes, tokens: number): Tastes => ({
   categories: takeWithin(tastes.categories, tokens / 4),
   otherRecipes: takeWithin(tastes.otherRecipes, tokens / 4),
 });
-
-/** If the model wrote for other servings than it was asked to, code scales its amounts. */
-function toDraft(
-  { prepMin, cookMin, ...recipe }: Invention,
-  servings: number,
-  sourceType: SourceType,
-): Draft {
-  const times = { prepTime: prepMin, cookTime: cookMin };
-  return scaleRecipe(tidyRecipe({ ...recipe, ...times, sourceType }), servings);
-}

@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import {
-  type Diet,
-  findForbidden,
-} from '../../../../shared/diet/findForbidden';
+import type { Diet } from '../../../../shared/diet/findForbidden';
+import { ideaSuits } from '../../../../shared/diet/suitsDiet';
 import { type Idea, ideaSchema } from '../../../../shared/schemas/ai';
 import type { Question } from '../model/question';
 import { DIET_RULE } from './invention';
@@ -30,20 +28,13 @@ export interface SuggestionBasis {
   seenTitles: string[];
 }
 
-const suggestionsSchema = z.object({
-  ideas: z
-    .array(
-      z.object({
-        title: ideaSchema.shape.title,
-        // Only so that code can hold the idea to the diet.
-        mainIngredients: z.array(z.string()).max(5).default([]),
-        reason: ideaSchema.shape.reason.describe(
-          'to the cook, at most 15 words: which favorite or category led to it',
-        ),
-      }),
-    )
-    .min(1)
-    .max(IDEAS),
+const suggestionsSchema = z.object({ ideas: z.array(ideaSchema).min(1) });
+
+const briefIdeaSchema = ideaSchema.extend({
+  mainIngredients: z.array(z.string()).max(5),
+  reason: ideaSchema.shape.reason.describe(
+    'to the cook, at most 15 words: which favorite or category led to it',
+  ),
 });
 
 export type Suggestions = z.infer<typeof suggestionsSchema>;
@@ -54,6 +45,7 @@ export const suggestQuestion = (
   task: 'suggest',
   instructions: INSTRUCTIONS,
   data: { ...basis.tastes, ...basis.diet, alreadyOffered: basis.seenTitles },
+  askFor: z.object({ ideas: z.array(briefIdeaSchema).min(1).max(IDEAS) }),
   schema: suggestionsSchema,
   answerTokens: 280,
   temperature: 0.9,
@@ -70,11 +62,10 @@ export function usableIdeas(
 ): Idea[] {
   const known = [...tastes.favorites, ...tastes.otherRecipes, ...seenTitles];
   const usable: Idea[] = [];
-  for (const { title, mainIngredients, reason } of ideas) {
-    if (known.some(other => isSameDish(other, title))) continue;
-    if (findForbidden([title, ...mainIngredients], diet)) continue;
-    known.push(title);
-    usable.push({ title, reason });
+  for (const idea of ideas.filter(idea => ideaSuits(idea, diet))) {
+    if (known.some(other => isSameDish(other, idea.title))) continue;
+    known.push(idea.title);
+    usable.push(idea);
   }
-  return usable;
+  return usable.slice(0, IDEAS);
 }

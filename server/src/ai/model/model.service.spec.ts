@@ -23,6 +23,8 @@ describe('an answer', () => {
     '```json\n{"title":"Leek soup"}\n```',
     'Here you are:\n```\n{"title":"Leek soup"}\n```\nEnjoy!',
     '<think>\nSoup {or} stew?\n</think>\n{"title":"Leek soup"}',
+    'Soup {or} stew?\n</think>\n{"title":"Leek soup"}',
+    'Here you are: {"title":"Leek soup"} Enjoy!',
   ])('is unwrapped without using the retry: %j', async text => {
     model.script({ text });
     expect(await ask().answer).toEqual(SOUP);

@@ -1,8 +1,8 @@
 import { UnusableAnswer } from './model-error';
 import type { Question } from './question';
 
-const THINKING = /^<think>[^]*?<\/think>/;
-const CODE_FENCE = /^[^{]*?```(?:json)?([^]*)```/i;
+// A chat template may have opened the thinking itself, so only its end is sure to show.
+const THINKING = /^(?!\{)[^]*?<\/think>/;
 
 /** The answer in a model's text. Throws `UnusableAnswer` with the fault. */
 export function parseAnswer<Answer>(
@@ -20,10 +20,10 @@ export function parseAnswer<Answer>(
   return parsed.data;
 }
 
-/** A server that ignores the schema lets the model think aloud and write Markdown. */
+/** A server that ignores the schema lets the model think aloud, chat and write Markdown. */
 function unwrap(text: string): string {
   const spoken = text.trim().replace(THINKING, '');
-  return CODE_FENCE.exec(spoken)?.[1] ?? spoken;
+  return spoken.slice(spoken.indexOf('{'), spoken.lastIndexOf('}') + 1);
 }
 
 function parseJson(text: string): unknown {

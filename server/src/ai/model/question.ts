@@ -8,8 +8,10 @@ export interface Question<Answer> {
   instructions: string;
   data: ModelRequest['data'];
   image?: ModelRequest['image'];
-  /** Its shape and descriptions are added to the instructions. */
+  /** Validates the answer. */
   schema: z.ZodType<Answer>;
+  /** The shape that the model is shown and held to, if narrower than `schema`. */
+  askFor?: z.ZodType;
   /** The length of a usual answer. Twice this is kept free in the context. */
   answerTokens: number;
   temperature: number;
@@ -31,7 +33,7 @@ export function toPrompt<Answer>(
   refusedBecause?: string,
 ): Omit<ModelRequest, 'maxTokens'> {
   const { task, data, image, temperature } = question;
-  const schema = toAnswerSchema(question.schema);
+  const schema = toAnswerSchema(question.askFor ?? question.schema);
   const instructions = [
     question.instructions,
     DATA_RULE,

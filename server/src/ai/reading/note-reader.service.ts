@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { tidyRecipe } from '../../../../shared/recipes/tidyRecipe';
 import { UNREADABLE_NOTE } from '../../../../shared/schemas/ai';
 import type { CapturedDraft } from '../../../../shared/schemas/recipe';
 import { ApiError } from '../../common/api-error';
@@ -8,8 +7,6 @@ import { MediaService } from '../../media/media.service';
 import { type ModelCall, ModelService } from '../model/model.service';
 import { fitPicture } from './fit-picture';
 import { scanQuestion } from './scan.question';
-
-const unreadable = () => new ApiError(422, 'note_unreadable', UNREADABLE_NOTE);
 
 @Injectable()
 export class NoteReader {
@@ -21,15 +18,10 @@ export class NoteReader {
   async read(mediaId: string, call: ModelCall): Promise<CapturedDraft> {
     const photo = await this.media.read(call.userId, mediaId);
     const image = await fitPicture(photo, this.model.roomLeft(scanQuestion()));
-    const reading = await this.model.ask(scanQuestion(image), call);
-    if ('none' in reading) throw unreadable();
-
-    const draft = tidyRecipe({
-      ...reading,
-      sourceType: 'scan',
-      sourceImageUrl: mediaUrl(mediaId),
-    });
-    if (!draft.ingredients.length && !draft.steps.length) throw unreadable();
-    return draft;
+    const draft = await this.model.ask(scanQuestion(image), call);
+    if (!draft?.ingredients.length && !draft?.steps.length) {
+      throw new ApiError(422, 'note_unreadable', UNREADABLE_NOTE);
+    }
+    return { ...draft, sourceImageUrl: mediaUrl(mediaId) };
   }
 }

@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { tidyRecipe } from '../../../../shared/recipes/tidyRecipe';
 import type { CapturedDraft } from '../../../../shared/schemas/recipe';
 import { type ModelCall, ModelService } from '../model/model.service';
 import { pageQuestion } from './page.question';
@@ -19,10 +18,7 @@ export class PageReader {
   ): Promise<CapturedDraft | null> {
     const room = this.model.roomLeft(pageQuestion([]));
     const page = recipeWindow(text, Math.min(room, MOST_PAGE_TOKENS));
-    const reading = await this.model.ask(pageQuestion(page), call);
-    if ('none' in reading) return null;
-
-    const draft = tidyRecipe({ ...reading, sourceType: 'link' });
-    return draft.ingredients.length && draft.steps.length ? draft : null;
+    const draft = await this.model.ask(pageQuestion(page), call);
+    return draft?.ingredients.length && draft.steps.length ? draft : null;
   }
 }

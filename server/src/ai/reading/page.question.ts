@@ -1,6 +1,7 @@
+import type { Draft } from '../../../../shared/schemas/recipe';
 import { foldText } from '../../../../shared/search/foldText';
 import type { Question } from '../model/question';
-import { type Reading, readingSchema, type Transcript } from './transcript';
+import { type Transcript, transcriptOf } from './transcript';
 
 const INSTRUCTIONS = `You copy the recipe out of the text of a web page, given line by line in "page".
 - Copy every ingredient and every step word for word, in the page's language. Never translate, shorten or add.
@@ -10,23 +11,27 @@ const INSTRUCTIONS = `You copy the recipe out of the text of a web page, given l
 
 const LEAST_COPIED_SHARE = 0.8;
 
-export const pageQuestion = (page: string[]): Question<Reading> => ({
+export const pageQuestion = (page: string[]): Question<Transcript> => ({
   task: 'page',
   instructions: INSTRUCTIONS,
   data: { page },
-  schema: readingSchema,
+  ...transcriptOf('link'),
   answerTokens: 550,
   temperature: 0,
-  check: reading =>
-    'none' in reading || isCopiedFrom(page, reading)
+  check: draft =>
+    !draft || isCopiedFrom(page, draft)
       ? undefined
       : 'Its words are not on the page. Copy them exactly, or answer {"none":true}.',
 });
 
 /** False for a recipe that the model made up, or translated. */
-function isCopiedFrom(page: string[], { ingredients, steps }: Transcript) {
+function isCopiedFrom(page: string[], { ingredients, steps }: Draft) {
   const source = foldText(page.join('\n'));
-  return [ingredients, steps].every(lines => {
+  const lists = [
+    ingredients.map(({ name }) => name),
+    steps.map(({ text }) => text),
+  ];
+  return lists.every(lines => {
     const words = foldText(lines.join('\n')).match(/\p{L}{2,}/gu) ?? [];
     const copied = words.filter(word => source.includes(word));
     return copied.length >= LEAST_COPIED_SHARE * words.length;

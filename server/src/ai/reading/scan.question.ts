@@ -1,5 +1,5 @@
 import type { Question } from '../model/question';
-import { type Reading, readingSchema } from './transcript';
+import { type Transcript, transcriptOf } from './transcript';
 
 const INSTRUCTIONS = `You transcribe a photo of a handwritten or printed recipe.
 - Copy the words exactly, in the language they are written in. Never translate, reword or complete them.
@@ -9,12 +9,12 @@ const INSTRUCTIONS = `You transcribe a photo of a handwritten or printed recipe.
 - Add nothing: if the note has no steps or no ingredient list, leave that list empty.
 - If the photo shows no written recipe (a dish, a person, other text) or is too blurred to read, answer {"none":true}.`;
 
-export const scanQuestion = (image?: Buffer): Question<Reading> => ({
+export const scanQuestion = (image?: Buffer): Question<Transcript> => ({
   task: 'scan',
   instructions: INSTRUCTIONS,
   data: { source: 'the photo' },
   image,
-  schema: readingSchema,
+  ...transcriptOf('scan'),
   answerTokens: 500,
   temperature: 0,
 });

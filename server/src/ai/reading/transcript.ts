@@ -1,4 +1,9 @@
 import { z } from 'zod';
+import type {
+  CapturedDraft,
+  SourceType,
+} from '../../../../shared/schemas/recipe';
+import { recipeAnswerSchema, toDraft } from '../model/recipe-answer';
 
 const asWritten = (what: string) =>
   z.string().nullable().default(null).describe(what);
@@ -21,10 +26,14 @@ const transcriptSchema = z.object({
   tips: asWritten('other remarks that belong to the recipe'),
 });
 
-export const readingSchema = z.union([
-  transcriptSchema,
-  z.object({ none: z.literal(true) }),
-]);
+const noneSchema = z.object({ none: z.literal(true) });
 
-export type Transcript = z.infer<typeof transcriptSchema>;
-export type Reading = z.infer<typeof readingSchema>;
+/** Null where the model saw no recipe. */
+export type Transcript = CapturedDraft | null;
+
+export const transcriptOf = (source: SourceType) => ({
+  askFor: transcriptSchema.or(noneSchema),
+  schema: z
+    .union([noneSchema, recipeAnswerSchema])
+    .transform(answer => ('none' in answer ? null : toDraft(answer, source))),
+});

@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { tidyRecipe } from '../../../../shared/recipes/tidyRecipe';
+import {
+  type CapturedDraft,
+  draftSchema,
+  ingredientSchema,
+  RECIPE_LIMITS,
+  type SourceType,
+  stepSchema,
+} from '../../../../shared/schemas/recipe';
+
+const { servings, yieldText, prepMin, cookMin } = draftSchema.shape;
+const text = z.string();
+
+// Strict, because an amount under an unknown key would be lost silently.
+const ingredient = ingredientSchema.extend({ name: text.min(1) }).strict();
+const step = stepSchema.extend({ text });
+
+/**
+ * A recipe as a model may answer: in the Draft's fields, or with the plain
+ * lines and words that we ask for in their place. Text has no limits here,
+ * since `toDraft` moves what overflows.
+ */
+export const recipeAnswerSchema = z.object({
+  title: text.nullish(),
+  servings: servings.or(text).nullish(),
+  yieldText,
+  prepMin,
+  cookMin,
+  prepTime: text.nullish(),
+  cookTime: text.nullish(),
+  ingredients: z.array(text.or(ingredient)).max(RECIPE_LIMITS.ingredients),
+  steps: z.array(text.or(step)).max(RECIPE_LIMITS.steps),
+  tips: text.nullish(),
+});
+
+export const toDraft = (
+  answer: z.infer<typeof recipeAnswerSchema>,
+  sourceType: SourceType,
+): CapturedDraft =>
+  tidyRecipe({
+    ...answer,
+    prepTime: answer.prepMin ?? answer.prepTime,
+    cookTime: answer.cookMin ?? answer.cookTime,
+    sourceType,
+  });
