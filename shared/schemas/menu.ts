@@ -74,7 +74,7 @@ export const shoppingItemSchema = z.object({
 /** What the cook did to one line. The list is built from the meals and these. */
 export const shoppingEditSchema = shoppingItemSchema.extend({
   removed: z.boolean(),
-  /** What the meals needed when the line was ticked. The tick lapses if they come to need more. */
+  /** What the meals needed when the line was ticked or removed, which lapses if they come to need more. */
   covers: z
     .array(
       z.object({

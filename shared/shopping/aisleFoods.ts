@@ -4,10 +4,9 @@
  */
 
 /** Sold fresh among the vegetables, and dried among the spices. */
-export const HERBS = `basil, chervil, chile, chili, chilli, chive, cilantro,
+export const HERBS = `basil, chervil, chili, chive,
   coriander, dill, galangal, garlic, ginger, herb, lemongrass, lovage, mint,
-  parsley, rosemary, sage, shiso, sorrel, tarragon, thyme, fennel, red pepper,
-  chile pepper, chili pepper`;
+  parsley, rosemary, sage, shiso, sorrel, tarragon, thyme, fennel, red pepper`;
 
 /** Sold dried, unless the recipe says fresh. */
 export const DRIED_HERBS = `bay, marjoram, oregano, savory, turmeric`;
@@ -26,7 +25,7 @@ export const FOODS_BY_AISLE = {
     nectarine, okra, onion, orange, papaya, parsnip, peach, pear, persimmon,
     pineapple, plantain, plum, poblano, pomegranate, pomegranate seed, potato,
     pumpkin, quince, radicchio, radish, ramp, rhubarb, rocket, romaine,
-    rutabaga, salad, samphire, satsuma, scallion, scotch bonnet, serrano,
+    rutabaga, salad, spring green, samphire, satsuma, scallion, scotch bonnet, serrano,
     shallot, shiitake, snap pea, snow pea, shoot, spinach, sprout, squash,
     swede, tangerine, tomatillo, tomato, turnip, vegetable, yam, zucchini,
     bell pepper, green pepper, yellow pepper, orange pepper, sweet pepper,
@@ -81,7 +80,7 @@ export const FOODS_BY_AISLE = {
     tamari, tamarind, tapenade, vinaigrette, vinegar, wasabi, worcestershire`,
 
   spices: `${DRIED_HERBS}, allspice, allspice berry, anise, asafoetida, caraway,
-    cardamom, cayenne, chile flake, chili flake, chilli flake, pepper flake,
+    cardamom, cayenne, chili flake, pepper flake,
     crushed red pepper, cinnamon, cumin, curry, fenugreek, de provence,
     juniper berry, mace, masala, dry mustard, ground mustard, nutmeg, paprika,
     pepper, peppercorn, pimenton, powder, ras el hanout, saffron, salt,
@@ -109,9 +108,10 @@ export const FOODS_BY_AISLE = {
     triple sec, vermouth, vodka, whiskey, whisky, wine`,
 };
 
-/** Everyday foods in German, French, Spanish and Italian, a line each. */
+/** Everyday foods in German, French, Spanish and Italian, in that order. */
 export const TRANSLATED_FOODS: typeof FOODS_BY_AISLE = {
   produce: `apfel, gurke, karotte, kartoffel, knoblauch, kohl, lauch, mohre, petersilie, pilz, salat, spinat, tomate, zitrone, zwiebel,
+    knoblauchzehe, paprikaschote, rote paprika, gelbe paprika, grune paprika,
     ail, carotte, champignon, citron, echalote, epinard, oignon, persil, poireau, poivron, pomme,
     ajo, calabacin, cebolla, limon, manzana, patata, perejil, zanahoria,
     aglio, basilico, carota, carote, cipolla, cipolle, limone, patate, pomodori, prezzemolo, sedano`,

@@ -1,3 +1,4 @@
+import { foldText } from '../search/foldText';
 import { list } from '../text/patterns';
 import {
   DRIED_HERBS,
@@ -5,7 +6,7 @@ import {
   HERBS,
   TRANSLATED_FOODS,
 } from './aisleFoods';
-import { foodKey } from './foodName';
+import { foodKey } from './foodKey';
 
 /** In the order of a walk through the shop. */
 export const AISLE_TITLES = {
@@ -62,20 +63,25 @@ function* kindsOf(words: string[]) {
   }
 }
 
+function knownKind(words: string[], known: Map<string, Aisle>) {
+  for (const kind of kindsOf(words)) if (known.has(kind)) return kind;
+  return '';
+}
+
 /** Where a shop keeps the food with this `foodKey`. */
-export function aisleOf(key: string, tinned = false): Aisle {
+export function aisleOf(key: string): Aisle {
   const { aisles, herbs } = (lexicon ??= readLexicon());
   // Tuna in oil is tuna.
-  const words = key.replace(/(?<!bone) (?:in|with|for) .*/, '').split(' ');
+  const words = foldText(key)
+    .replace(/(?<!bone) (?:in|with|for) .*/, '')
+    .split(' ');
   const says = (...signs: string[]) => signs.some(sign => words.includes(sign));
-  const food = [...kindsOf(words)].find(kind => aisles.has(kind)) ?? '';
+  const food = knownKind(words, aisles);
   const usual = aisles.get(food) ?? 'other';
   const perishable = ['produce', 'meat', 'frozen', 'other'].includes(usual);
 
   if (says('frozen')) return 'frozen';
-  if (perishable && (tinned || says('canned', 'tinned', 'jarred', 'pickled'))) {
-    return 'tins';
-  }
+  if (perishable && says('canned', 'jarred', 'pickled')) return 'tins';
   if (herbs.has(food) && says('dried', 'ground', 'powdered')) return 'spices';
   if (herbs.has(food) && says('fresh')) return 'produce';
   if ((usual === 'produce' || /bean|chickpea/.test(food)) && says('dried'))

@@ -1,7 +1,7 @@
 import { measureIn, unpackNote } from '../ingredients/qualifiers';
 import { findUnit, isMeasured } from '../ingredients/units';
 import type { Ingredient } from '../schemas/recipe';
-import { foodKey } from './foodName';
+import { foodKey } from './foodKey';
 
 export interface Amount {
   /** Amounts add up only within one measure: mass, volume, cloves, 400 g tins. */
@@ -36,7 +36,10 @@ function toAmount(
 }
 
 /** How much a line asks for: the top of a range, and any "plus 2 tbsp". */
-export function amountsOf(ingredient: Ingredient): Amount[] {
+export function amountsOf(
+  ingredient: Ingredient,
+  pieceSize: string | null,
+): Amount[] {
   const { unit, note } = ingredient;
   const quantity = ingredient.quantityMax ?? ingredient.quantity;
   if (quantity === null) return [];
@@ -49,5 +52,5 @@ export function amountsOf(ingredient: Ingredient): Amount[] {
     .map(more =>
       toAmount(more.quantityMax ?? more.quantity, more.writtenUnit ?? unit),
     );
-  return [toAmount(quantity, unit, size), ...additions];
+  return [toAmount(quantity, unit, size ?? pieceSize), ...additions];
 }

@@ -4,7 +4,7 @@ import { RECIPE_LIMITS } from '../schemas/recipe';
 import { foldText } from '../search/foldText';
 import { joinPresent } from '../text/cleanText';
 import { AISLE_TITLES, aisleOf, AISLES, type Aisle } from './aisles';
-import { foodKey } from './foodName';
+import { foodKey } from './foodKey';
 import type { Need } from './needs';
 import { amountBought, formatTotal, withoutDust } from './totals';
 
@@ -27,12 +27,15 @@ const isCovered = ({ totals }: Need, { covers }: ShoppingEdit) =>
     ),
   );
 
+/** A cook who takes salt or oil off the list has a cupboard's worth of it. */
+const CUPBOARD: Aisle[] = ['spices', 'sauces'];
+
 function neededLine(need: Need, edit: ShoppingEdit | undefined): ShoppingLine {
-  const { id, name, aisle, meals, totals } = need;
+  const { id, name, aisle, meals, totals, andMore } = need;
   const single = totals.find(
     ({ quantity }) => totals.length === 1 && quantity <= RECIPE_LIMITS.quantity,
   );
-  const needsMore = !!edit?.checked && !isCovered(need, edit);
+  const covered = !!edit && isCovered(need, edit);
   return {
     id,
     name,
@@ -40,15 +43,18 @@ function neededLine(need: Need, edit: ShoppingEdit | undefined): ShoppingLine {
     meals,
     quantity: single?.quantity ?? null,
     unit: single?.unit ?? null,
-    amount: totals.map(formatTotal).join(' + '),
+    amount: joinPresent(
+      [...totals.map(formatTotal), andMore ? 'extra' : ''],
+      ' + ',
+    ),
     covers: totals.map(total => ({
       measure: total.measure,
       amount: amountBought(total),
     })),
     own: false,
-    checked: !!edit?.checked && !needsMore,
-    needsMore,
-    removed: edit?.removed ?? false,
+    checked: !!edit?.checked && covered,
+    needsMore: !!edit?.checked && !covered,
+    removed: !!edit?.removed && (covered || CUPBOARD.includes(aisle)),
     stamp: edit?.stamp ?? 0,
   };
 }

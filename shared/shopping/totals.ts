@@ -36,12 +36,18 @@ export const withoutDust = (value: number) => Number(value.toPrecision(10));
 const upTo = (step: number, value: number) =>
   Math.ceil(withoutDust(value / step)) * step;
 
+/** Whole grams stay as written. What scaling or converting has made uneven gets a round figure. */
+function metricStep(amount: number) {
+  if (amount < 1) return 0.1;
+  if (amount < 50 || Number.isInteger(withoutDust(amount))) return 1;
+  return amount < 1000 ? 5 : 50;
+}
+
 function roundUp(amount: number, written: string | null): number {
   const unit = findUnit(written);
   if (!unit || !isMeasured(unit)) return upTo(1, amount);
   if (unit.system === 'metric') {
-    const isWhole = Number.isInteger(withoutDust(amount));
-    return upTo(isWhole || amount < 50 ? 1 : 5, amount) / unit.factor;
+    return withoutDust(upTo(metricStep(amount), amount) / unit.factor);
   }
   const exact = withoutDust(amount / unit.factor);
   const steps = COOKS_FRACTIONS.map(fraction => Math.floor(exact) + fraction);

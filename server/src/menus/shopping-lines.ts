@@ -7,7 +7,7 @@ import {
   type ShoppingEdit,
 } from '../../../shared/schemas/menu';
 import { editLine, newLine } from '../../../shared/shopping/edits';
-import { foodKey } from '../../../shared/shopping/foodName';
+import { foodKey } from '../../../shared/shopping/foodKey';
 import { needsOf } from '../../../shared/shopping/needs';
 import { shoppingList } from '../../../shared/shopping/shoppingList';
 import { ApiError } from '../common/api-error';

@@ -1,6 +1,3 @@
-import pluralize from 'pluralize';
-import { inflectFood } from '../ingredients/inflectFood';
-import { foldText } from '../search/foldText';
 import { trimSeparators } from '../text/cleanText';
 import { anyOf, everywhere, list, pattern } from '../text/patterns';
 
@@ -29,7 +26,7 @@ const SOLD_THAT_WAY = [
   'mashed potato',
   'cold (?:cut|brew|smoked|pressed)',
   'medium (?:curry|grain|dry|firm)',
-  'fresh (?:bay|coconut|lasagne|marjoram|noodle|oregano|pasta|pea(?!ch|r)|sardine|tuna|turmeric|yeast)',
+  'fresh (?:bay|cheese|coconut|lasagne|marjoram|noodle|oregano|pasta|pea(?!ch|r)|sardine|tuna|turmeric|yeast)',
 ].join('|');
 
 const IDLE_WORD = `(?!${SOLD_THAT_WAY})${anyOf(IDLE_WORDS)}(?=$|[ ,])`;
@@ -39,42 +36,13 @@ const IDLE_PHRASE = everywhere(
   pattern`(?<=^| )(?<! (?:and|or) )${IDLE_WORD}(?:,? (?:and |or |to )?${IDLE_WORD})*(?!,? (?:and|or) ),?`,
 );
 
-/** Longer ways to name a food; the group is the short way. */
-const LONG_NAMES = [
-  /^(basil|cilantro|coriander|mint|parsley|rosemary|sage|spinach|thyme) leaf$/,
-  /^(cheddar|feta|gruyere|mascarpone|mozzarella|parmesan|ricotta) cheese$/,
-  /^(fennel|ginger) (?:bulb|root)$/,
-  /^ground ((?:black |white )?pepper)$/,
-];
-
-const TAP_WATER = new RegExp(
-  `^(?:(?:${[
-    'boiled|boiling|cold|cool|cooking|filtered|hot|ice|iced|just|of|pasta|plain',
-    'reserved|salted|simmering|tap|tepid|extra|more|additional',
-    'heisse|kalte|kochende|lauwarme|warme',
-  ].join(
-    '|',
-  )}) )*(?:water|(?:leitungs|nudel)?wasser|eau|agua|acqua|вод[аы]|水)` +
-    '(?: (?:bouillante|chaude|froide|tiede|caliente|fria|tibia|morna|quente|calda|fredda|tiepida))?$',
-);
+/** "Zwiebel(n)", "egg(s)". */
+const OPTIONAL_PLURAL = /(?<=\S)\((?:e?[nrs]|e|x)\)/g;
 
 /** The name as it goes on the list: "finely chopped fresh parsley" is parsley. */
 export function shoppingName(name: string): string {
-  const bare = name.replace(IDLE_PHRASE, '').replace(/\s+/g, ' ');
-  return trimSeparators(bare) || name;
+  // In "1 large or 2 small onions", the sizes are what the numbers count.
+  if (/ or \d/.test(name)) return name;
+  const bare = name.replace(OPTIONAL_PLURAL, '').replace(IDLE_PHRASE, '');
+  return trimSeparators(bare.replace(/\s+/g, ' ')) || name;
 }
-
-function singular(word: string) {
-  if (/^chil+(?:i|e|ie)s?$/.test(word)) return 'chili';
-  return word.endsWith('s') ? pluralize.singular(word) : word;
-}
-
-/** The same for every way of writing one name: case, accents, hyphens and plurals. */
-export function foodKey(name: string): string {
-  const folded = foldText(inflectFood(name, 1)).replace(/['’]/g, '');
-  const words = folded.match(/[\p{L}\p{M}\p{N}]+/gu) ?? [folded];
-  const key = words.map(singular).join(' ');
-  return LONG_NAMES.reduce((short, long) => short.replace(long, '$1'), key);
-}
-
-export const isTapWater = (key: string) => TAP_WATER.test(key);
