@@ -37,6 +37,8 @@ const LADDERS: Record<
   },
 };
 
+const ADDS_UP = /^,? ?(?:(?:\+|plus|and) ?)?$/;
+
 /** The nearest mark on a US measure, if one is within 6%. */
 function roundToMark(value: number, unit: string) {
   const marks = (unit === 'cup' ? [1, 2, 4, 3] : [1, 2, 4]).map(
@@ -89,66 +91,75 @@ export function convertWords(text: string, system: MeasuringSystem) {
   });
 }
 
-/** The first weight or volume of that system in "2 sticks/226 g". */
+/** The weight or volume of that system in "2 sticks/226 g", in its parts: "1 lb", "2 oz". */
 function measureOfSystem({ role, text }: Qualifier, system: MeasuringSystem) {
-  // "About 3 cups chopped" or "150 g cooked" measures something else.
   const measures = role === 'secondMeasure' ? findMeasures(text) : [];
+  // "About 3 cups chopped" or "150 g cooked" measures something else.
   const isPlain = measures.some(({ end }) => end === text.length);
-  return isPlain
-    ? measures.find(({ unit }) => isOfSystem(unit, system))
-    : undefined;
+  const at = measures.findIndex(({ unit }) => isOfSystem(unit, system));
+  const [main, next] = [measures[at], measures[at + 1]];
+  if (!main || !isPlain) return null;
+
+  const [before, between] = [
+    text.slice(0, main.start),
+    text.slice(main.end, next?.start),
+  ];
+  // Of "2 x 200 g", the 200 g is only a part.
+  if (/[\dx×] ?$/.test(before.replace(/approx/i, ''))) return null;
+  return { main, rest: ADDS_UP.test(between) ? next : undefined };
 }
 
-/** The amount in the other system, and the qualifiers that it has taken in or given up. */
-function convertAmount(
+/** Swaps the amount with the second measure that the recipe itself gives in the other system. */
+function swapAmount(
   ingredient: Ingredient,
   qualifiers: Qualifier[],
   system: MeasuringSystem,
 ) {
-  const { quantity, quantityMax } = ingredient;
-  const unit = findUnit(ingredient.unit);
-  if (!quantity || !isForeign(unit, system)) return null;
-
-  const additions = qualifiers.filter(
-    ({ role, text }) =>
-      role === 'addition' && measureIn(text)?.unit?.kind === unit.kind,
-  );
-  const others = qualifiers.filter(qualifier => !additions.includes(qualifier));
-
-  for (const qualifier of others) {
+  for (const [at, qualifier] of qualifiers.entries()) {
     const given = measureOfSystem(qualifier, system);
     if (!given) continue;
-    const text = [
+    const { quantity, quantityMax, writtenUnit } = given.main;
+    const before = qualifiers.slice(0, at);
+    const additions = before.filter(
+      ({ role }) => role === 'addition' || role === 'adjustment',
+    );
+    const written = [
       formatAmount(ingredient),
-      ...additions.map(addition => addition.text),
-    ].join(' ');
+      ...additions.map(({ text }) => text),
+    ];
+    const swapped: Qualifier[] = [{ ...qualifier, text: written.join(' ') }];
+    if (given.rest)
+      swapped.unshift({ role: 'addition', text: `+ ${given.rest.text}` });
     return {
-      amount: {
-        quantity: given.quantity,
-        quantityMax: given.quantityMax,
-        unit: given.writtenUnit,
-      },
-      qualifiers: others.map(other =>
-        other === qualifier ? { ...other, text } : other,
-      ),
+      amount: { quantity, quantityMax, unit: writtenUnit },
+      qualifiers: [
+        ...swapped,
+        ...before.filter(other => !additions.includes(other)),
+        ...qualifiers.slice(at + 1),
+      ],
     };
   }
+  return null;
+}
 
-  const added = additions
-    .map(({ text }) => measureIn(text))
-    .reduce(
-      (sum, measure) =>
-        sum +
-        ((measure?.quantity ?? 0) * (measure?.unit?.factor ?? 0)) / unit.factor,
-      0,
-    );
-  const amount = convert(
-    quantity + added,
-    quantityMax && quantityMax + added,
-    unit,
-    system,
-  );
-  return amount && { amount, qualifiers: others };
+/** The amount in the other system, with "plus 2 tbsp" added in. */
+function convertAmount(
+  { quantity, quantityMax }: Ingredient,
+  unit: Unit,
+  qualifiers: Qualifier[],
+  system: MeasuringSystem,
+) {
+  let added = 0;
+  const others = qualifiers.filter(({ role, text }) => {
+    const measure = role === 'addition' ? measureIn(text) : null;
+    if (measure?.unit?.kind !== unit.kind) return true;
+    added += (measure.quantity * measure.unit.factor) / unit.factor;
+    return false;
+  });
+  const amount =
+    quantity !== null &&
+    convert(quantity + added, quantityMax && quantityMax + added, unit, system);
+  return amount ? { amount, qualifiers: others } : null;
 }
 
 /**
@@ -161,13 +172,19 @@ export function convertIngredient(
 ): Ingredient {
   const unit = findUnit(ingredient.unit);
   const { qualifiers, remark } = unpackNote(ingredient.note, unit);
-  const converted = convertAmount(ingredient, qualifiers, system);
+  const converted =
+    ingredient.quantity && isForeign(unit, system)
+      ? (swapAmount(ingredient, qualifiers, system) ??
+        convertAmount(ingredient, unit, qualifiers, system))
+      : null;
   return {
     ...ingredient,
     ...converted?.amount,
     note: packNote(
       (converted?.qualifiers ?? qualifiers).map(({ role, text }) =>
-        role === 'itemSize' ? convertWords(text, system) : text,
+        role === 'itemSize' || role === 'adjustment'
+          ? convertWords(text, system)
+          : text,
       ),
       unit?.system === system ? remark : convertWords(remark, system),
     ),

@@ -52,7 +52,7 @@ function linkedName(
 
 function withRemark(name: string, remark: string) {
   if (!remark) return name;
-  if (remark.startsWith('(')) return `${name} ${remark}`;
+  if (/^\(|^\+ /.test(remark)) return `${name} ${remark}`;
   // After a comma, "whole or skimmed" would read as more foods to choose from.
   return MORE_CHOICES.test(`, ${remark}`)
     ? `${name} (${remark})`
@@ -83,8 +83,12 @@ export function describeIngredient({
         quantity ? `(${text.replace(/ each$/, '')})` : text,
       ),
       ingredient.unit,
-      ...texts('addition'),
-      ...texts('secondMeasure').map(text => `(${text})`),
+      // In their own order, since a second measure repeats only what stands before it.
+      ...qualifiers.map(({ role, text }) =>
+        role === 'secondMeasure'
+          ? `(${text})`
+          : (role === 'addition' || role === 'adjustment') && text,
+      ),
     ],
     ' ',
   );

@@ -1,6 +1,9 @@
+import { numberValue, NUMERAL } from '../text/numbers';
+import { pattern } from '../text/patterns';
 import { COUNTED_FOODS } from './vocabulary/countedFoods';
 import { formFor } from './vocabulary/wordForms';
 
+const COUNTED_THING = pattern`^(\D{0,20}?(${NUMERAL}) )([^,;(]*[^,;( ])`;
 const FORMS = new Map(
   COUNTED_FOODS.flatMap(forms => [
     [forms.singular, forms],
@@ -23,3 +26,11 @@ export function inflectFood(name: string, quantity: number) {
   if (forms) words[at] = formFor(forms, quantity, noun);
   return words.join(' ');
 }
+
+/** "2 cake" becomes "2 cakes". */
+export const withNounAgreeing = (text: string) =>
+  text.replace(
+    COUNTED_THING,
+    (_all, start: string, count: string, thing: string) =>
+      start + inflectFood(thing, numberValue(count)),
+  );

@@ -4,7 +4,8 @@ import {
   numberValue,
   RANGE_JOINER,
 } from '../text/numbers';
-import { anyOf, LETTERS, pattern } from '../text/patterns';
+import { MULTIPLES } from '../text/numberWords';
+import { anyOf, LETTERS, pattern, WORD_END } from '../text/patterns';
 import { RECIPE_LIMITS } from '../schemas/recipe';
 import { readUnit, type Unit } from './units';
 import { NOT_AMOUNTS } from './vocabulary/amountWords';
@@ -21,7 +22,8 @@ export interface Measure {
   hyphenated: boolean;
 }
 
-const LEADING_NUMBER = pattern`^(?!${anyOf(NOT_AMOUNTS)})(${NUMBER})( dozen\b)?`;
+// "80/20 beef" begins with a ratio.
+const LEADING_NUMBER = pattern`^(?!${anyOf(NOT_AMOUNTS)}|\d\d/\d[05])(${NUMBER})(?: (${anyOf([...MULTIPLES.keys()])})${WORD_END})?`;
 const LEADING_JOINER = pattern`^${RANGE_JOINER}`;
 const GAP_BEFORE_UNIT = /^(?: ?[-‐‑–] ?| )?/;
 const COMPOUND_WORD = pattern`^[-'’][${LETTERS}]`;
@@ -36,13 +38,13 @@ const NUMERAL_START = new RegExp(
 function valueOf(number: string, unit: Unit | null) {
   const isSmallUnit = unit?.system === 'metric' && unit.factor <= 1;
   const grouped = isSmallUnit
-    ? /^[1-9]\d{0,2}(?:,\d{3}|\.\d\d0)$/.test(number)
+    ? /^[1-9]\d{0,2}(?:,\d{3}|\.\d\d[05])$/.test(number)
     : !unit && /^[1-9]\d{0,2},\d00$/.test(number);
   return numberValue(grouped ? number.replace(/[.,]/, '') : number);
 }
 
 function readSingle(text: string): Measure | null {
-  const [counted, number, dozen] = LEADING_NUMBER.exec(text) ?? [];
+  const [counted, number, multiple = ''] = LEADING_NUMBER.exec(text) ?? [];
   if (!counted || !number) return null;
 
   const gap = GAP_BEFORE_UNIT.exec(text.slice(counted.length))?.[0] ?? '';
@@ -57,7 +59,9 @@ function readSingle(text: string): Measure | null {
     found = null;
   }
 
-  const quantity = valueOf(number, found?.unit ?? null) * (dozen ? 12 : 1);
+  const quantity =
+    valueOf(number, found?.unit ?? null) *
+    (MULTIPLES.get(multiple.toLowerCase()) ?? 1);
   if (!(quantity > 0 && quantity <= RECIPE_LIMITS.quantity)) return null;
   return {
     quantity,
@@ -77,11 +81,15 @@ export function readMeasure(text: string): Measure | null {
   const joiner = LEADING_JOINER.exec(text.slice(low.text.length))?.[0];
   const high =
     joiner && readSingle(text.slice(low.text.length + joiner.length));
-  if (!high || high.quantity <= low.quantity) return low;
-  if (low.unit && low.unit.id !== high.unit?.id) return low;
+  if (!high || (low.unit && low.unit.id !== high.unit?.id)) return low;
+  // The unit after "1.000-1.200" says how both ends are read.
+  const quantity = /^[\d.,]+$/.test(low.text)
+    ? valueOf(low.text, high.unit)
+    : low.quantity;
+  if (high.quantity <= quantity) return low;
   return {
     ...high,
-    quantity: low.quantity,
+    quantity,
     quantityMax: high.quantity,
     text: low.text + joiner + high.text,
   };

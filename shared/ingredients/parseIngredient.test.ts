@@ -39,6 +39,31 @@ reads('numbers', [
   ['an onion', 1, null, 'onion'],
   ['a pinch of salt', 1, 'pinch', 'salt'],
   ['2 dozen mussels', 24, null, 'mussels'],
+  ['media docena de huevos', 6, null, 'huevos'],
+  ['ein halber Liter Milch', 0.5, 'Liter', 'Milch'],
+  ['trois quarts de litre de lait', 0.75, 'litre', 'lait'],
+]);
+
+reads('regional and hurried spellings', [
+  ['1 000 g de farine', 1000, 'g', 'farine'],
+  ["1 500 ml d'eau", 1500, 'ml', 'eau'],
+  ["1'000 g Mehl", 1000, 'g', 'Mehl'],
+  ['1.125 g Zucker', 1125, 'g', 'Zucker'],
+  ['1 250 g steak', 1, null, 'steak', '(250 g)'],
+  ['1 - 1/2 cups flour', 1.5, 'cups', 'flour'],
+  ['11/2 cups flour', 1.5, 'cups', 'flour'],
+  ['1¹⁄₂ cups oats', 1.5, 'cups', 'oats'],
+  ['1.1/2 xícara de leite', 1.5, 'xícara', 'leite'],
+  ['2 tazas y media de leche', 2.5, 'tazas', 'leche'],
+  ['2 and a half cups flour', 2.5, 'cups', 'flour'],
+  ['1 verre 1/2 de lait', 1.5, 'verre', 'lait'],
+  ['un demi-citron', 0.5, null, 'citron'],
+  ['1 kg 500 de pommes', 1.5, 'kg', 'pommes'],
+  ['0, 5 l Milch', 0.5, 'l', 'Milch'],
+  ['gr. 300 di farina', 300, 'gr', 'farina'],
+  ['2-15 oz cans beans', 2, 'cans', 'beans', '(15 oz)'],
+  ['1 - 8 oz package tofu', 1, 'package', 'tofu', '(8 oz)'],
+  ['14-16 oz can beans', 1, 'can', 'beans', '(14-16 oz)'],
 ]);
 
 reads('ranges', [
@@ -46,6 +71,11 @@ reads('ranges', [
   ['¼ to ½ tsp chilli flakes', [0.25, 0.5], 'tsp', 'chilli flakes'],
   ['100 g – 150 g sugar', [100, 150], 'g', 'sugar'],
   ['2 bis 3 EL Senf', [2, 3], 'EL', 'Senf'],
+  ['1.000-1.200 g Fleisch', [1000, 1200], 'g', 'Fleisch'],
+  ['30/40 g di burro', [30, 40], 'g', 'burro'],
+  ["2/3 spicchi d'aglio", [2, 3], 'spicchi', 'aglio'],
+  ['3/4 cups milk', 0.75, 'cups', 'milk'],
+  ['3/4 sticks butter', 0.75, 'sticks', 'butter'],
 ]);
 
 reads('no invented quantity', [
@@ -55,6 +85,7 @@ reads('no invented quantity', [
   ['a few sprigs of thyme', null, 'sprigs', 'thyme', '(a few)'],
   ['00 flour', null, null, '00 flour'],
   ['70% dark chocolate', null, null, '70% dark chocolate'],
+  ['80/20 beef', null, null, '80/20 beef'],
   ['5-spice powder', null, null, '5-spice powder'],
   ['half-and-half', null, null, 'half-and-half'],
   ['Mehl Type 405', null, null, 'Mehl Type 405'],
@@ -86,6 +117,7 @@ reads('words that only look like units', [
   ['2 T-bone steaks', 2, null, 'T-bone steaks'],
   ['6 whole cloves, crushed', 6, null, 'whole cloves', 'crushed'],
   ['3 ounces slab bacon', 3, 'ounces', 'slab bacon'],
+  ['500 g leaf spinach', 500, 'g', 'leaf spinach'],
 ]);
 
 reads('package sizes and second measures', [
@@ -120,12 +152,36 @@ reads('names and notes', [
     'fresh thyme',
     'or 1 tsp dried',
   ],
+  [
+    '2 tbsp red chili, garlic and shallot sauce',
+    2,
+    'tbsp',
+    'red chili, garlic and shallot sauce',
+  ],
+  [
+    '1 chili, stem and seeds removed',
+    1,
+    null,
+    'chili',
+    'stem and seeds removed',
+  ],
+  ['1 lime, zest and juice', 1, null, 'lime', 'zest and juice'],
+  [
+    '4 boneless (skinless thighs, diced)',
+    4,
+    null,
+    'boneless, skinless thighs',
+    'diced',
+  ],
+  ['1 cup cream ((or milk) cold)', 1, 'cup', 'cream', 'or milk, cold'],
   ['Optional: 1 tsp fennel seeds', 1, 'tsp', 'fennel seeds', 'Optional'],
 ]);
 
 reads('the amount after the food', [
   ['Flour: 200 g', 200, 'g', 'Flour'],
   ['Farina 00 200 g', 200, 'g', 'Farina 00'],
+  ['Milk (1 cup)', 1, 'cup', 'Milk'],
+  ['Uova (medie) 260 g', 260, 'g', 'Uova', 'medie'],
   ['Uova 3', 3, null, 'Uova'],
   ['eggs x2', 2, null, 'eggs'],
   ['豆腐 300g', 300, 'g', '豆腐'],
@@ -133,6 +189,7 @@ reads('the amount after the food', [
 
 reads('lines as they are copied', [
   ['  ▢ 200\u00a0g\tbutter\u200b ', 200, 'g', 'butter'],
+  ['🥕 3 carrots', 3, null, 'carrots'],
   ['- 1⁄2 CUP SUGAR', 0.5, 'CUP', 'SUGAR'],
   ['1 cuille\u0300re à café de sel', 1, 'cuillère à café', 'sel'],
 ]);

@@ -8,6 +8,7 @@ import {
 import { cutText } from '../text/cutText';
 import { FRACTION_SIGNS } from '../text/numbers';
 import { isCountedFood } from './inflectFood';
+import { inPlainSpelling } from './plainSpelling';
 import { packNote, roleOf } from './qualifiers';
 import { readAmount, type Amount } from './readAmount';
 import { isOnlyMeasures } from './readQualifier';
@@ -26,6 +27,7 @@ const NO_AMOUNT = {
   qualifiers: [],
 };
 const NAME_AND_BRACKET = /^([^,;(]{1,80}) \(([^()]{1,40})\)/;
+const ONLY_A_BRACKET = /^([^,;(\d]+) \(([^(),]+)\)$/;
 const LABEL = /^(optional|garnish|topping|(?:to|for) [^:]{1,30}): /i;
 const BEFORE_LATE_AMOUNT = new RegExp(
   `(: ?| [-–—] | [x×] ?)(?=[\\d${FRACTION_SIGNS}])|,? (?=[\\d${FRACTION_SIGNS}])`,
@@ -74,7 +76,7 @@ function amountFirst(line: string): Parts | null {
   };
 }
 
-/** "Flour: 200 g", "Farina 00 200 g", "eggs x2". A bare number is no amount: "flour type 405". */
+/** "Flour: 200 g", "Milk (1 cup)", "Farina 00 200 g", "eggs x2". A bare number is no amount: "flour type 405". */
 function amountLast(line: string): Parts | null {
   for (const { index, 0: gap, 1: separator } of line
     .slice(0, RECIPE_LIMITS.ingredientName)
@@ -84,7 +86,8 @@ function amountLast(line: string): Parts | null {
     const before = line.slice(0, index);
     const isCount = separator || isCountedFood(before);
     if (amount.unit ? amount.unit.kind === 'length' : !isCount) continue;
-    if (splitFood(before).name !== before) return null;
+    if (splitFood(before).name !== before.replace(/ \([^()]+\)$/, ''))
+      return null;
     return { ...amount, ...splitFood(`${before} ${amount.rest}`) };
   }
   return null;
@@ -110,10 +113,10 @@ function noAmount(line: string): Parts {
  * the unit, the name or the note, and a line with no amount gets no quantity.
  */
 export function parseIngredient(text: string): Ingredient {
-  const line = withoutBullet(cleanLine(text));
+  const line = inPlainSpelling(withoutBullet(cleanLine(text)));
   const parts =
     amountFirst(line) ??
-    amountLast(line) ??
+    amountLast(line.replace(ONLY_A_BRACKET, '$1, $2')) ??
     amountAfterLabel(line) ??
     noAmount(line);
   const { head, overflow } = cutText(parts.name, RECIPE_LIMITS.ingredientName);

@@ -20,9 +20,11 @@ import {
   FRUIT_PARTS,
   HEDGES,
   IN_TOTAL,
+  MINUS,
   PLUS,
   SIZES,
   VAGUE_COUNTS,
+  WEIGHING,
 } from './vocabulary/amountWords';
 
 export type QualifierRole =
@@ -34,6 +36,8 @@ export type QualifierRole =
   | 'itemSize'
   /** "plus 2 tbsp" */
   | 'addition'
+  /** "minus 2 tbsp", or the far end of a range in another unit: "to 1 kg". */
+  | 'adjustment'
   /** The whole amount again, in other units. */
   | 'secondMeasure';
 
@@ -48,13 +52,15 @@ export const HEDGE = anyOf(HEDGES);
 /** A pattern for "large", "thumb-sized" or "small to medium". */
 export const SIZE = `${ONE_SIZE}(?:(?:,? |-|[ -](?:to|or)[ -])${ONE_SIZE}){0,2}`;
 /** A pattern for "about", "a few" or "finely grated zest and juice of". */
-export const LEAD_IN = `(?:${HEDGE}|${anyOf(VAGUE_COUNTS)}|(?:[${LETTERS}&]{1,20} ){0,5}${anyOf(FRUIT_PARTS)} ${anyOf(FROM)}(?: ${HEDGE})?|(?:grated )?(?:juice|zest)(?: and (?:juice|zest))?)`;
+export const LEAD_IN = `(?:${HEDGE}|je|jeweils|${anyOf(VAGUE_COUNTS)}|(?:[${LETTERS}&]{1,20} ){0,5}${anyOf(FRUIT_PARTS)} ${anyOf(FROM)}(?: ${HEDGE})?|(?:grated )?(?:juice|zest)(?: and (?:juice|zest))?)`;
+/** What an adjustment begins with. After "or" comes the same amount again. */
+export const ADJUSTING = pattern`^(?:${anyOf([...MINUS, 'to', 'bis', 'tot', 'até'])} |[-–] ?)`;
 
 const LEADING_HEDGE = pattern`^${HEDGE}(?: |(?=\d))`;
 const IS_LEAD_IN = pattern`^${LEAD_IN}$`;
 const IS_SIZE = pattern`^${SIZE}$`;
 const BEFORE_MEASURE = pattern`^(?:(${anyOf(PLUS)}) ?|(?:or |each |from |à |je )?(?:${HEDGE} ?)?)`;
-const SAYS_EACH = pattern`${WORD_START}${anyOf(EACH)}${WORD_END}|^ ?à `;
+const SAYS_EACH = pattern`${WORD_START}${anyOf(EACH)}${WORD_END}|^ ?${anyOf(WEIGHING)} `;
 const SAYS_TOTAL = pattern`${WORD_START}${anyOf(IN_TOTAL)}${WORD_END}`;
 
 export const withoutHedge = (text: string) => text.replace(LEADING_HEDGE, '');
@@ -69,6 +75,11 @@ export const measureIn = (text: string) =>
 export function roleOf(text: string, unit: Unit | null): QualifierRole | null {
   if (IS_LEAD_IN.test(text)) return 'leadIn';
   if (IS_SIZE.test(text)) return 'size';
+
+  const adjustment =
+    ADJUSTING.test(text) && readMeasure(text.replace(ADJUSTING, ''));
+  if (adjustment && adjustment.unit && text.endsWith(adjustment.text))
+    return 'adjustment';
 
   const measure = measureIn(text);
   if (!measure || text.includes('%')) return null;

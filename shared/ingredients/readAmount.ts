@@ -11,7 +11,7 @@ import {
   TIMES,
   type Reading,
 } from './readQualifier';
-import { inflectUnit, isMeasured, readUnit, type Unit } from './units';
+import { isMeasured, isPluralUnit, readUnit, type Unit } from './units';
 import { A_LITTLE, LINKS } from './vocabulary/amountWords';
 
 /** All that a line says before it names the food. */
@@ -26,6 +26,8 @@ export interface Amount {
 }
 
 const MOST_QUALIFIERS = 4;
+/** "500 g leaf spinach" is no leaf of 500 g. */
+const NEVER_WEIGHED = ['leaf', 'stalk', 'link', 'cube', 'clove'];
 
 const OPENING = pattern`^(?:(${LEAD_IN})(?: |(?<=[.~±'’]))|(?:an? )?(${SIZE}) (?=${NUMERAL}))`;
 const ARTICLE = pattern`^${anyOf(ARTICLES)}$`;
@@ -100,11 +102,15 @@ function asOneItem(start: Amount, measure: Measure): Amount | null {
         (measure.unit.id === 'inch' && !/inch/i.test(measure.text)));
     return describesFood ? { ...item, quantity: null } : null;
   }
-  const isPlural = inflectUnit(item.writtenUnit, 1) !== item.writtenUnit;
   // "3 ounces slab bacon" is no slab of three ounces.
-  const isWeight = measure.unit.kind === 'mass' && !/s$/i.test(measure.text);
+  const isWeight =
+    measure.unit.kind === 'mass' &&
+    !/s$/i.test(measure.text) &&
+    !NEVER_WEIGHED.includes(item.unit.id);
   const fits = item.unit.kind === 'package' || isLength || isWeight;
-  return fits && !isPlural && !isMeasured(item.unit) ? item : null;
+  return fits && !isPluralUnit(item.writtenUnit) && !isMeasured(item.unit)
+    ? item
+    : null;
 }
 
 /** "Pinch of salt" has a unit but no number. "Cloves, whole" has neither. */

@@ -2,9 +2,9 @@ import { readBracket } from '../text/brackets';
 import { after } from '../text/cleanText';
 import { anyOf, pattern } from '../text/patterns';
 import { findMeasures, readMeasure } from './measures';
-import { HEDGE, roleOf, SIZE, withoutHedge } from './qualifiers';
+import { ADJUSTING, HEDGE, roleOf, SIZE, withoutHedge } from './qualifiers';
 import { isMeasured, type Unit } from './units';
-import { PLUS } from './vocabulary/amountWords';
+import { PLUS, WEIGHING } from './vocabulary/amountWords';
 
 /** A qualifier, and the text that follows it. */
 export type Reading = { text: string; rest: string } | null;
@@ -17,7 +17,7 @@ const DIMENSION = /^[ -](?:thick|long|wide|diameter|square|round|deep)\b/i;
 const ALTERNATIVE = pattern`^ ?(?:[/|=x×]|or |by |-by-) ?(?:${HEDGE} ?)?`;
 const ADDITION = pattern`^(?:, )?${anyOf(PLUS)} ?`;
 /** "2 Dosen à 400 g", "1 lata de 400 g" */
-const HOLDING = /^(?:à|de|da|van) (?=\d)/;
+const HOLDING = pattern`^${anyOf(WEIGHING)} (?=\d)`;
 
 /** A measure with a unit, and its other spellings: "400g/14oz", "9 x 13-inch". */
 function readMeasures(text: string): Reading {
@@ -68,6 +68,14 @@ export function readBeforeUnit(text: string): Reading {
   return readSizeWords(rest) ?? readBracketed(rest, null) ?? readMeasures(rest);
 }
 
+function readAdjustment(text: string, unit: Unit): Reading {
+  const word = ADJUSTING.exec(text)?.[0];
+  const measure = word && readMeasure(text.slice(word.length));
+  return measure && measure.unit?.kind === unit.kind
+    ? { text: word + measure.text, rest: after(text, word + measure.text) }
+    : null;
+}
+
 /** Between a unit and its food: "(180 g)", "/10oz", "plus 2 tbsp", the "2oz" of "1lb 2oz". */
 export function readAfterUnit(text: string, unit: Unit): Reading {
   const plus = ADDITION.exec(text)?.[0] ?? '';
@@ -84,6 +92,7 @@ export function readAfterUnit(text: string, unit: Unit): Reading {
     };
   }
   return (
+    readAdjustment(text, unit) ??
     readBracketed(text, unit) ??
     readMeasures(text.replace(ALTERNATIVE, '').replace(HOLDING, ''))
   );

@@ -1,19 +1,20 @@
 import type { Ingredient } from '../schemas/recipe';
-import { anyOf, list, pattern, WORD_END } from '../text/patterns';
+import { anyOf, pattern, WORD_END } from '../text/patterns';
 import { TIME_WORDS } from '../text/timeWords';
 import { formatAmount } from './formatIngredient';
-import { inflectFood } from './inflectFood';
+import { inflectFood, withNounAgreeing } from './inflectFood';
 import { replaceMeasures, type Measure } from './measures';
 import { HEDGE, packNote, saysEach, saysTotal, unpackNote } from './qualifiers';
 import { findUnit, inflectUnit, isMeasured, readUnit } from './units';
-import { PLUS } from './vocabulary/amountWords';
+import { NOT_THINGS, PLUS } from './vocabulary/amountWords';
+import { BEFORE_MORE } from './vocabulary/noteWords';
 
 /** Turns a quantity as written into the quantity wanted. */
 export type Scale = (quantity: number) => number;
 
 const CLAUSE = /(?:[^,;()]|,(?=\d))+/g;
-const BEFORE_A_COUNT = pattern`^ ?(?:(?:from|or|oder|ou|o|with|${anyOf(PLUS)}) )?(?:${HEDGE} ?)?$`;
-const NOT_COUNTED = pattern`^(?:$|\S| [%°x×] ?| ${anyOf([...TIME_WORDS.keys(), ...list('percent, degrees, proof, count, months, years, weeks, times, by')])}${WORD_END})`;
+const BEFORE_A_COUNT = pattern`^ ?(?:${anyOf([...BEFORE_MORE, ...PLUS])} )?(?:${HEDGE} ?)?$`;
+const NOT_COUNTED = pattern`^(?:$|\S| [%°x×] ?| ${anyOf([...TIME_WORDS.keys(), ...NOT_THINGS])}${WORD_END})`;
 
 export const scaleMeasure = (
   { quantity, quantityMax, writtenUnit }: Measure,
@@ -38,12 +39,15 @@ export function isAmountOfFood({ unit, hyphenated }: Measure, after: string) {
 function scaleWords(text: string, scale: Scale, isPackaged = false) {
   return text.replace(CLAUSE, clause => {
     if (saysEach(clause) || (isPackaged && !saysTotal(clause))) return clause;
-    return replaceMeasures(clause, (measure, before, after) =>
-      isAmountOfFood(measure, after) &&
-      (measure.unit || BEFORE_A_COUNT.test(before))
-        ? scaleMeasure(measure, scale)
-        : null,
-    );
+    let isCount = false;
+    const scaled = replaceMeasures(clause, (measure, before, after) => {
+      const scales =
+        isAmountOfFood(measure, after) &&
+        (measure.unit !== null || BEFORE_A_COUNT.test(before));
+      isCount ||= scales && !measure.unit && !measure.quantityMax;
+      return scales ? scaleMeasure(measure, scale) : null;
+    });
+    return isCount ? withNounAgreeing(scaled) : scaled;
   });
 }
 

@@ -2,11 +2,13 @@ import { readBracket } from '../text/brackets';
 import { joinPresent, trimSeparators } from '../text/cleanText';
 import { NUMERAL } from '../text/numbers';
 import { anyOf, finderOf, LETTERS, pattern, WORD_END } from '../text/patterns';
-import { SIZES } from './vocabulary/amountWords';
+import { FRUIT_PARTS, SIZES, WEIGHING } from './vocabulary/amountWords';
 import {
   DESCRIPTIONS,
   MANNERS,
+  BEFORE_MORE,
   NOT_CHOICES,
+  PARTS_OF_A_FOOD,
   NOTE_OPENERS,
   PREPARATIONS,
 } from './vocabulary/noteWords';
@@ -29,11 +31,14 @@ const NOT_A_FOOD = new Set([
 const TRAILING_PREPARATION = `(?:${anyOf(MANNERS)} ){0,2}${anyOf(PREPARATIONS)}(?=$|[,;.]| \\(| (?:and|in|into|with|to|for|then|fine|thin|\\w{1,12}(?:ly|wise))\\b)`;
 
 // A further amount goes to the note, where it is scaled: "or 1 tsp dried", "45 ml".
-const FURTHER_AMOUNT = `(?:or|and|with|from|oder|ou|o) (?:an? )?(?:${NUMERAL}|one|two)(?![\\d%])|${NUMERAL} ?(?:k?g|ml|oz|lbs?)\\b`;
+const FURTHER_AMOUNT = `${anyOf(BEFORE_MORE)} (?:an? )?(?:${NUMERAL}|one|two)(?![\\d%]| %)|(?:${anyOf(WEIGHING)} (?:ca\\. )?)?${NUMERAL} ?(?:k?g|gr|ml|oz|lbs?)\\b`;
 
 // The first comma of "chicken, beef or vegetable stock".
 const CHOICE = `(?!${anyOf([...PREPARATIONS, ...MANNERS, ...NOTE_OPENERS, ...DESCRIPTIONS, ...NOT_CHOICES])}${WORD_END})[${LETTERS}'’-]{1,20}`;
-export const MORE_CHOICES = pattern`^(?:, ${CHOICE}(?: ${CHOICE}){0,2}){1,4},? or (?!\d)`;
+// That of "chili, garlic and shallot sauce" too, but not of "chili, stem and seeds removed".
+const FOOD = `(?!(?:${anyOf([...FRUIT_PARTS, ...PARTS_OF_A_FOOD])}|[a-z-]{3,20}ed)${WORD_END})${CHOICE}`;
+const FOODS = `${FOOD}(?: ${FOOD}){0,2}`;
+export const MORE_CHOICES = pattern`^(?:(?:, ${CHOICE}(?: ${CHOICE}){0,2}){1,4},? or (?!\d)|(?:, ${FOODS}){1,4},? (?:and|&) (?=${FOODS}(?:$|,| \(| ${anyOf(NOTE_OPENERS)}${WORD_END})))`;
 
 // Not the comma of "3,5%", nor the bracket of "Zwiebel(n)".
 const COMMA = String.raw`,(?!\d)|(?<!\d),|，`;
@@ -64,10 +69,13 @@ function findNameEnd(text: string) {
   return text.length;
 }
 
-/** Some sites wrap a note in brackets twice: "((optional))". */
+/** Some sites wrap a note that has brackets in more of them: "((optional))", "((or milk) cold)". */
 function unwrap(aside: string) {
   const inner = readBracket(aside);
-  return trimSeparators(inner && !inner.rest ? inner.inside : aside);
+  return joinPresent(
+    (inner ? [inner.inside, inner.rest] : [aside]).map(trimSeparators),
+    ', ',
+  );
 }
 
 /** Parts "leeks (white only), sliced" into the food's name and the remark on it. */
@@ -80,6 +88,12 @@ export function splitFood(text: string) {
   while (asides.length < MOST_ASIDES) {
     const bracket = readBracket(rest.slice(end).replace(/^, ?/, ''));
     if (!bracket) break;
+    // They also put all that follows a comma in brackets: "boneless (skinless thighs)".
+    if (end > 0 && !bracket.rest && !namesAFood(rest.slice(0, end))) {
+      rest = `${trimSeparators(rest.slice(0, end))}, ${unwrap(bracket.inside)}`;
+      end = findNameEnd(rest);
+      break;
+    }
     asides.push(unwrap(bracket.inside));
     const separator = rest[end] === ',' ? ', ' : ' ';
     const gap = /^[,;.]/.test(bracket.rest) ? '' : separator;

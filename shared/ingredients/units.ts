@@ -24,6 +24,8 @@ const OPTIONAL_PLURALS = new RegExp(OPTIONAL_PLURAL, 'gi');
 const NEXT_WORD = pattern`^(?: ?[${LETTERS}]{1,20}(?:${OPTIONAL_PLURAL})?\.?| \([${LETTERS} ]{1,20}\))`;
 const INCH_MARK = /^(?:["”″]|'')/;
 const A_FOOD = pattern`^${anyOf(NOT_AMOUNTS)}`;
+// In "2 c. de azúcar" and "1 c/s", the c is some spoon and no cup.
+const SOME_SPOON = /^c\.?(?: de | d['’]| à | ras|\/[a-z])/i;
 
 /** "C. à s." and "c a s" are one spelling. Only "T" and "t" differ by case. */
 const spellingKey = (written: string) =>
@@ -87,6 +89,7 @@ export function readUnit(text: string): { unit: Unit; written: string } | null {
     const unit = findUnit(written);
     if (unit) longest = { unit, written };
   }
+  if (longest?.unit.id === 'cup' && SOME_SPOON.test(text)) return null;
   return longest && !A_FOOD.test(text) ? longest : null;
 }
 
@@ -97,6 +100,9 @@ export function inflectUnit(written: string, quantity: number) {
   const form = formFor(spelling, quantity, written);
   return spellingKey(form) === spellingKey(written) ? written : form;
 }
+
+export const isPluralUnit = (written: string) =>
+  inflectUnit(written, 1) !== written;
 
 export const linkAfterUnit = (written: string) =>
   findSpelling(written)?.link ?? null;

@@ -31,7 +31,13 @@ describe('scaling', () => {
     ['1 stick (110 g) butter', 2, '2 sticks (220 g) butter'],
     ['4 fillets, about 150 g each', 2, '8 fillets, about 150 g each'],
     ['½ cup plus 2 tbsp sugar', 2, '1 cup plus 4 tbsp sugar'],
-    ['3 eggs + 1 yolk', 2, '6 eggs, + 2 yolk'],
+    ['3 eggs + 1 yolk', 2, '6 eggs + 2 yolks'],
+    ['2 huevos y 1 yema', 2, '4 huevos, y 2 yemas'],
+    ['1 cup minus 2 tbsp flour', 2, '2 cups minus 4 tbsp flour'],
+    ['750 ml bis 1 l Brühe', 2, '1500 ml bis 2 l Brühe'],
+    ['4 Schnitzel à 150 g', 2, '8 Schnitzel, à 150 g'],
+    ['1 Liter Wasser (37 Grad)', 2, '2 Liter Wasser, 37 Grad'],
+    ['1 cup water, 110 F', 2, '2 cups water, 110 F'],
     ['1 tbsp thyme or 1 tsp dried', 2, '2 tbsp thyme, or 2 tsp dried'],
     ['1 kg swede, in 2 cm cubes', 2, '2 kg swede, in 2 cm cubes'],
     ['200 g beans (8 hours in water)', 2, '400 g beans, 8 hours in water'],
@@ -94,6 +100,21 @@ describe('metric and US display', () => {
     ['1 cup sugar (200 g)', 'metric', '200 g (1 cup) sugar'],
     ['1 cup (2 sticks/226 g) butter', 'metric', '226 g (1 cup) butter'],
     ['1 (14 oz) can tomatoes', 'metric', '1 (400 g) can tomatoes'],
+    [
+      '½ cup (120 ml) plus 2 tbsp milk',
+      'metric',
+      '120 ml (½ cup) plus 2 tbsp milk',
+    ],
+    [
+      '½ cup plus 2 tbsp (150 ml) milk',
+      'metric',
+      '150 ml (½ cup plus 2 tbsp) milk',
+    ],
+    ['1 cup water (110°F)', 'metric', '240 ml water, 43°C'],
+    ['2 c. de azúcar', 'metric', '2 c. de azúcar'],
+    ['1 c.s. de miel', 'metric', '1 c.s. de miel'],
+    ['1 cc sel', 'us', '1 cc sel'],
+    ['800g/1lb 12oz potatoes', 'us', '1 lb + 12oz (800 g) potatoes'],
     ['200 g flour', 'us', '7 oz flour'],
     ['1 kg potatoes', 'us', '2¼ lb potatoes'],
     ['250-500 ml stock', 'us', '1–2 cups stock'],
@@ -127,6 +148,17 @@ describe('metric and US display', () => {
     expect(
       displayRecipe(forEight({ steps: [step] }), { unitSystem }).steps[0]
         .items[0].text,
+    ).toBe(expected);
+  });
+
+  test.each([
+    ['200 g flour', '1 pint milk'],
+    ['2 cups flour', '470 ml milk'],
+  ])('a pint beside %s is %s in metric', (other, expected) => {
+    const recipe = forEight({ ingredients: ['1 pint milk', other] });
+    expect(
+      displayRecipe(recipe, { unitSystem: 'metric' }).ingredients[0].items[0]
+        .text,
     ).toBe(expected);
   });
 

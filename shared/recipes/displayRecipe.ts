@@ -1,14 +1,16 @@
 import {
   convertIngredient,
   convertWords,
+  type MeasuringSystem,
 } from '../ingredients/convertIngredient';
 import {
   describeIngredient,
   type IngredientText,
 } from '../ingredients/formatIngredient';
 import { roundScaled } from '../ingredients/formatQuantity';
+import { findUnit } from '../ingredients/units';
 import type { UnitSystem } from '../schemas/profile';
-import type { Draft } from '../schemas/recipe';
+import type { Draft, Ingredient } from '../schemas/recipe';
 import { linkWordOf } from './linkWord';
 import { scaleRecipe, type Scalable } from './scaleRecipe';
 import { convertTemperatures } from './temperatures';
@@ -44,6 +46,17 @@ function inSections<Row extends { section: string | null }, Item>(
   return sections;
 }
 
+function inSystem(ingredients: Ingredient[], system: MeasuringSystem) {
+  const isIn = (id: string, { unit }: Ingredient) => findUnit(unit)?.id === id;
+  // A British pint is a fifth larger, so a pint stays unless cups show the recipe to be American.
+  const isAmerican = ingredients.some(row => isIn('cup', row));
+  return ingredients.map(row => {
+    if (isIn('pint', row) && !isAmerican) return row;
+    const note = row.note && convertTemperatures(row.note, system);
+    return convertIngredient({ ...row, note }, system);
+  });
+}
+
 /** A recipe's lines as the cook reads them, at the chosen servings and in the chosen units. */
 export function displayRecipe(
   recipe: Scalable & Pick<Draft, 'steps'>,
@@ -59,11 +72,9 @@ export function displayRecipe(
   return {
     yieldText:
       system && yieldText ? convertWords(yieldText, system) : yieldText,
-    ingredients: inSections(ingredients, ingredient =>
-      describeIngredient({
-        ...(system ? convertIngredient(ingredient, system) : ingredient),
-        link,
-      }),
+    ingredients: inSections(
+      system ? inSystem(ingredients, system) : ingredients,
+      ingredient => describeIngredient({ ...ingredient, link }),
     ),
     steps: inSections(steps, ({ text }) => ({
       text: system ? convertTemperatures(text, system) : text,

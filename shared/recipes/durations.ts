@@ -1,8 +1,9 @@
 import { RECIPE_LIMITS } from '../schemas/recipe';
 import { cleanLine, joinPresent } from '../text/cleanText';
 import { NUMBER, numberValue, NUMERAL, RANGE_JOINER } from '../text/numbers';
+import { AND_A_HALF } from '../text/numberWords';
 import { anyOf, finderOf, LETTERS, pattern } from '../text/patterns';
-import { AND, AND_A_HALF, TIME_WORDS } from '../text/timeWords';
+import { AND, TIME_WORDS } from '../text/timeWords';
 
 /** A length of time in running text. A range has `secondsMax`. */
 export interface Duration {

@@ -1,4 +1,4 @@
-import { inflectFood } from '../ingredients/inflectFood';
+import { withNounAgreeing } from '../ingredients/inflectFood';
 import { replaceMeasures } from '../ingredients/measures';
 import {
   isAmountOfFood,
@@ -6,21 +6,11 @@ import {
   type Scale,
 } from '../ingredients/scaleIngredient';
 import { isMeasured } from '../ingredients/units';
-import { numberValue, NUMERAL } from '../text/numbers';
-import { pattern } from '../text/patterns';
+import { numberValue } from '../text/numbers';
 
 const COUNT_IN_WORDS = /(?<=^(?:makes )?)(?:one|two|three|four)\b/i;
 const CLAUSE_END = /^\)?(?:$|[,;.])/;
 const BEFORE_A_SIZE = /(?:of |à |de |[x×] ?)$/;
-const COUNTED_THING = pattern`^(\D{0,20}?(${NUMERAL}) )([^,;(]*[^,;( ])`;
-
-/** "2 cake" becomes "2 cakes". */
-const withNounAgreeing = (text: string) =>
-  text.replace(
-    COUNTED_THING,
-    (_all, start: string, count: string, thing: string) =>
-      start + inflectFood(thing, numberValue(count)),
-  );
 
 /** "Makes 1.5 litres" doubles to "Makes 3 litres". The size of a tin or of one piece stays. */
 export function scaleYield(text: string, scale: Scale) {

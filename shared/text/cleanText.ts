@@ -5,6 +5,8 @@ const LONE_SURROGATE =
 const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const BULLET =
   /^(?:[•◦▪▫●○■□▢☐☑✓✔‣⁃·►▶➤→]\ufe0f? ?|[-–—*+] |[-–*](?![-–*])|\[[ x]?\] ?){1,3}/;
+const EMOJI_BULLET =
+  /^(?:[\u231a-\u23ff\u2600-\u27bf\u2b50]|\ufe0f|\u200d|[\ud83c-\ud83e][\udc00-\udfff]){1,8} ?(?=[^\ufe0f\u200d\ud83c-\ud83e])/;
 
 const storable = (text: string) =>
   text.replace(INVISIBLE, '').replace(LONE_SURROGATE, '').normalize('NFC');
@@ -27,6 +29,9 @@ export const cleanParagraphs = (text: string) =>
 export const hasBullet = (line: string) => BULLET.test(line);
 
 export const withoutBullet = (line: string) => line.replace(BULLET, '');
+
+export const withoutEmojiBullet = (line: string) =>
+  line.replace(EMOJI_BULLET, '');
 
 /** Drops the spaces and separators that are left at the ends of a cut. */
 export const trimSeparators = (text: string) =>

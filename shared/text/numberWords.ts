@@ -7,7 +7,10 @@ const ROWS: [value: number, words: string][] = [
     1 / 4,
     'quarter, a quarter, one quarter, one-quarter, a quarter of a, a quarter of an, quarter of a, quarter of an, ein viertel, eine viertel, un quart, un cuarto, un quarto, een kwart, um quarto',
   ],
-  [1 / 3, 'a third, one third, one-third, a third of a'],
+  [
+    1 / 3,
+    'a third, one third, one-third, a third of a, ein drittel, un tiers, un tercio, un terzo, um terço',
+  ],
   [
     1 / 2,
     `half, a half, half a, half an, half of a, half of an, one half, one-half,
@@ -15,10 +18,14 @@ const ROWS: [value: number, words: string][] = [
     demi, un demi, une demi, une demie, medio, media, mezzo, mezza, mezz',
     halve, een halve, een half, meio, meia`,
   ],
-  [2 / 3, 'two thirds, two-thirds'],
+  [
+    2 / 3,
+    'two thirds, two-thirds, zwei drittel, deux tiers, dos tercios, due terzi, dois terços',
+  ],
   [
     3 / 4,
-    'three quarters, three-quarters, three quarters of a, three quarters of an',
+    `three quarters, three-quarters, three quarters of a, three quarters of an,
+    drei viertel, dreiviertel, trois quarts, tres cuartos, tre quarti, driekwart, três quartos`,
   ],
   [1, 'one'],
   [1.5, 'one and a half, anderthalb, eineinhalb, anderhalf, anderhalve'],
@@ -56,3 +63,16 @@ export const NUMBER_WORDS = new Map([
 
 /** What stands between the ends of a range, besides a dash. */
 export const RANGE_WORDS = list('to, or, bis, oder, à, ou, a, o, tot, of, até');
+
+/** After a unit: "an hour and a half", "una taza y media". */
+export const AND_A_HALF = list(
+  'and a half, et demie, et demi, y media, y medio, e mezza, e mezzo, e meia, e meio',
+);
+
+/** After a number, which they multiply: "2 dozen". */
+export const MULTIPLES = new Map([
+  ...list(
+    'dozen, dutzend, douzaine, douzaines, docena, docenas, dozzina, dozzine, dozijn, dúzia, dúzias',
+  ).map(word => [word, 12] as const),
+  ['hundred', 100],
+]);

@@ -29,8 +29,3 @@ export const TIME_WORDS = new Map(
 
 /** Between the parts of one duration: "1 hour and 20 minutes". */
 export const AND = list('and, &, und, et, y, e, en');
-
-/** After a unit of time: "an hour and a half". */
-export const AND_A_HALF = list(
-  'and a half, et demie, et demi, y media, y medio, e mezza, e mezzo, e meia, e meio',
-);

@@ -3,7 +3,7 @@ import { list } from '../../text/patterns';
 /** Before a number: "about 2 cups". */
 export const HEDGES = list(`
   about, approximately, approx., approx, around, roughly, up to, at least, ~, ±,
-  ca., ca, circa, etwa, ungefähr, environ, env., aprox., aproximadamente, unos, unas,
+  ca., ca, circa, etwa, ungefähr, knapp, environ, env., aprox., aproximadamente, unos, unas,
   ongeveer, cerca de`);
 
 /** Before a unit: "1 heaped tbsp", "2 large handfuls". */
@@ -42,6 +42,12 @@ export const LINKS = list("of, de, d', di");
 /** Between two amounts that add up: "1 cup plus 2 tbsp". */
 export const PLUS = list('plus, and, +, und, et, más, più, mais');
 
+/** Before an amount that is taken off: "1 cup minus 2 tbsp". */
+export const MINUS = list('minus, less, moins, menos, meno');
+
+/** Before the weight of one item: "4 Schnitzel à 150 g". */
+export const WEIGHING = list('à, de, da, van');
+
 /** The amount is that of one item, however many there are. */
 export const EACH = list(`
   each, apiece, per, je, jeweils, pro, chacun, chacune, chaque, cada, ciascuno, ciascuna, elk`);
@@ -56,4 +62,10 @@ export const NOT_AMOUNTS = list(`
   seven spice, 7 up, 7-up, four cheese, three cheese, quatre épices, quatre-épices, tres leches, demi-glace, demi glace,
   pak choi, pak choy, rib eye, rib-eye, rib roast, rib steak, rib chop, strip steak, strip loin, cube steak,
   stem ginger, leaf lettuce, glass noodle, pot roast, pot barley, bottle gourd, bouquet garni,
-  square wonton, chunk light, gocce di cioccolato`);
+  1000 island, tube pasta, pot cheese, square wonton, chunk light, gocce di cioccolato`);
+
+/** After a number in a note, they show that it counts no food: "37 Grad", "24 months". */
+export const NOT_THINGS = list(`
+  f, deg, degree, degrees, grad, degrés, grados, gradi, graden, graus, percent, prozent, procent, proof, vol, bloom,
+  count, ct, times, by, kcal, calories, week, weeks, month, months, year, years,
+  wochen, monate, jahre, mois, ans, meses, años, anos, mesi, anni, weken, maanden, jaar`);

@@ -19,8 +19,8 @@ export const COUNTED_FOODS = wordForms(`
   thigh(s), tomato(es), tortilla(s), turnip(s), wedge(s), white(s), wing(s), wrap(s), yolk(s),
 
   Ei(er), Zwiebel(n), Knoblauchzehe(n), Kartoffel(n), Möhre(n), Karotte(n), Zitrone(n), Apfel/Äpfel,
-  Gurke(n), Schalotte(n), Paprikaschote(n), Frühlingszwiebel(n), Lorbeerblatt/Lorbeerblätter,
-  œuf(s), oeuf(s), oignon(s), citron(s), carotte(s), pomme(s), échalote(s), poireau(x), poivron(s),
+  Gurke(n), Tomate(n), Schalotte(n), Paprikaschote(n), Frühlingszwiebel(n), Lorbeerblatt/Lorbeerblätter,
+  œuf(s), oeuf(s), oignon(s), citron(s), carotte(s), pomme(s), échalote(s), poireau(x), poivron(s), tomate(s),
   huevo(s), cebolla(s), limón/limones, zanahoria(s), patata(s), manzana(s), pimiento(s), yema(s),
   uovo/uova, cipolla/cipolle, limone/limoni, carota/carote, pomodoro/pomodori, tuorlo/tuorli, mela/mele,
   ei(eren), ui(en), citroen(en), wortel(s), tomaat/tomaten, aardappel(en), appel(s),

@@ -34,3 +34,13 @@ export const DESCRIPTIONS = list(`
 export const NOT_CHOICES = list(
   'or, and, either, any, homemade, store-bought, cut, on, in, add, use',
 );
+
+/** After a comma, they begin a remark on the food before it: "leeks, tops and roots off". */
+export const PARTS_OF_A_FOOD = list(`
+  with, without, both, only, off, intact, leaf, stem, stalk, stalks, root, roots, top, tops, ends, tips, core, ribs, greens, parts,
+  bulb, bulbs, fronds, florets, sprigs, skin, bone, bones, fat, head, heads, tail, tails, shells, legs, wings, tentacles`);
+
+/** Before a further amount in a line: "2 eggs and 1 yolk". */
+export const BEFORE_MORE = list(
+  'or, and, with, from, in, oder, und, mit, ou, et, avec, dans, o, y, e, con, com, en, met',
+);

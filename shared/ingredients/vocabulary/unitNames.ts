@@ -14,7 +14,9 @@ const SYMBOLS: UnitNames = {
     gram: 'g, gr, grs, gm, gms',
     decagram: 'dag, dkg',
     kilogram: 'kg, kgs, kilo(s)',
-    millilitre: 'ml, mls, cc',
+    millilitre: 'ml, mls',
+    // A millilitre to some cooks and a "cuillère à café" to others, so it has no size.
+    cc: 'cc, c c',
     centilitre: 'cl',
     decilitre: 'dl',
     litre: 'l, lt, ltr',
@@ -35,7 +37,7 @@ const ENGLISH: UnitNames = {
     centilitre: 'centilitre(s), centiliter(s)',
     decilitre: 'decilitre(s), deciliter(s)',
     litre: 'litre(s), liter(s)',
-    teaspoon: 'teaspoon(s), teaspoonful(s), tsp, tsps, t',
+    teaspoon: 'teaspoon(s), teaspoonful(s), tsp, tsps, ts, t',
     dessertspoon: 'dessertspoon(s), dessert spoon(s), dsp',
     tablespoon:
       'tablespoon(s), tablespoonful(s), tbsp, tbsps, tbs, tbl, tbls, tblsp, tb, T',
@@ -104,7 +106,9 @@ const GERMAN: UnitNames = {
   link: null,
   names: {
     gram: 'Gramm',
-    kilogram: 'Kilogramm',
+    kilogram: 'Kilogramm, Kilo',
+    millilitre: 'Milliliter',
+    litre: 'Liter',
     metricPound: 'Pfund, Pfd',
     teaspoon: 'Teelöffel, TL, Teel',
     tablespoon: 'Esslöffel, Eßlöffel, EL, Essl',
@@ -140,9 +144,9 @@ const FRENCH: UnitNames = {
   link: "de/d'",
   names: {
     teaspoon: `cuillère(s) à café, cuillerée(s) à café, cuiller(s) à café, cuillère(s) à thé,
-      cuil à café, cuill à café, c à café, c à thé, c à c, càc`,
+      cuil à café, cuill à café, c à café, c à thé, c à c, càc, c café`,
     tablespoon: `cuillère(s) à soupe, cuillerée(s) à soupe, cuiller(s) à soupe, cuillère(s) à table,
-      cuil à soupe, cuill à soupe, c à soupe, c à table, c à s, càs, cs`,
+      cuil à soupe, cuill à soupe, c à soupe, c à table, c à s, càs, cs, c s, c soupe`,
     bar: 'tablette(s)',
     bottle: 'bouteille(s)',
     box: 'barquette(s)',
@@ -172,10 +176,11 @@ const SPANISH: UnitNames = {
   names: {
     gram: 'gramo(s)',
     kilogram: 'kilogramo(s)',
+    pound: 'libra(s)',
     millilitre: 'mililitro(s)',
     litre: 'litro(s)',
     teaspoon: 'cucharadita(s), cucharilla(s), cdta(s), cdita(s)',
-    tablespoon: 'cucharada(s), cucharada(s) sopera(s), cda(s)',
+    tablespoon: 'cucharada(s), cucharada(s) sopera(s), c sopera(s), cda(s)',
     bag: 'bolsa(s)',
     bottle: 'botella(s)',
     can: 'lata(s)',
@@ -204,6 +209,7 @@ const ITALIAN: UnitNames = {
   names: {
     gram: 'grammo/grammi',
     hectogram: 'etto/etti',
+    kilogram: 'chilo',
     litre: 'litro/litri',
     teaspoon: 'cucchiaino/cucchiaini',
     tablespoon: 'cucchiaio/cucchiai',
@@ -232,6 +238,8 @@ const ITALIAN: UnitNames = {
 const DUTCH: UnitNames = {
   link: null,
   names: {
+    hectogram: 'ons',
+    metricPound: 'pond',
     teaspoon: 'theelepel(s), koffielepel(s)',
     tablespoon: 'eetlepel(s), eetl',
     bag: 'zak(ken)',
