@@ -1,6 +1,7 @@
 import { describeIngredient } from '../../shared/ingredients/formatIngredient';
 import type { Link } from '../../shared/ingredients/vocabulary/unitNames';
 import { sectionOpenedBy } from '../../shared/recipes/lineMarks';
+import { joinIngredients } from '../../shared/recipes/pasted/joinIngredients';
 import { joinSteps } from '../../shared/recipes/pasted/joinSteps';
 import { pastedLines } from '../../shared/recipes/pasted/pastedLines';
 import { tidyIngredients, tidySteps } from '../../shared/recipes/tidyLists';
@@ -76,9 +77,11 @@ export const withText = (
     : { text, isHeading };
 
 function pastedRows(list: ListName, text: string) {
-  if (list === 'ingredients') return rowsOf(tidyIngredients([text]));
+  const lines = pastedLines(text);
+  if (list === 'ingredients')
+    return rowsOf(tidyIngredients(joinIngredients(lines)));
   return rowsOf(
-    tidySteps(joinSteps(pastedLines(text))).flatMap(({ text, section }) =>
+    tidySteps(joinSteps(lines)).flatMap(({ text, section }) =>
       cutIntoPieces(text, RECIPE_LIMITS.stepText).map(piece => ({
         text: piece,
         section,

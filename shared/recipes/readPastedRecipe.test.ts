@@ -150,6 +150,36 @@ test.each([
   ]);
 });
 
+test.each([
+  '[3/12/26, 6:42:11 PM] Mum: Cake\n[3/12/26, 6:43:02 PM] Mum: 200 g flour\n2 eggs\n1 cup milk\n[3/12/26, 6:44:00 PM] Mum: Bake it.',
+  '12.03.26, 18:42 - Oma: Cake\n200 g flour\n2 eggs\n1 cup milk\n12.03.26, 18:44 - Oma: Bake it.',
+  '🍰 *Cake*\n*Ingredients:*\n🌾 200 g flour\n🥚 2 eggs\n✔️ 1 cup milk\n*Method:*\n1️⃣ Bake it.',
+  '# Cake\n![](a.jpg)\n## Ingredients\n| Amount | Food |\n|--|--|\n| 200 g | flour |\n| 2 | eggs |\n| 1 cup | milk |\n## Method\n> Bake *it*.',
+  'Here is one:\n### **Cake**\nIngredients\n- *200 g* flour\n- __2__ eggs\n- `1 cup` milk\nMethod\nBake it.',
+  'Cake\nIngredients\n1. 200 g flour\n2. 2 eggs\n3. 1 cup milk\nMethod\nBake it.',
+  'Cake\nIngredients\n200 g flour\n2 - eggs\n1. cup milk\nMethod\nBake it.',
+  'Cake\nIngredients\n200 g\nflour\n2\neggs\n1 cup\nmilk\nMethod\nBake it.',
+  'Cake\nIngredients\nflour\n200 g\neggs\n2\nmilk\n1 cup\nMethod\nBake it.',
+  'Cake\n200g flour, 2 eggs, 1 cup milk\nBake it.',
+])('is the same cake: %j', text => {
+  expect(read(text)).toMatchObject({
+    title: 'Cake',
+    ingredients: ['200 g flour', '2 eggs', '1 cup milk'],
+    steps: ['Bake it.'],
+  });
+});
+
+test.each([
+  'Soupe pour 2 personnes',
+  'Soup (serves 2)',
+  'Soep\n2 personen • 30 min',
+])('%j gives its servings', opening => {
+  expect(read(`${opening}\n1 leek`)).toMatchObject({
+    servings: 2,
+    ingredients: ['1 leek'],
+  });
+});
+
 test('keeps every line, in whatever order they come', () => {
   const LINES = [
     '',

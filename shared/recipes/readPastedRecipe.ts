@@ -1,11 +1,38 @@
 import type { CapturedDraft } from '../schemas/recipe';
-import { hasStepNumber, markedHeading, withoutStepMark } from './lineMarks';
+import { anyOf, pattern } from '../text/patterns';
+import { markedHeading } from './lineMarks';
+import { joinIngredients } from './pasted/joinIngredients';
 import { joinSteps } from './pasted/joinSteps';
 import { outlineOf } from './pasted/outline';
 import { pastedLines } from './pasted/pastedLines';
 import { readSharedText } from './pasted/sharedText';
 import { fewEnoughLines } from './RecipeTooLongError';
 import { tidyRecipe } from './tidyRecipe';
+import { SERVINGS } from './vocabulary/yieldWords';
+
+/** "Crêpes pour 4 personnes", "Dal (serves 2)" */
+const SERVINGS_IN_A_TITLE = pattern`[ (](\d{1,2} ${anyOf(SERVINGS)}|serves \d{1,2})\)?$`;
+
+function readOpening(opening: readonly string[]) {
+  const lines = opening.join('\n').trim().split('\n');
+  // "Here is the recipe:" only leads up to the title.
+  const leadsUp = /[:.!]$/.test(lines[0] ?? '');
+  const [line = ''] = lines.splice(
+    leadsUp ? Math.max(lines.findIndex(markedHeading), 0) : 0,
+    1,
+  );
+  const title = (markedHeading(line) ?? line).replace(
+    /^(?:title|recipe): /i,
+    '',
+  );
+  return {
+    title,
+    servings: SERVINGS_IN_A_TITLE.exec(title)?.[1],
+    introduction: lines
+      .filter(other => markedHeading(other) !== title)
+      .join('\n'),
+  };
+}
 
 /**
  * Reads a recipe from a message or a note, with or without headings.
@@ -18,14 +45,13 @@ export function readPastedRecipe(text: string): CapturedDraft {
   const { opening, ingredients, steps, tips, facts } = outlineOf(
     fewEnoughLines(pastedLines(text)),
   );
-  const [title = '', ...introduction] = opening.join('\n').trim().split('\n');
+  const { title, servings, introduction } = readOpening(opening);
   return tidyRecipe({
+    servings,
     ...facts,
-    title: (markedHeading(title) ?? title).replace(/^(?:title|recipe): /i, ''),
-    ingredients: ingredients.map(line =>
-      hasStepNumber(line) ? withoutStepMark(line) : line,
-    ),
+    title,
+    ingredients: joinIngredients(ingredients),
     steps: joinSteps(steps),
-    tips: [introduction.join('\n'), tips.join('\n')],
+    tips: [introduction, tips.join('\n')],
   });
 }

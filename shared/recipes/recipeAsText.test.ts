@@ -50,6 +50,8 @@ describe('pasted back', () => {
     '3 cuillères à soupe de miel',
     'Roast chicken left over from Sunday.',
     '2 portions',
+    '⅔ cup (160 ml) plus 2 tbsp cream',
+    '1 cup cream ((or milk) cold)',
   );
   const stepText = oneOf(
     'Stir.',
@@ -113,6 +115,16 @@ describe('pasted back', () => {
       }),
       seeded,
     );
+  });
+
+  test('keeps the steps when an ingredient comes back in other words', () => {
+    const recipe = draftSchema.parse({
+      title: 'Beans',
+      servings: 2,
+      ingredients: [{ name: 'beans (young), washed' }],
+      steps: [{ text: 'Cook: 20 minutes' }],
+    });
+    expect(readPastedRecipe(recipeAsText(recipe)).steps).toEqual(recipe.steps);
   });
 
   test('gives what the sender saw, at any servings', () => {

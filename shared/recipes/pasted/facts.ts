@@ -65,7 +65,12 @@ export function readFacts(line: string, amongSteps = false): Facts | null {
   );
   const facts = text
     .split(BETWEEN_FACTS)
-    .map(part => readFact(part, amongSteps));
+    // A time needs no label after another fact: "4 people • 30 min".
+    .map(
+      (part, at) =>
+        readFact(part, amongSteps) ??
+        (at > 0 ? readTime(`total ${part}`, amongSteps) : null),
+    );
   const merged = facts.reduce<Facts>((all, fact) => ({ ...all, ...fact }), {});
   return Object.keys(merged).length === facts.length
     ? merged

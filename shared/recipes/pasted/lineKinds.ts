@@ -1,3 +1,4 @@
+import { inPlainSpelling } from '../../ingredients/plainSpelling';
 import { withoutHedge } from '../../ingredients/qualifiers';
 import { readAmount } from '../../ingredients/readAmount';
 import { countWords, withoutBullet } from '../../text/cleanText';
@@ -21,7 +22,7 @@ export const mentionsCooking = (line: string) => HAS_VERB.test(line);
 export function beginsWithAmount(line: string) {
   const text = withoutStepMark(line);
   if (countWords(text) > MOST_WORDS_IN_AN_INGREDIENT) return false;
-  const amount = readAmount(text);
+  const amount = readAmount(inPlainSpelling(text));
   // "Slice the leeks" begins with no slice.
   if (!amount?.rest || (amount.quantity === null && COMMAND.test(text)))
     return false;

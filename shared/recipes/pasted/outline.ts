@@ -8,13 +8,13 @@ import {
   stepsAfterTitle,
 } from './boundaries';
 import { readFacts, type Facts } from './facts';
+import { itemsIn } from './joinIngredients';
 
 type Place = Part | 'opening';
 
 /** A text's lines, sorted into the parts of a recipe. Blank lines are kept. */
 type Outline = Record<Place, string[]> & { facts: Facts };
 
-const BETWEEN_ITEMS = /[,;] (?![^()]{0,80}\))/;
 const HEADING_WITH_MORE = pattern`^[#* ]{0,7}(${anyOf(Object.values(PART_HEADINGS).flat())})\*{0,2}( ?:\*{0,2} ?| )(.+)$`;
 
 /** A heading, and what shares its line: "Ingredients (serves 4)", "Method: mix well". */
@@ -69,9 +69,7 @@ function sortByHeadings(lines: readonly string[]): Outline {
       if (heading.part === place && !heading.more) outline[place].push(line);
       place = heading.part;
       const isInlineList = place === 'ingredients' && !readFacts(heading.more);
-      for (const item of isInlineList
-        ? heading.more.split(BETWEEN_ITEMS)
-        : [heading.more])
+      for (const item of isInlineList ? itemsIn(heading.more) : [heading.more])
         add(item, place, false);
     }
   }

@@ -1,18 +1,10 @@
 import { cleanParagraphs } from '../../text/cleanText';
-import { hasStepNumber, markedHeading, partOpenedBy } from '../lineMarks';
+import { partOpenedBy } from '../lineMarks';
 import { readFacts } from './facts';
+import { withoutMarkup } from './withoutMarkup';
 
 const LONGEST_LABEL = 30;
-const RULE = /^[-_=*~]{3,}$/;
 const BEFORE_A_NUMBER = /(?<=[.!?]) (?=\d{1,2}[.)] )/;
-
-/** Bold type goes, unless it marks a heading. "### Step 1" is a number, not a heading. */
-function withoutMarkdown(line: string) {
-  if (RULE.test(line)) return '';
-  const heading = markedHeading(line);
-  if (!heading) return line.replace(/\*\*([^*]{1,200})\*\*/g, '$1');
-  return hasStepNumber(heading) ? heading : line;
-}
 
 /** "1. Boil. 2. Drain." is two lines. */
 function splitAtNumbers(line: string) {
@@ -25,10 +17,8 @@ function splitAtNumbers(line: string) {
 /** A text's lines, rid of what copying them from a page, a chat or a Markdown file leaves. */
 export function pastedLines(text: string) {
   const lines: string[] = [];
-  for (const line of cleanParagraphs(text)
-    .split('\n')
-    .map(withoutMarkdown)
-    .flatMap(splitAtNumbers)) {
+  const plain = withoutMarkup(cleanParagraphs(text).split('\n'));
+  for (const line of plain.flatMap(splitAtNumbers)) {
     // A page puts "Prep time:" and "10 mins" on a line each.
     const label = lines[lines.length - 1] ?? '';
     const isLabel =

@@ -9,6 +9,9 @@ const SOURCE = /\n\nSource: (https?:\/\/\S+)$/;
 const TIPS = '\n\nTips\n';
 const INDENT = '\n   ';
 
+/** An ingredient that was filled in field by field may come back in other words. */
+const layoutOf = (text: string) => text.replace(/^• .*/gm, '•');
+
 /**
  * Reads text that is still exactly as `recipeAsText` laid it out. Nothing is
  * guessed, so a step that reads "Serves 4" stays a step. Null for other text.
@@ -51,5 +54,7 @@ export function readSharedText(pasted: string): Draft | null {
     tips: tips.join(TIPS),
     sourceUrl: SOURCE.exec(text)?.[1],
   });
-  return draft && recipeAsText(draft) === text ? draft : null;
+  return draft && layoutOf(recipeAsText(draft)) === layoutOf(text)
+    ? draft
+    : null;
 }

@@ -4,7 +4,7 @@ import { list } from '../../text/patterns';
 export const PART_HEADINGS = {
   ingredients: list(`
     ingredients, ingredient, ingredient list, ingredients list, you need, you will need, you'll need, what you need,
-    what you'll need, what you will need, shopping list, zutaten, ingrédients, ingredientes, ingredienti,
+    what you'll need, what you will need, shopping list, zutaten, du brauchst, ingrédients, il vous faut, ingredientes, ingredienti,
     ingrediënten, ingredienten, benodigdheden`),
   steps: list(`
     steps, method, instructions, directions, preparation, procedure, what to do, how to make it, how to make,
