@@ -2,7 +2,6 @@ import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { join } from 'node:path';
 import { drawDish } from './drawDish';
 import { indexPage, recipePage } from './pages';
 import { SITE_RECIPES } from './recipes';
@@ -11,7 +10,7 @@ type Route = [type: string, body: () => string | Promise<Buffer>];
 
 const routes = new Map<string, Route>([
   ['/', ['text/html', indexPage]],
-  ['/site.css', ['text/css', () => readFile(join(__dirname, 'site.css'))]],
+  ['/site.css', ['text/css', () => readFile(require.resolve('./site.css'))]],
 ]);
 for (const recipe of SITE_RECIPES) {
   routes.set(`/${recipe.slug}`, ['text/html', () => recipePage(recipe)]);

@@ -1,5 +1,5 @@
 import { decodeBuffer } from 'encoding-sniffer';
-import { isObject, listOf } from '../../links/page/json-values';
+import { isObject, listOf } from '../../links/data/json-values';
 import type { PackedFile } from '../unpacker';
 import { cannotImport, tooManyRecipes } from '../import-errors';
 import { IMPORT_LIMITS } from '../import-limits';

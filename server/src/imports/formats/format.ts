@@ -1,5 +1,5 @@
 import type { Draft } from '../../../../shared/schemas/recipe';
-import type { JsonObject } from '../../links/page/json-values';
+import type { JsonObject } from '../../links/data/json-values';
 import type { PackedFile } from '../unpacker';
 
 /** A link, or a way to get the bytes. */

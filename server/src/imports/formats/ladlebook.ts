@@ -4,7 +4,7 @@ import {
   exactRecipeSchema,
   PHOTO_FILES,
 } from '../../exports/export-format';
-import { isObject } from '../../links/page/json-values';
+import { isObject } from '../../links/data/json-values';
 import { cannotImport } from '../import-errors';
 import type { JsonFormat } from './format';
 import { pastDate } from './tidy-import';

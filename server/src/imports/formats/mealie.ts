@@ -1,6 +1,6 @@
 import type { RawIngredient } from '../../../../shared/recipes/rawRecipe';
 import { joinPresent } from '../../../../shared/text/cleanText';
-import type { JsonObject } from '../../links/page/json-values';
+import type { JsonObject } from '../../links/data/json-values';
 import type { JsonFormat } from './format';
 import { tidyImport } from './tidy-import';
 import {

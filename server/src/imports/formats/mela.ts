@@ -1,4 +1,4 @@
-import { listOf } from '../../links/page/json-values';
+import { listOf } from '../../links/data/json-values';
 import type { JsonFormat } from './format';
 import { tidyImport } from './tidy-import';
 import { base64Photo, nutritionNote, text, withoutMarkdown } from './values';

@@ -1,4 +1,4 @@
-import type { JsonObject } from '../../links/page/json-values';
+import type { JsonObject } from '../../links/data/json-values';
 import type { JsonFormat } from './format';
 import { tidyImport } from './tidy-import';
 import {

@@ -1,7 +1,7 @@
 import type { RawIngredient } from '../../../../shared/recipes/rawRecipe';
 import { RECIPE_LIMITS } from '../../../../shared/schemas/recipe';
 import { cleanLines, joinPresent } from '../../../../shared/text/cleanText';
-import type { JsonObject } from '../../links/page/json-values';
+import type { JsonObject } from '../../links/data/json-values';
 import type { JsonFormat } from './format';
 import { tidyImport } from './tidy-import';
 import {

@@ -1,5 +1,5 @@
 import { cleanLines, joinPresent } from '../../../../shared/text/cleanText';
-import { isObject, listOf } from '../../links/page/json-values';
+import { isObject, listOf } from '../../links/data/json-values';
 import type { PackedFile } from '../unpacker';
 import type { PhotoSource } from './format';
 

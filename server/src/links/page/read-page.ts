@@ -1,16 +1,16 @@
 import { findRecipeInText } from '../../../../shared/recipes/findRecipeInText';
 import { tidyRecipe } from '../../../../shared/recipes/tidyRecipe';
 import type { CapturedDraft } from '../../../../shared/schemas/recipe';
-import { cardNotes } from './card-notes';
-import { completeLists } from './complete-lists';
-import { headedRuns } from './headed-lists';
-import { readJsonLd } from './json-ld';
-import { readMicrodata } from './microdata';
+import { cardNotes } from '../card/card-notes';
+import { completeLists } from '../completing/complete-lists';
+import { headedRuns } from '../card/headed-lists';
+import { readJsonLd } from '../data/json-ld';
+import { readMicrodata } from '../data/microdata';
 import type { Page } from './page';
-import { completeFacts } from './page-facts';
+import { completeFacts } from '../completing/page-facts';
 import { isWhole, mergeRecipes, type PageRecipe } from './page-recipe';
-import { pickLists } from './pick-lists';
-import { namedRuns } from './recipe-card';
+import { pickLists } from '../card/pick-lists';
+import { namedRuns } from '../card/recipe-card';
 
 const MAX_TEXT_LENGTH = 1_000_000;
 

@@ -1,6 +1,6 @@
 import { readFacts } from '../../../../shared/recipes/pasted/facts';
 import type { Line } from '../html/text-lines';
-import type { Entry } from './page-recipe';
+import type { Entry } from '../page/page-recipe';
 import { CONTROLS, partHeadedBy, STEP_NUMBER } from './page-words';
 
 const LONGEST_SECTION_NAME = 80;
@@ -11,7 +11,7 @@ export const isFurniture = ({ text }: Line) =>
 
 export const canNameSection = (line: Line) =>
   line.text.length <= LONGEST_SECTION_NAME &&
-  /^[^\p{N}]/u.test(line.text) &&
+  /^[^\p{N}(]/u.test(line.text) &&
   !/[.!]$/.test(line.text) &&
   !STEP_NUMBER.test(line.text) &&
   !isFurniture(line);

@@ -10,7 +10,8 @@ export type Part = keyof typeof PART_HEADINGS | 'other';
 /** Pages come in more languages, and head their lists more freely, than pasted text. */
 const PAGE_HEADINGS = {
   ingredients: list(`
-    ingredients needed, zutatenliste, du brauchst, ingrediëntenlijst, dit heb je nodig, wat heb je nodig,
+    ingredients needed, list of ingredients,
+    zutatenliste, du brauchst, ingrediëntenlijst, dit heb je nodig, wat heb je nodig,
     ingredienser, ingredience, ingrediente, składniki, hozzávalók, suroviny, sastojci, sestavine,
     ainekset, malzemeler, υλικά, ингредиенты, інгредієнти, 材料, 食材, 用料, 재료`),
   steps: list(`

@@ -10,7 +10,7 @@ import {
   isFurniture,
   looksLikeHeading,
 } from './entries';
-import type { Entry, PageRecipe } from './page-recipe';
+import type { Entry, PageRecipe } from '../page/page-recipe';
 import { MAX_RUNS, type Runs } from './recipe-card';
 import { shownOnce } from './shown-once';
 

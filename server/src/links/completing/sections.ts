@@ -1,7 +1,7 @@
 import type { Line } from '../html/text-lines';
-import { canNameSection, isFurniture, looksLikeHeading } from './entries';
+import { canNameSection, isFurniture, looksLikeHeading } from '../card/entries';
 import type { Place } from './locate-entries';
-import type { Entry } from './page-recipe';
+import type { Entry } from '../page/page-recipe';
 
 /** How far above the first entry its heading may be. */
 const LINES_ABOVE = 3;

@@ -1,10 +1,10 @@
 import type { Line } from '../html/text-lines';
-import { EntryLocator, type Place } from './locate-entries';
-import type { Entry, PageRecipe } from './page-recipe';
-import { hasAmount } from './pick-lists';
+import { EntryLocator } from './locate-entries';
+import type { Entry, PageRecipe } from '../page/page-recipe';
+import { hasAmount } from '../card/pick-lists';
 import { asShown } from './shown-rows';
 import { withSections } from './sections';
-import { shareAmong, wordsOf } from './words';
+import { shareAmong, wordsOf } from '../page/words';
 
 const MAX_ENTRIES = 300;
 
@@ -31,7 +31,9 @@ export function completeLists(
       places,
       lines,
     ),
-    steps: withSections(steps, locator.locate(steps), lines),
+    steps: withoutLoneSection(
+      withSections(steps, locator.locate(steps), lines),
+    ),
   };
 }
 
@@ -54,3 +56,9 @@ function fullerSteps(data: Entry[], shown: Entry[]) {
   const isRunTogether = held >= 0.95 && data.length === 1;
   return data.length === 0 || isCutShort || isRunTogether ? shown : data;
 }
+
+/** One heading over all of the steps divides nothing: it is the title again, or a placeholder. */
+const withoutLoneSection = (steps: Entry[]) =>
+  steps.every(({ section }) => section === steps[0]?.section)
+    ? steps.map(({ text }) => ({ text, section: null }))
+    : steps;

@@ -6,7 +6,7 @@ import {
   listOf,
   textsOf,
 } from './json-values';
-import type { Entry, PageRecipe } from './page-recipe';
+import type { Entry, PageRecipe } from '../page/page-recipe';
 
 const MAX_NESTING = 20;
 const MAX_VALUES = 10;

@@ -1,6 +1,6 @@
 import type { Line } from '../html/text-lines';
-import type { Entry } from './page-recipe';
-import { wordsOf } from './words';
+import type { Entry } from '../page/page-recipe';
+import { wordsOf } from '../page/words';
 
 export interface Place {
   entry: number;

@@ -1,8 +1,8 @@
 import type { Element } from 'domhandler';
 import { textContent } from 'domutils';
 import { jsonrepair } from 'jsonrepair';
-import type { Page } from './page';
-import { isWhole, type PageRecipe } from './page-recipe';
+import type { Page } from '../page/page';
+import { isWhole, type PageRecipe } from '../page/page-recipe';
 import { hasType, nodesIn, readSchemaRecipe } from './schema-org';
 
 // Repair gets slow on long input, and no recipe is this long.

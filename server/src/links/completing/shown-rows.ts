@@ -1,8 +1,8 @@
 import { beginsWithAmount } from '../../../../shared/recipes/pasted/lineKinds';
 import type { Line } from '../html/text-lines';
 import type { Place } from './locate-entries';
-import type { Entry } from './page-recipe';
-import { shareAmong, wordsOf } from './words';
+import type { Entry } from '../page/page-recipe';
+import { shareAmong, wordsOf } from '../page/words';
 
 const withoutCheckbox = ({ text }: Line) =>
   text.replace(/^[^\p{L}\p{N}(]+/u, '');

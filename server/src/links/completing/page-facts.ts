@@ -1,9 +1,9 @@
 import { type Facts, readFacts } from '../../../../shared/recipes/pasted/facts';
 import { plainText } from '../html/plain-text';
 import { type Line, textOf } from '../html/text-lines';
-import type { Page } from './page';
-import type { PageRecipe } from './page-recipe';
-import { shareAmong, wordsOf } from './words';
+import type { Page } from '../page/page';
+import type { PageRecipe } from '../page/page-recipe';
+import { shareAmong, wordsOf } from '../page/words';
 
 const MAX_HEADLINES = 30;
 const MAX_LINES = 1500;

@@ -1,9 +1,9 @@
 import type { Element } from 'domhandler';
 import { plainLines } from '../html/plain-text';
 import { linesOf, parentOf, textOf } from '../html/text-lines';
-import { entriesOf } from './entries';
-import type { Page } from './page';
-import type { Entry, PageRecipe } from './page-recipe';
+import { entriesOf } from '../card/entries';
+import type { Page } from '../page/page';
+import type { Entry, PageRecipe } from '../page/page-recipe';
 
 const MAX_PROPERTIES = 3000;
 

@@ -1,6 +1,6 @@
 import { findUnit } from '../../../../shared/ingredients/units';
-import type { Entry } from './page-recipe';
-import { shareAmong, wordsOf } from './words';
+import type { Entry } from '../page/page-recipe';
+import { shareAmong, wordsOf } from '../page/words';
 
 const SHORTEST_REPEAT = 3;
 
