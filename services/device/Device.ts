@@ -100,7 +100,7 @@ export interface Camera {
 }
 
 /** With `inexact`, alarms ring but the phone may put them off. */
-export type AlarmAccess = 'granted' | 'inexact' | 'denied';
+type AlarmAccess = 'granted' | 'inexact' | 'denied';
 
 /** Notifications that ring at a set time, also when the app is closed. */
 export interface Alarms {
