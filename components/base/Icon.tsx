@@ -1,4 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import type { ColorName } from '../../theme/palette';
 import { usePalette } from '../../theme/usePalette';
 
@@ -14,7 +15,7 @@ interface Props {
 const keepSize = { flexShrink: 0 };
 
 /** Decoration only: the control around it carries the label. */
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Shape,
   size = 20,
   tone = 'body',
@@ -30,4 +31,4 @@ export function Icon({
       style={keepSize}
     />
   );
-}
+});

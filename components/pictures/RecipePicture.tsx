@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { useDeferredValue } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import type { Draft } from '../../shared/schemas/recipe';
@@ -10,6 +11,16 @@ const PHOTO_SHAPE = { aspectRatio: 3 / 2 };
 const DRAWING_HEIGHT = 144;
 
 type Pictured = Pick<Draft, 'title' | 'photoUrl'>;
+
+/** The drawing costs more than the rest of a row, so it follows the words, as a photo does. */
+function LateDish({ title, height }: { title: string; height: number }) {
+  const drawn = useDeferredValue(title, '');
+  return (
+    <View className={clsx('flex-1', drawn !== title && 'opacity-0')}>
+      {drawn !== '' && <DrawnDish title={drawn} height={height} />}
+    </View>
+  );
+}
 
 /** A square thumbnail. */
 export function RecipePicture({
@@ -32,7 +43,7 @@ export function RecipePicture({
       {uri ? (
         <Image source={{ uri }} style={StyleSheet.absoluteFill} />
       ) : (
-        <DrawnDish title={recipe.title} height={size} />
+        <LateDish title={recipe.title} height={size} />
       )}
     </View>
   );

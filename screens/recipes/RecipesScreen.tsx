@@ -21,27 +21,7 @@ import { useListFilter } from './list/useListFilter';
 
 export function RecipesScreen() {
   const stack = useStack();
-  const [search, setSearch] = useState('');
   const [adding, setAdding] = useState(false);
-  const { filter, onChange, clear } = useListFilter();
-  const total = useRecipeCounts().data?.recipes ?? 0;
-
-  const noMatch = (
-    <EmptyState
-      icon={SearchX}
-      title="No recipes match"
-      message="Try fewer words, or switch a filter off."
-    >
-      <Button
-        label="Show all recipes"
-        variant="outline"
-        onPress={() => {
-          setSearch('');
-          clear();
-        }}
-      />
-    </EmptyState>
-  );
 
   return (
     <Screen
@@ -63,6 +43,37 @@ export function RecipesScreen() {
         </TabHeader>
       }
     >
+      <Collection onAdd={() => setAdding(true)} />
+      <AddSheet visible={adding} onClose={() => setAdding(false)} />
+    </Screen>
+  );
+}
+
+/** Apart from the header, which a keystroke then leaves alone. */
+function Collection({ onAdd }: { onAdd: () => void }) {
+  const [search, setSearch] = useState('');
+  const { filter, onChange, clear } = useListFilter();
+  const total = useRecipeCounts().data?.recipes ?? 0;
+
+  const noMatch = (
+    <EmptyState
+      icon={SearchX}
+      title="No recipes match"
+      message="Try fewer words, or switch a filter off."
+    >
+      <Button
+        label="Show all recipes"
+        variant="outline"
+        onPress={() => {
+          setSearch('');
+          clear();
+        }}
+      />
+    </EmptyState>
+  );
+
+  return (
+    <>
       <View className="gap-2 pb-1">
         <View className="flex-row items-center gap-2 px-gutter">
           <View className="flex-1">
@@ -87,11 +98,10 @@ export function RecipesScreen() {
           filter.categoryId ? (
             noMatch
           ) : (
-            <NoRecipes onAdd={() => setAdding(true)} />
+            <NoRecipes onAdd={onAdd} />
           )
         }
       />
-      <AddSheet visible={adding} onClose={() => setAdding(false)} />
-    </Screen>
+    </>
   );
 }

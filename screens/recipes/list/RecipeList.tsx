@@ -53,6 +53,8 @@ export function RecipeList({ filter, search, empty }: Props) {
       keyExtractor={idOf}
       ListHeaderComponent={InProgress}
       ListEmptyComponent={recipes && empty}
+      // Each keystroke replaces the rows, so few are drawn beyond the screen's edge.
+      drawDistance={search ? 40 : 250}
       onRefresh={refresh}
     />
   );

@@ -2,7 +2,7 @@ import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Clock from 'lucide-react-native/icons/clock';
 import Star from 'lucide-react-native/icons/star';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { IconButton } from '../../../components/controls/IconButton';
 import { ChoiceSheet } from '../../../components/overlays/ChoiceSheet';
 import type { FilterProps } from './FilterChips';
@@ -13,7 +13,10 @@ const ORDERS = [
   { sort: 'rating', title: 'Rating', icon: Star },
 ] as const;
 
-export function SortButton({ filter, onChange }: FilterProps) {
+export const SortButton = memo(function SortButton({
+  filter,
+  onChange,
+}: FilterProps) {
   const [open, setOpen] = useState(false);
   return (
     <>
@@ -35,4 +38,4 @@ export function SortButton({ filter, onChange }: FilterProps) {
       />
     </>
   );
-}
+});
