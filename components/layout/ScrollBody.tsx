@@ -1,13 +1,10 @@
-import type { ReactNode, Ref } from 'react';
-import { ScrollView } from 'react-native';
+import type { Ref } from 'react';
+import { ScrollView, type ScrollViewProps } from 'react-native';
 import { useScrollProps, type Refresh } from './useScrollProps';
 
-interface Props {
+interface Props extends ScrollViewProps {
   ref?: Ref<ScrollView>;
   onRefresh?: Refresh;
-  /** 0 for a page that holds no control, so that a keyboard can still scroll it. */
-  tabIndex?: 0;
-  children: ReactNode;
 }
 
 const stacked = { flexGrow: 1, gap: 20, paddingTop: 4 };
