@@ -67,6 +67,32 @@ async function addCook(apiUrl: string, { recipes, ...cook }: SampleCook) {
   };
 }
 
+/** Dinners from the cook's own recipes, each given by its place in the collection. */
+async function addMenu(
+  api: Api,
+  paths: string[],
+  costs: Record<number, number>,
+) {
+  const items = await Promise.all(
+    Object.entries(costs).map(async ([place, estCost], index) => {
+      const { id, title } = (await api.get(paths[Number(place)])).body;
+      return { day: index + 1, meal: 'dinner', recipeId: id, title, estCost };
+    }),
+  );
+  await api
+    .put(`/menus/${randomUUID()}`)
+    .send({
+      title: 'This week',
+      people: 4,
+      budgetAmount: 60,
+      currency: 'EUR',
+      days: items.length,
+      mealTypes: ['dinner'],
+      items,
+    })
+    .expect(200);
+}
+
 /** Makes the sample cooks that aren't there yet, and returns the logins of all. */
 export async function seedSamples(apiUrl: string) {
   const cooks = Object.values(sampleCooks);
@@ -75,15 +101,14 @@ export async function seedSamples(apiUrl: string) {
   );
 
   if (maya && theo && noor) {
+    await addMenu(maya, maya.recipes, { 0: 6.5, 2: 11, 3: 5.2, 6: 9.8, 7: 18 });
     await maya.post('/friendships').send({ username: theo.username });
     await theo.post('/friendships').send({ username: maya.username });
     await noor.post('/friendships').send({ username: maya.username });
     await theo.put(`${maya.recipes[0]}/rating`).send({ stars: 4 });
-    await theo
-      .post(`${maya.recipes[0]}/comments`)
-      .send({
-        text: 'Made it twice this week. A spoon of harissa does it no harm.',
-      });
+    await theo.post(`${maya.recipes[0]}/comments`).send({
+      text: 'Made it twice this week. A spoon of harissa does it no harm.',
+    });
   }
   return cooks.map(({ displayName, email }) => ({
     displayName,
