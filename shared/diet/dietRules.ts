@@ -6,8 +6,8 @@ const DIETS: [name: RegExp, rulesOut: string[]][] = [
     ['meat', 'seafood', 'dairy', 'eggs', 'honey'],
   ],
   [/vegetari/, ['meat', 'seafood']],
-  [/pesc[aeo]tari/, ['meat']],
-  [/co?eliac|zoliakie|glutenfrei|glutenvrij/, ['gluten']],
+  [/pes[ck][aeo]tari/, ['meat']],
+  [/co?elia[cqk]|zoliakie/, ['gluten']],
   [/halal/, ['pork', 'alcohol']],
   [/kosc?her/, ['pork', 'shellfish']],
 ];
@@ -17,8 +17,9 @@ const CLAUSE_END = /[,;.!\n]|\b(?=(?:but|except|plus|aber|mais|pero)\b)/;
 const HEDGE = /\b(not?|non|nicht|mostly|mainly|sometimes|semi|or)[ -]$/;
 const ALLOWANCE = /^(but|except|plus|aber|mais|pero)\b|\b(ok|okay|fine)\b/;
 const WITHOUT = /\b(?:no|without|ohne|keine?|sans|sin|senza|zonder|sem) (.+)/;
-const FREE_OF = /\p{L}+(?=[ -]free\b)/gu;
-const BETWEEN_FOODS = /\b(?:no|and|n?or|und|oder|ni|please|bitte)\b/;
+const FREE_OF = /\p{L}+(?=[ -]free\b(?!.range)|frei|vrij)/gu;
+const BETWEEN_FOODS =
+  /\b(?:no|and|n?or|please|und|oder|ohne|keine?|bitte|et|ni|sans|y|sin|e|ne|senza|en|zonder|sem)\b/;
 
 /**
  * Reads words such as "vegetarian, no nuts, but fish is fine": the foods that

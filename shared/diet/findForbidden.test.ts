@@ -31,6 +31,21 @@ describe('the avoid list', () => {
     ['Pilze', '20 g getrocknete Steinpilze'],
     ['грибы', '200 г грибов'],
     ['豆腐', '木綿豆腐 1丁'],
+    ['peppers', '2 peppers, sliced'],
+    ['peppers', '1 red pepper'],
+    ['olive oil', '2 tbsp olive oil'],
+    ['nuts', '1 gluten-free walnut loaf'],
+    ['nuts', 'for the topping: walnuts'],
+    ['dairy', '200 g cooked rice, butter stirred in'],
+    ['dairy', '1 cup half and half'],
+    ['dairy', '200 ml lactose-free milk'],
+    ['meat', 'vegan mayo and bacon'],
+    ['eggs', '2 eggs free-range'],
+    ['lattosio', '50 g di burro'],
+    ['frutos secos', '30 g de avellanas'],
+    ['zuivel', '200 ml kookroom'],
+    ['ovos', '2 gemas'],
+    ['garlic', '2 gousses d’ail'],
   ])('%s rules out %s', (food, line) => {
     expect(avoiding(food, line)?.text).toBe(line);
   });
@@ -55,6 +70,26 @@ describe('the avoid list', () => {
     ['shellfish', '150 g oyster mushrooms'],
     ['peanut butter', '30 g butter'],
     ['(.*)', '1 leek'],
+    ['olives', '2 tbsp olive oil'],
+    ['olives', '2 c. à s. d’huile d’olive'],
+    ['peppers', 'salt and black pepper'],
+    ['sugar', '100 g sugar snap peas'],
+    ['dairy', '200 ml plant milk'],
+    ['dairy', '2 tbsp nutritional yeast (instead of parmesan)'],
+    ['dairy', '20 cl de lait d’avoine'],
+    ['dairy', '80 g de queso vegano'],
+    ['dairy', '2 cucchiai di burro di arachidi'],
+    ['Laktose', '200 ml laktosefreie Milch'],
+    ['eggs', '1 tbsp egg replacer'],
+    ['gluten', '300 g penne (gluten-free)'],
+    ['gluten', '200 g gluten-free all-purpose flour'],
+    ['gluten', 'salt, for the pasta'],
+    ['gluten', '200 g di farina senza glutine'],
+    ['gluten', '2 cucharadas de pasta de tomate'],
+    ['nuts', 'une noix de beurre'],
+    ['nuts', 'una pizca de nuez moscada'],
+    ['shellfish', 'beurre pour le moule'],
+    ['fish', '2 tbsp curry paste (without fish sauce)'],
   ])('%s allows %s', (food, line) => {
     expect(avoiding(food, line)).toBeUndefined();
   });
@@ -94,6 +129,10 @@ describe('a diet', () => {
     ['vegetarian and not spicy', '80 g ham', 'meat'],
     ['vegetarian, but fish is fine', '80 g ham', 'meat'],
     ['vegan but no tofu', '200 g tofu', 'tofu'],
+    ['vegetarisch', '500 ml kippenbouillon', 'meat'],
+    ['vegetariano', '200 g di salsiccia', 'meat'],
+    ['laktosefrei', '200 ml Sahne', 'laktose'],
+    ['sans gluten et sans lactose', '20 g de beurre', 'lactose'],
   ])('%s rules out %s', (diet, text, food) => {
     expect(eating(diet, text)).toEqual({ text, food });
   });
@@ -114,6 +153,11 @@ describe('a diet', () => {
     ['vegetarian or fish', '2 cod fillets'],
     ['no more than 30 minutes', 'salt, plus more to taste'],
     ['no fresh herbs', '20 g fresh ginger'],
+    ['eggs free-range please', '2 eggs'],
+    ['vegetarisch', '250 g Rundkornreis'],
+    ['vegetarisch', '2 Hühnereier'],
+    ['vegetarisch', '1 ui, fijn gehakt'],
+    ['vegetarian', '1 tsp poultry seasoning'],
   ])('%s allows %s', (diet, line) => {
     expect(eating(diet, line)).toBeUndefined();
   });
