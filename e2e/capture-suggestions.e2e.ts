@@ -21,8 +21,9 @@ const RECIPE = {
 
 test.beforeEach(({ app, cook }) => app.signIn(cook));
 
-test('suggestions are kept until the cook asks for new ones', async ({
+test('suggestions are kept until the cook asks for new ones, or stops eating them', async ({
   app,
+  cook,
   server,
 }) => {
   await server.model.script(
@@ -33,9 +34,11 @@ test('suggestions are kept until the cook asks for new ones', async ({
   await app.text('Red lentil dal').scrollIntoViewIfNeeded();
   await app.review('suggestions');
 
+  await cook.patch('/me').send({ diet: 'Vegan' });
   await app.page.reload();
   await app.openTab('Friends');
   await expect(app.text('Red lentil dal')).toBeVisible();
+  await expect(app.text('Kartoffelgratin mit Bergkäse')).toBeHidden();
   expect(await server.model.requests()).toHaveLength(1);
 
   await app.tap('New ideas');

@@ -1,15 +1,18 @@
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef } from 'react';
 import { useAccount } from '../../contexts/AccountContext';
 import { SUGGESTIONS } from '../../services/ai/suggest';
+import { ideaSuits } from '../../shared/diet/suitsDiet';
 import type { Idea } from '../../shared/schemas/ai';
+import { useProfile } from '../profile/useProfile';
 import { useOnline } from '../sync/useOnline';
 import { useShelfRecord } from '../useShelf';
 import { useAiJob } from './useAiJob';
 
-/** The kept suggestions. Only the first ones are fetched without being asked for. */
+/** The kept suggestions that still suit the diet. Only the first ones are fetched without being asked for. */
 export function useSuggestions() {
   const { aiJobs } = useAccount();
-  const { data: ideas } = useShelfRecord<Idea[]>(
+  const profile = useProfile();
+  const { data: kept } = useShelfRecord<Idea[]>(
     SUGGESTIONS.shelf,
     SUGGESTIONS.id,
   );
@@ -24,7 +27,7 @@ export function useSuggestions() {
   });
 
   const asked = useRef(job?.state === 'pending');
-  const wanted = useOnline() && ideas === null;
+  const wanted = useOnline() && kept === null;
   const askOnce = useEffectEvent(() => {
     if (!asked.current) void start(null);
     asked.current = true;
@@ -33,5 +36,9 @@ export function useSuggestions() {
     if (wanted) askOnce();
   }, [wanted]);
 
-  return { ideas: ideas ?? [], job, renew: () => start(null), cancel: remove };
+  const ideas = useMemo(
+    () => kept?.filter(idea => ideaSuits(idea, profile)) ?? [],
+    [kept, profile],
+  );
+  return { ideas, job, renew: () => start(null), cancel: remove };
 }

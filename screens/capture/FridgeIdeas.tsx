@@ -23,7 +23,7 @@ interface Props {
 
 /** At the top of the Editor: pages through the fridge's ideas, and asks for another. */
 export function FridgeIdeas({ draft, edited, onShow }: Props) {
-  const { data: fridge } = useFridge();
+  const { fridge } = useFridge();
   const [shown, setShown] = useState(draft);
   const [offered, setOffered] = useState<Draft | null>(null);
   const { job, start, remove } = useAiJob('fridge', {
@@ -60,7 +60,6 @@ export function FridgeIdeas({ draft, edited, onShow }: Props) {
             variant="tinted"
             icon={RefreshCw}
             label="Try another"
-
             className="ml-1 grow"
             onPress={() => start(fridge.leftovers)}
           />

@@ -7,8 +7,10 @@ import { Text } from '../../components/base/Text';
 import { Card, TouchableCard } from '../../components/layout/Card';
 import { RecipePicture } from '../../components/pictures/RecipePicture';
 import { useAiJob } from '../../hooks/capture/useAiJob';
+import { useProfile } from '../../hooks/profile/useProfile';
 import { useOnline } from '../../hooks/sync/useOnline';
 import { useStack } from '../../navigation/types';
+import { recipeSuits } from '../../shared/diet/suitsDiet';
 import type { Idea } from '../../shared/schemas/ai';
 import { DEFAULT_SERVINGS, type Draft } from '../../shared/schemas/recipe';
 import { AiProgressView } from './AiProgressView';
@@ -19,6 +21,7 @@ const CARD = 'w-[272px] gap-3';
 export function SuggestionCard({ idea: { title, reason } }: { idea: Idea }) {
   const stack = useStack();
   const online = useOnline();
+  const profile = useProfile();
   const open = (draft: Draft) => stack.navigate('Editor', { draft });
 
   // A cook who went elsewhere meanwhile isn't thrown into the Editor on coming back.
@@ -68,7 +71,8 @@ export function SuggestionCard({ idea: { title, reason } }: { idea: Idea }) {
     );
   }
 
-  const draft = job?.result;
+  // A recipe from before the diet changed is written again.
+  const draft = job?.result && recipeSuits(job.result, profile) && job.result;
   const unwritten = online ? 'Get the recipe' : 'Needs connection';
   return (
     <TouchableCard

@@ -10,6 +10,7 @@ interface Props {
 }
 
 export function EarlierIdeas({ ideas, onOpen }: Props) {
+  if (ideas.length === 0) return null;
   return (
     <Section title="Earlier ideas">
       <RowsCard>

@@ -19,8 +19,8 @@ import { LeftoversFields } from './LeftoversFields';
 import { OwnMatches } from './OwnMatches';
 
 export function FridgeScreen() {
-  const { data, isPending } = useFridge();
-  return isPending ? null : <FridgeForm last={data} />;
+  const { fridge, isPending } = useFridge();
+  return isPending ? null : <FridgeForm last={fridge} />;
 }
 
 function FridgeForm({ last }: { last?: Fridge | null }) {
@@ -74,7 +74,7 @@ function FridgeForm({ last }: { last?: Fridge | null }) {
       <ScrollBody>
         <LeftoversFields form={form} />
         <OwnMatches foods={form.entry.chips} />
-        {last && <EarlierIdeas ideas={last.ideas} onOpen={open} />}
+        <EarlierIdeas ideas={last?.ideas ?? []} onOpen={open} />
       </ScrollBody>
     </Screen>
   );
