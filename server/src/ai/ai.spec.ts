@@ -97,10 +97,11 @@ describe('a model server that ignores the schema and does not stream', () => {
   test.each([
     { servings: 0 },
     { steps: [' '] },
+    { steps: ['Stir.\n'.repeat(6000)] },
     { ingredients: [{ quantity: -2, name: 'leeks' }] },
     { ingredients: [{ amount: '2', name: 'leeks' }] },
     { ingredients: [{ name: 'topping', note: 'chopped walnuts' }] },
-  ])('is asked again, then given up, for %j', async fault => {
+  ])('is asked again, then given up, for a faulty Draft (%#)', async fault => {
     expect(await ask('fridge', { ...RECIPE, ...fault })).toMatchObject({
       status: 502,
       calls: 2,

@@ -1,13 +1,16 @@
 import { z } from 'zod';
-import { tidyRecipe } from '../../../../shared/recipes/tidyRecipe';
+import {
+  RecipeTooLongError,
+  tidyRecipe,
+} from '../../../../shared/recipes/tidyRecipe';
 import {
   type CapturedDraft,
   draftSchema,
   ingredientSchema,
-  RECIPE_LIMITS,
   type SourceType,
   stepSchema,
 } from '../../../../shared/schemas/recipe';
+import { UnusableAnswer } from './model-error';
 
 const { servings, yieldText, prepMin, cookMin } = draftSchema.shape;
 const text = z.string();
@@ -29,18 +32,21 @@ export const recipeAnswerSchema = z.object({
   cookMin,
   prepTime: text.nullish(),
   cookTime: text.nullish(),
-  ingredients: z.array(text.or(ingredient)).max(RECIPE_LIMITS.ingredients),
-  steps: z.array(text.or(step)).max(RECIPE_LIMITS.steps),
+  ingredients: z.array(text.or(ingredient)),
+  steps: z.array(text.or(step)),
   tips: text.nullish(),
 });
 
-export const toDraft = (
+export function toDraft(
   answer: z.infer<typeof recipeAnswerSchema>,
   sourceType: SourceType,
-): CapturedDraft =>
-  tidyRecipe({
-    ...answer,
-    prepTime: answer.prepMin ?? answer.prepTime,
-    cookTime: answer.cookMin ?? answer.cookTime,
-    sourceType,
-  });
+): CapturedDraft {
+  const prepTime = answer.prepMin ?? answer.prepTime;
+  const cookTime = answer.cookMin ?? answer.cookTime;
+  try {
+    return tidyRecipe({ ...answer, prepTime, cookTime, sourceType });
+  } catch (error) {
+    if (!(error instanceof RecipeTooLongError)) throw error;
+    throw new UnusableAnswer(error.message);
+  }
+}

@@ -1,11 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import type { CapturedDraft } from '../../../../shared/schemas/recipe';
+import { modelError } from '../model/model-error';
 import { type ModelCall, ModelService } from '../model/model.service';
+import { PageWindow } from './page-window';
 import { pageQuestion } from './page.question';
-import { recipeWindow } from './recipe-window';
 
 // More would hold no more of the recipe, and a CPU reads slowly.
 const MOST_PAGE_TOKENS = 6000;
+const MOST_WINDOWS = 2;
 
 @Injectable()
 export class PageReader {
@@ -17,8 +19,18 @@ export class PageReader {
     call: ModelCall,
   ): Promise<CapturedDraft | null> {
     const room = this.model.roomLeft(pageQuestion([]));
-    const page = recipeWindow(text, Math.min(room, MOST_PAGE_TOKENS));
-    const draft = await this.model.ask(pageQuestion(page), call);
-    return draft?.ingredients.length && draft.steps.length ? draft : null;
+    let window = PageWindow.onRecipe(text, Math.min(room, MOST_PAGE_TOKENS));
+
+    for (let tries = 0; tries < MOST_WINDOWS; tries += 1) {
+      const draft = await this.model.ask(pageQuestion(window.lines), call);
+      if (!draft) return null;
+      const further = window.towardsRestOf(draft);
+      if (!further) {
+        return draft.ingredients.length && draft.steps.length ? draft : null;
+      }
+      window = further;
+    }
+    // Most of a recipe would pass for all of it.
+    throw modelError('too_long_for_model');
   }
 }

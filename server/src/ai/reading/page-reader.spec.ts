@@ -1,8 +1,6 @@
+import { CopyingModel, readPageWith } from '../../../test/page-reading';
 import { ScriptedModel } from '../../../test/scripted-model';
-import { ModelQueue } from '../model/model-queue';
-import { ModelService } from '../model/model.service';
 import { estimateDataTokens, estimateTokens } from '../model/tokens';
-import { PageReader } from './page-reader.service';
 
 const SOUP = {
   title: 'Lauchsuppe',
@@ -16,15 +14,7 @@ const PAGE = [SOUP.title, ...RECIPE];
 let model;
 beforeEach(() => (model = new ScriptedModel()));
 
-function read(lines) {
-  const reader = new PageReader(new ModelService(model, new ModelQueue(model)));
-  const { signal } = new AbortController();
-  return reader.readRecipeFromText(lines.join('\n'), {
-    userId: 'a cook',
-    signal,
-    report() {},
-  });
-}
+const read = lines => readPageWith(model, lines.join('\n'));
 
 test('parses the lines that the model copied', async () => {
   model.script({ answer: SOUP });
@@ -79,4 +69,44 @@ test.each([
   expect(
     estimateTokens(instructions) + estimateDataTokens(data) + maxTokens,
   ).toBeLessThan(4096);
+});
+
+describe('a recipe that goes on past the lines that were shown', () => {
+  const story = Array(300).fill('Im Garten meiner Oma roch es nach Regen.');
+  const advert = story.slice(0, 5);
+  const stepsOf = count =>
+    Array.from({ length: count }, (_, at) => {
+      const bowl = String.fromCharCode(65 + (at % 26), 65 + at / 26);
+      return `Schale ${bowl} füllen, glatt streichen und kalt stellen.`;
+    });
+
+  function readAmid(steps, layout) {
+    model = new CopyingModel({ ingredients: SOUP.ingredients, steps });
+    const list = ['Zutaten', ...SOUP.ingredients];
+    const method = steps.flatMap(step => [step, ...advert]);
+    return read([SOUP.title, ...story, ...layout(list, method), ...story]);
+  }
+  const teaser = [...Array(20).fill('2 kg Äpfel'), ...story.slice(0, 50)];
+  const listFirst = (list, method) => [...teaser, ...list, ...method];
+  const methodFirst = (list, method) => [...method, ...list];
+
+  test.each([
+    ['after', listFirst],
+    ['before', methodFirst],
+  ])('is read again, with the steps %s the list', async (_, layout) => {
+    const steps = stepsOf(14);
+    const draft = await readAmid(steps, layout);
+
+    expect(draft.ingredients).toHaveLength(3);
+    expect(draft.steps.map(({ text }) => text)).toEqual(steps);
+    expect(model.calls).toBe(2);
+  });
+
+  test('is refused if it is too long, and never given in part', async () => {
+    await expect(readAmid(stepsOf(60), listFirst)).rejects.toHaveProperty(
+      'response.code',
+      'too_long_for_model',
+    );
+    expect(model.calls).toBe(2);
+  });
 });

@@ -1,68 +1,115 @@
+import { formatIngredient } from '../../../../shared/ingredients/formatIngredient';
+import type { Draft } from '../../../../shared/schemas/recipe';
 import { foldText } from '../../../../shared/search/foldText';
 import { estimateDataTokens, takeWithin } from '../model/tokens';
+import { recipeStart } from './recipe-start';
 
-// Long enough for a step, short enough that no line outgrows the window.
-const LINE = /\S.{0,400}(?=\s|$)|\S{1,400}/gu;
+// Lines are weighed in pieces of at most about 150 tokens: 400 Latin characters, or 100 others.
+const PIECE = /.{1,100}(?:\n|$)|[ -ɏ\p{P}\p{N}]{1,400}(?:\s|$)|.{1,100}/gu;
 // A megabyte of one-letter lines would take a second to weigh.
 const MOST_LINES = 20_000;
 
-const HEADING =
-  /^\W*(ingredi|zutaten|ingredienser|skladniki|ингредиент|材料|食材|method|instruc|direction|prepara|zubereitung|procedimento|bereiding|modo de|приготовлен|作り方|做法)/;
-const AMOUNT =
-  /^\W*\d[\d\s.,/⁄–-]*\p{L}|\d ?(k?g|[mcd]l|oz|lb|cups?|tb?sp|[et]l|г|мл)(?!\p{L})/u;
-const COOKING =
-  /\d ?(min|°|мин|分)|\b(preheat|stir|whisk|simmer|bake|boil|fry|chop|drain|season|oven|\w*ofen|\w*ruhren|\w*braten|melang|cuire|horno|mezcl|forno|mescol|roer|mistur)/;
-
 // Shares of the room. Most goes forward, since steps are harder to spot than ingredients.
 const CORE_SHARE = 0.2;
-const FORWARD_SHARE = 0.9;
+const FORWARD_SHARE = 0.8;
 
-interface Line {
-  tokens: number;
-  score: number;
+/** A recipe has ended once this much else follows it: more than a caption or an advert. */
+const CLEAR_TOKENS = 120;
+/** What a moved window keeps on the recipe's other side, so that this stays clear. */
+const KEPT_TOKENS = 2.5 * CLEAR_TOKENS;
+
+interface Page {
+  title: string;
+  /** Joined, they are the text again. */
+  pieces: string[];
+  /** The same pieces, trimmed. */
+  lines: string[];
+  /** The tokens that a window may fill. */
+  room: number;
 }
 
-/**
- * The page's lines that fit into `room` tokens: its first line, which is its
- * title, and the stretch that looks most like a recipe. On a blog that comes
- * after a long story and before the comments.
- */
-export function recipeWindow(pageText: string, room: number): string[] {
-  const [title = '', ...lines] =
-    pageText.match(LINE)?.slice(0, MOST_LINES) ?? [];
-  const left = room - estimateDataTokens(title);
-  const core = densestStart(lines.map(weigh), left * CORE_SHARE);
-  const after = takeWithin(lines.slice(core), left * FORWARD_SHARE);
-  const before = takeWithin(
-    lines.slice(0, core).reverse(),
-    left - estimateDataTokens(after),
-  );
-  return [title, ...before.reverse(), ...after];
-}
-
-function weigh(text: string): Line {
-  return { tokens: estimateDataTokens(text) + 1, score: scoreOf(text) };
-}
-
-function scoreOf(line: string): number {
-  const text = foldText(line);
-  if (text.length <= 40 && HEADING.test(text)) return 6;
-  if (text.length <= 120 && AMOUNT.test(text)) return 2;
-  return COOKING.test(text) ? 1 : 0;
-}
-
-/** Where the stretch of `room` tokens with the highest score starts. */
-function densestStart(lines: Line[], room: number): number {
-  let best = { start: 0, score: 0 };
-  let [start, tokens, score] = [0, 0, 0];
-  for (const line of lines) {
-    tokens += line.tokens;
-    score += line.score;
-    for (; tokens > room; start += 1) {
-      tokens -= lines[start]!.tokens;
-      score -= lines[start]!.score;
-    }
-    if (score > 0 && score >= best.score) best = { start, score };
+/** The stretch of a page's lines that fits into a prompt. */
+export class PageWindow {
+  /** Opens on what looks most like the recipe. The text's first line is its title. */
+  static onRecipe(text: string, tokens: number) {
+    const [title = '', ...pieces] =
+      text.match(PIECE)?.slice(0, MOST_LINES) ?? [];
+    const lines = pieces.map(piece => piece.trim());
+    const room = tokens - estimateDataTokens(title);
+    const core = recipeStart(lines, room * CORE_SHARE);
+    return new PageWindow(
+      { title, pieces, lines, room },
+      core,
+      room * FORWARD_SHARE,
+    );
   }
-  return best.start;
+
+  private readonly start: number;
+  private readonly end: number;
+
+  /** Takes `forward` tokens from line `anchor` on, and fills its room from before that. */
+  private constructor(
+    private readonly page: Page,
+    anchor: number,
+    forward: number,
+  ) {
+    const after = takeWithin(page.lines.slice(anchor), forward);
+    const before = takeWithin(
+      page.lines.slice(0, anchor).reverse(),
+      page.room - estimateDataTokens(after),
+    );
+    this.start = anchor - before.length;
+    this.end = anchor + after.length;
+  }
+
+  get lines(): string[] {
+    const { title, pieces } = this.page;
+    const text = `${title}\n${pieces.slice(this.start, this.end).join('')}`;
+    return text.split('\n').filter(Boolean);
+  }
+
+  /**
+   * A recipe that was copied from near a cut may go on beyond it. Gives the
+   * window moved that way, or null if the recipe lay clear of the cuts.
+   */
+  towardsRestOf(recipe: Draft): PageWindow | null {
+    const { page, start, end } = this;
+    const shown = page.lines.slice(start, end);
+    const copied = copiedLines(shown, recipe);
+    const [first, last] = [copied.indexOf(true), copied.lastIndexOf(true)];
+    if (first < 0) return null;
+
+    const isThin = (lines: string[]) =>
+      estimateDataTokens(lines) < CLEAR_TOKENS;
+    if (end < page.lines.length && isThin(shown.slice(last + 1))) {
+      return new PageWindow(page, start + first, page.room - KEPT_TOKENS);
+    }
+    if (start > 0 && isThin(shown.slice(0, first))) {
+      return new PageWindow(page, start + last + 1, KEPT_TOKENS);
+    }
+    return null;
+  }
+}
+
+export const letters = (text: string) => foldText(text).replace(/\P{L}/gu, '');
+
+/** Which of the lines the recipe must have been copied from. */
+function copiedLines(lines: string[], { ingredients, steps }: Draft) {
+  const copy = letters(
+    [
+      ...ingredients.map(formatIngredient),
+      ...steps.map(({ text }) => text),
+    ].join(),
+  );
+  const texts = lines.map(letters);
+  const shown = texts.join();
+  // A tag or a story can repeat a recipe's words, so short and repeated ones prove nothing.
+  const proves = (words: string) =>
+    Buffer.byteLength(words) >= 10 &&
+    copy.includes(words) &&
+    shown.indexOf(words) === shown.lastIndexOf(words);
+  // Either end of a line may have lost a number or a label.
+  return texts.map(
+    text => proves(text.slice(0, 30)) || proves(text.slice(-30)),
+  );
 }

@@ -81,6 +81,12 @@ test.each([{ none: true }, { title: 'Cake', ingredients: [], steps: [' '] }])(
   },
 );
 
+test('a malformed reading is retried with the field named', async () => {
+  model.script({ answer: { ...NOTE, steps: 'Misturar.' } }, { answer: NOTE });
+  expect((await scan()).body.steps).toHaveLength(2);
+  expect(model.requests[1].data.refusedBecause).toContain('at steps');
+});
+
 test('another cook’s photo never reaches the model', async () => {
   const { id } = await uploadPhoto(await server.signUp());
   await cook.post('/ai/scan').send({ mediaId: id }).expect(404);

@@ -34,6 +34,9 @@ export type Transcript = CapturedDraft | null;
 export const transcriptOf = (source: SourceType) => ({
   askFor: transcriptSchema.or(noneSchema),
   schema: z
-    .union([noneSchema, recipeAnswerSchema])
-    .transform(answer => ('none' in answer ? null : toDraft(answer, source))),
+    .discriminatedUnion('none', [
+      noneSchema,
+      recipeAnswerSchema.extend({ none: z.literal(false).nullish() }),
+    ])
+    .transform(answer => (answer.none ? null : toDraft(answer, source))),
 });
