@@ -54,6 +54,23 @@ test('menus vary, and follow the budget and the currency', () => {
   );
 });
 
+test('a tiny budget gets no dear dish, and a large one gets dearer food', () => {
+  const thrifty = planned({ budget: 1 });
+
+  expect(Math.max(...thrifty.map(({ cost }) => cost))).toBeLessThan(8);
+  expect(totalOf(planned({ budget: 300 }))).toBeGreaterThan(
+    1.5 * totalOf(thrifty),
+  );
+});
+
+test('a vegan week has whole dishes, and pulses or tofu in many', () => {
+  const titles = planned({ diet: 'vegan' }).map(({ title }) => title);
+  const count = words => titles.filter(title => words.test(title)).length;
+
+  expect(count(/ and /)).toBe(14);
+  expect(count(/lentil|chickpea|tofu|(black|white) bean/i)).toBeGreaterThan(5);
+});
+
 test("the cook's own dinners are used, and their cakes are not", () => {
   const ownRecipes = [
     { own: 1, title: 'Plum cake', with: 'plums, flour' },
