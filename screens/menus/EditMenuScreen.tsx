@@ -10,10 +10,9 @@ import { DiscardGuard } from '../../components/overlays/DiscardGuard';
 import { Banner } from '../../components/states/Banner';
 import { useMenuEditor } from '../../hooks/menus/useMenuEditor';
 import { useStack, type ScreenProps } from '../../navigation/types';
-import { detailsOf } from '../../shared/menus/parts';
 import { itemAt, slotsOf } from '../../shared/menus/slots';
 import { formatAmount } from '../../shared/money/money';
-import type { Menu } from '../../shared/schemas/menu';
+import { menuDetailsSchema, type Menu } from '../../shared/schemas/menu';
 import { BudgetField } from './form/BudgetField';
 import { GridFields } from './form/GridFields';
 import { useMenuForm } from './form/useMenuForm';
@@ -33,7 +32,7 @@ function EditMenu({ menu }: { menu: Menu }) {
   const edit = useMenuEditor(menu.id);
   const [done, setDone] = useState(false);
   const { control, handleSubmit, formState } = useMenuForm({
-    ...detailsOf(menu),
+    ...menuDetailsSchema.parse(menu),
     budgetAmount: formatAmount(menu.budgetAmount, menu.currency),
     note: menu.note ?? '',
   });
@@ -41,9 +40,14 @@ function EditMenu({ menu }: { menu: Menu }) {
   const slots = slotsOf({ days, mealTypes });
   const lost = menu.items.filter(item => !itemAt(slots, item));
 
-  const submit = handleSubmit(async details =>
-    setDone(await edit(editor => editor.changeDetails(details))),
-  );
+  const { dirtyFields } = formState;
+  const submit = handleSubmit(async details => {
+    // Another phone may have changed the other fields since the form opened.
+    const changed = Object.fromEntries(
+      Object.entries(details).filter(([field]) => field in dirtyFields),
+    );
+    setDone(await edit(editor => editor.changeDetails(changed)));
+  });
   useEffect(() => {
     if (done) stack.goBack();
   }, [done, stack]);

@@ -1,9 +1,4 @@
-import {
-  mealsFor,
-  ownMeal,
-  withMealChanged,
-  withMeals,
-} from '../../shared/menus/meals';
+import { ownMeal, withMealChanged, withMeals } from '../../shared/menus/meals';
 import type { MenuChange } from '../../shared/menus/menuWrites';
 import { sameSlot, type Slot } from '../../shared/menus/slots';
 import type {
@@ -40,11 +35,8 @@ export class MenuEditor {
     await this.cancel(this.jobs);
   }
 
-  changeDetails(details: MenuDetails) {
-    return this.change(menu => ({
-      ...details,
-      items: mealsFor(details.people, menu),
-    }));
+  changeDetails(details: Partial<MenuDetails>) {
+    return this.change(() => details);
   }
 
   changeMeal(slot: Slot, change: Partial<MenuItem>) {

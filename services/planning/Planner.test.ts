@@ -111,6 +111,18 @@ test("an answer that comes late doesn't replace what the cook chose meanwhile", 
   ]);
 });
 
+test('costs that come after the people have changed are for those people', async () => {
+  const gate = holdBack('POST /ai/menu');
+  await plan();
+  await until(() => gate.reached);
+
+  await editor().changeDetails({ people: 8 });
+  gate.release();
+  await idle();
+
+  expect((await meals()).map(({ estCost }) => estCost)).toEqual([24, 14, 8]);
+});
+
 test('recipes that arrive after saving reach the server too', async () => {
   const gate = holdBack('POST /ai/recipe');
   await plan();

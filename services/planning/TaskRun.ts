@@ -5,6 +5,8 @@ import {
   withCheaperMeals,
 } from '../../shared/menus/cheaper';
 import {
+  costFor,
+  mealsFor,
   recipeFor,
   withMealChanged,
   withMeals,
@@ -45,15 +47,17 @@ export class TaskRun {
 
   private async plan() {
     const meals = await this.server.plan(this.menu);
-    await this.take(meals, menu => withMeals(meals, menu.items));
+    await this.take(this.menu, meals, (menu, offers) =>
+      withMeals(offers, menu.items),
+    );
   }
 
   private async swap(task: MealTask, declined: string[]) {
     const meals = await this.server.replace(this.menu, [task.slot], {
       declined,
     });
-    await this.take(meals, menu =>
-      isNeeded(task, menu) ? withMeals(menu.items, meals) : menu.items,
+    await this.take(this.menu, meals, (menu, offers) =>
+      isNeeded(task, menu) ? withMeals(menu.items, offers) : menu.items,
     );
   }
 
@@ -78,19 +82,27 @@ export class TaskRun {
   private async undercut(menu: Menu, dear: MenuItem[]) {
     if (dear.length === 0) return menu;
     const meals = await this.server.replace(menu, dear, { cheaper: true });
-    await this.take(meals, present => withCheaperMeals(present, meals, dear));
+    await this.take(menu, meals, (present, offers) =>
+      withCheaperMeals(present, offers, dear),
+    );
     return (await this.book.one(menu.id))?.menu;
   }
 
   /** The recipes' jobs are stored first, so that a crash leaves no meal without one. */
-  private async take(meals: MenuItem[], place: (menu: Menu) => MenuItem[]) {
-    const present = (await this.book.one(this.menu.id))?.menu;
+  private async take(
+    asked: Menu,
+    meals: MenuItem[],
+    place: (present: Menu, offers: MenuItem[]) => MenuItem[],
+  ) {
+    const itemsOf = (menu: Menu) =>
+      place(menu, mealsFor(menu.people, { ...asked, items: meals }));
+    const present = (await this.book.one(asked.id))?.menu;
     if (!present) return;
-    const unwritten = place(present).filter(
-      item => meals.includes(item) && !item.recipe,
+    const unwritten = itemsOf(present).filter(
+      item => !present.items.includes(item) && !item.recipe,
     );
     await this.follow(unwritten.map(item => mealTask('recipe', item)));
-    await this.book.change(present.id, menu => ({ items: place(menu) }));
+    await this.book.change(asked.id, menu => ({ items: itemsOf(menu) }));
   }
 
   private async fillIn(task: MealTask) {
@@ -99,11 +111,15 @@ export class TaskRun {
     if (!item) return;
     const found = item.recipe
       ? await server.price(menu, item.recipe)
-      : { recipe: recipeFor(menu.people, await server.recipe(menu, item)) };
-    await this.book.fillIn(menu.id, present =>
-      isNeeded(task, present)
-        ? { items: withMealChanged(present.items, task.slot, found) }
-        : {},
-    );
+      : { recipe: await server.recipe(menu, item) };
+
+    await this.book.fillIn(menu.id, present => {
+      if (!isNeeded(task, present)) return {};
+      const change =
+        'recipe' in found
+          ? { recipe: recipeFor(present.people, found.recipe) }
+          : { estCost: costFor(present.people, found.estCost, menu) };
+      return { items: withMealChanged(present.items, task.slot, change) };
+    });
   }
 }

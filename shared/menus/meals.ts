@@ -45,17 +45,26 @@ export const withMealChanged = (
   change: Partial<MenuItem>,
 ) => items.map(item => (sameSlot(item, slot) ? { ...item, ...change } : item));
 
+/** A cost in `menu`, for another number of people. */
+export const costFor = (
+  people: number,
+  cost: number,
+  menu: Pick<Menu, 'people' | 'currency'>,
+) =>
+  Math.min(
+    roundMoney((cost * people) / menu.people, menu.currency),
+    MENU_LIMITS.money,
+  );
+
 /** The menu's meals for another number of people: their recipes and their costs. */
-export function mealsFor(people: number, menu: Menu): MenuItem[] {
+export function mealsFor(
+  people: number,
+  menu: Pick<Menu, 'items' | 'people' | 'currency'>,
+): MenuItem[] {
   if (people === menu.people) return menu.items;
-  const scaleCost = (cost: number) =>
-    Math.min(
-      roundMoney((cost * people) / menu.people, menu.currency),
-      MENU_LIMITS.money,
-    );
   return menu.items.map(item => ({
     ...item,
-    estCost: item.estCost && scaleCost(item.estCost),
+    estCost: item.estCost && costFor(people, item.estCost, menu),
     recipe: item.recipe && recipeFor(people, item.recipe),
   }));
 }

@@ -4,7 +4,15 @@ import { editLine, newLine } from '../shopping/edits';
 import { withMealChanged, withMeals } from './meals';
 import { applyMenuWrite, deleteMenu, saveMenu } from './menuWrites';
 
-const menu = menuWith({ items: [dinner(1, 'Soup'), dinner(2, 'Stew')] }, 1000);
+const menu = menuWith(
+  {
+    items: [
+      dinner(1, 'Soup', { estCost: 2 }),
+      dinner(2, 'Stew', { estCost: 10 }),
+    ],
+  },
+  1000,
+);
 const applyAll = writes => writes.reduce(applyMenuWrite, menu);
 
 const WRITES = {
@@ -15,6 +23,7 @@ const WRITES = {
       { items: withMeals(seen.items, [dinner(1 + (now % 3), `Dish ${now}`)]) },
       now,
     ),
+  invite: (seen, now) => saveMenu(seen, { people: 2 * (1 + (now % 5)) }, now),
   clear: (seen, now) => saveMenu(seen, { items: seen.items.slice(1) }, now),
   tick: (seen, now) => ({
     kind: 'editShoppingItem',
@@ -65,6 +74,41 @@ test('a fast clock does not win forever, and a slow one still has its say', () =
 
   expect(applyAll([fast, slow, fast]).title).toBe('Corrected');
 });
+
+test('a later rename on one phone keeps the days and meals that another added', () => {
+  const short = menuWith({ days: 1, items: [dinner(1, 'Soup')] }, 1000);
+  const writes = [
+    saveMenu(short, { days: 2, items: menu.items }, 2000),
+    saveMenu(short, { title: 'Renamed' }, 3000),
+  ];
+
+  for (const order of [writes, writes.toReversed()]) {
+    expect(order.reduce(applyMenuWrite, short)).toMatchObject({
+      title: 'Renamed',
+      days: 2,
+      items: menu.items,
+    });
+  }
+});
+
+test.each([1500, 2500])(
+  'a swap at %d is kept, and costed for the people that another phone set',
+  now => {
+    const dal = dinner(1, 'Dal', { estCost: 4, lines: ['200 g lentils'] });
+    const writes = [
+      saveMenu(menu, { people: 6 }, 2000),
+      saveMenu(menu, { items: withMeals(menu.items, [dal]) }, now),
+    ];
+
+    for (const order of [writes, writes.toReversed()]) {
+      expect(applyAll(order)).toMatchObject({
+        people: 6,
+        estimatedTotal: 6 + 15,
+        items: [{ title: 'Dal', recipe: { servings: 6 } }, { title: 'Stew' }],
+      });
+    }
+  },
+);
 
 describe('a recipe that fills in late', () => {
   const { recipe } = dinner(1, 'Soup', { lines: ['2 leeks'] });

@@ -4,6 +4,7 @@ import type {
   MenuItem,
   ShoppingEdit,
 } from '../schemas/menu';
+import { mealsFor } from './meals';
 import { mergeMenu, mergeShoppingEdits } from './mergeMenu';
 import { differIn, partsOf } from './parts';
 import { latestStamp, nextStamp } from './stamps';
@@ -25,10 +26,15 @@ export function saveMenu(
   change: MenuChange,
   now: number,
 ): MenuWrite {
-  const changed = { ...menu, ...change };
+  // Scaling a meal doesn't alter it, and must not undo another phone's swap.
+  const before = {
+    ...menu,
+    items: mealsFor(change.people ?? menu.people, menu),
+  };
+  const changed = { ...before, ...change };
   const stamps = { ...menu.stamps };
   for (const part of partsOf(changed)) {
-    if (differIn(part, menu, changed)) {
+    if (differIn(part, before, changed)) {
       stamps[part] = nextStamp(stamps[part], now);
     }
   }

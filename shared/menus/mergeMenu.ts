@@ -1,7 +1,8 @@
 import { roundMoney } from '../money/money';
 import type { Menu, MenuSave, ShoppingEdit } from '../schemas/menu';
 import { totalCost } from './budget';
-import { DETAILS, detailsOf, differIn, partsOf } from './parts';
+import { mealsFor } from './meals';
+import { detailsFrom, differIn, type Content } from './parts';
 import { itemAt, slotKey, slotsOf } from './slots';
 import { nextStamp } from './stamps';
 
@@ -21,22 +22,37 @@ export function mergeMenu(
   const savedAt = notAfter(now, save.updatedAt);
   const storedAt = stored ? Date.parse(stored.updatedAt) : 0;
 
-  function winnerOf(part: string) {
+  function winnerOf(part: string, old: Content | null, fresh: Content) {
     const sent = save.stamps?.[part];
-    if (!stored) return { from: save, stamp: sent ?? savedAt };
-    const held = stored.stamps[part] ?? 0;
-    if (sent !== undefined && sent > held) return { from: save, stamp: sent };
+    if (!old) return { from: fresh, stamp: sent ?? savedAt };
+    const held = stored?.stamps[part] ?? 0;
+    if (sent !== undefined && sent > held) return { from: fresh, stamp: sent };
     // Where stamps don't decide, as for a client that keeps none, `updatedAt` does.
-    const undecided = sent === undefined || sent === held;
-    return undecided && savedAt >= storedAt && differIn(part, stored, save)
-      ? { from: save, stamp: nextStamp(held, savedAt) }
-      : { from: stored, stamp: held };
+    const undecided = !save.stamps || (sent ?? 0) === held;
+    return undecided && savedAt >= storedAt && differIn(part, old, fresh)
+      ? { from: fresh, stamp: nextStamp(held, savedAt) }
+      : { from: old, stamp: held };
   }
 
-  const details = detailsOf(winnerOf(DETAILS).from);
+  const stamps: Menu['stamps'] = {};
+  function settle(part: string, old: Content | null, fresh: Content) {
+    const { from, stamp } = winnerOf(part, old, fresh);
+    stamps[part] = stamp;
+    return from;
+  }
+
+  const details = detailsFrom(part => settle(part, stored, save));
+  // The two versions may be for different numbers of people.
+  const rescaled = (menu: Content) => ({
+    ...menu,
+    items: mealsFor(details.people, menu),
+  });
+  const [old, fresh] = [stored && rescaled(stored), rescaled(save)];
   const round = (amount: number) => roundMoney(amount, details.currency);
   const items = slotsOf(details)
-    .flatMap(slot => itemAt(winnerOf(slotKey(slot)).from.items, slot) ?? [])
+    .flatMap(
+      slot => itemAt(settle(slotKey(slot), old, fresh).items, slot) ?? [],
+    )
     .map(item => ({ ...item, estCost: item.estCost && round(item.estCost) }));
 
   return {
@@ -45,9 +61,7 @@ export function mergeMenu(
     budgetAmount: round(details.budgetAmount),
     estimatedTotal: totalCost(items, details.currency),
     items,
-    stamps: Object.fromEntries(
-      partsOf(details).map(part => [part, winnerOf(part).stamp]),
-    ),
+    stamps,
     shoppingEdits: mergeShoppingEdits(
       stored?.shoppingEdits ?? [],
       save.shoppingEdits ?? [],
@@ -59,14 +73,18 @@ export function mergeMenu(
   };
 }
 
+export const laterEdit = (
+  held: ShoppingEdit | null | undefined,
+  sent: ShoppingEdit,
+) => (held && held.stamp >= sent.stamp ? held : sent);
+
 export function mergeShoppingEdits(
   stored: ShoppingEdit[],
   incoming: ShoppingEdit[],
 ): ShoppingEdit[] {
   const edits = new Map(stored.map(edit => [edit.id, edit]));
   for (const edit of incoming) {
-    const held = edits.get(edit.id);
-    if (!held || edit.stamp > held.stamp) edits.set(edit.id, edit);
+    edits.set(edit.id, laterEdit(edits.get(edit.id), edit));
   }
   return [...edits.values()].sort((a, b) => (a.id < b.id ? -1 : 1));
 }

@@ -1,32 +1,26 @@
-import {
-  menuDetailsSchema,
-  type MenuDetails,
-  type MenuItem,
-} from '../schemas/menu';
+import isEqual from 'fast-deep-equal';
+import { DETAIL_PARTS, type MenuDetails, type MenuItem } from '../schemas/menu';
 import { slotKey, slotsOf } from './slots';
 
-type Content = MenuDetails & { items: MenuItem[] };
-
-export const DETAILS = 'details';
-
-export const detailsOf = (menu: MenuDetails) => menuDetailsSchema.parse(menu);
+export type Content = MenuDetails & { items: MenuItem[] };
 
 /** The names of the parts that two phones may change without a conflict. */
 export const partsOf = (menu: MenuDetails) => [
-  DETAILS,
+  ...Object.keys(DETAIL_PARTS),
   ...slotsOf(menu).map(slotKey),
 ];
 
-const contentOf = (menu: Content, part: string) =>
-  part === DETAILS
-    ? detailsOf(menu)
-    : menu.items.find(item => slotKey(item) === part);
+/** A menu's details, each part from the version that `sourceOf` gives for it. */
+export const detailsFrom = (sourceOf: (part: string) => MenuDetails) =>
+  Object.fromEntries(
+    Object.entries(DETAIL_PARTS).flatMap(([part, fields]) =>
+      fields.map(field => [field, sourceOf(part)[field]]),
+    ),
+  ) as MenuDetails;
 
-const withSortedKeys = (_key: string, value: unknown) =>
-  value && typeof value === 'object' && !Array.isArray(value)
-    ? Object.entries(value).sort(([a], [b]) => (a < b ? -1 : 1))
-    : value;
+const contentOf = (menu: Content, part: string) =>
+  DETAIL_PARTS[part]?.map(field => menu[field]) ??
+  menu.items.find(item => slotKey(item) === part);
 
 export const differIn = (part: string, a: Content, b: Content) =>
-  JSON.stringify(contentOf(a, part), withSortedKeys) !==
-  JSON.stringify(contentOf(b, part), withSortedKeys);
+  !isEqual(contentOf(a, part), contentOf(b, part));

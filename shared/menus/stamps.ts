@@ -1,7 +1,7 @@
 import type { Menu } from '../schemas/menu';
 
 /**
- * A menu's details, each of its slots and each shopping line carry a stamp,
+ * Each of a menu's details, slots and shopping lines carries a stamp,
  * and of two versions of a part the higher stamp wins. A stamp is the time of
  * the change, raised if need be above the one that it replaces: an edit then
  * beats what its phone had seen, however wrong a clock is, and a replayed

@@ -124,8 +124,26 @@ export const eachSlotOnce = <Item extends z.ZodType<Slot>>(item: Item) =>
     );
 
 const itemsSchema = eachSlotOnce(menuItemSchema);
+
+/** The details that are stamped apart, so that a rename on one phone can't undo another's added days. */
+export const DETAIL_PARTS: Record<string, (keyof MenuDetails)[]> = {
+  title: ['title'],
+  people: ['people'],
+  budget: ['budgetAmount', 'currency'],
+  days: ['days'],
+  mealTypes: ['mealTypes'],
+  preferMine: ['preferMine'],
+  note: ['note'],
+};
+
 const stampsSchema = z.record(
-  z.string().regex(/^(details|day[1-7]_(lunch|dinner))$/),
+  z
+    .string()
+    .regex(
+      new RegExp(
+        `^(${Object.keys(DETAIL_PARTS).join('|')}|day[1-7]_(lunch|dinner))$`,
+      ),
+    ),
   stampSchema,
 );
 const shoppingListOf = <Line extends z.ZodType>(line: Line) =>

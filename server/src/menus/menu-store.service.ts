@@ -1,15 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
-import { In } from 'typeorm';
-import { itemAt, slotsOf } from '../../../shared/menus/slots';
 import type { Menu, ShoppingEdit } from '../../../shared/schemas/menu';
 import { Database } from '../database/database';
 import { MenuItemEntity } from './entities/menu-item.entity';
 import { MenuEntity } from './entities/menu.entity';
 import { ShoppingItemEntity } from './entities/shopping-item.entity';
-
-const rowsOf = <Row extends { menuId: string }>(rows: Row[], id: string) =>
-  rows.filter(row => row.menuId === id).map(({ menuId, ...row }) => row);
+import { EDIT_COLUMNS, MENU_COLUMNS } from './menu-columns';
 
 const notIn = <Row>(others: Row[] | undefined, rows: Row[]) =>
   rows.filter(row => !others?.some(other => isDeepStrictEqual(row, other)));
@@ -24,24 +20,43 @@ export class MenuStore {
     return menu ?? null;
   }
 
-  async findMany(ownerId: string, ids: string[]): Promise<Menu[]> {
-    return this.withParts(await this.menus.findBy({ ownerId, id: In(ids) }));
+  findMany(ownerId: string, ids: string[]): Promise<Menu[]> {
+    // LIMIT keeps this a look-up for each id: a join would read all the cook's menus.
+    return this.db.prepared<Menu>(
+      `SELECT menu.* FROM unnest($2::uuid[]) wanted, LATERAL (
+         SELECT ${MENU_COLUMNS} FROM menus m
+         WHERE m.id = wanted AND m.owner_id = $1 LIMIT 1) menu`,
+      [ownerId, ids],
+    );
   }
 
-  async newest(
+  newest(
     ownerId: string,
     limit: number,
     after: [createdAt: string, id: string] | null,
   ): Promise<Menu[]> {
-    const query = this.menus
-      .createQueryBuilder('menu')
-      .where({ ownerId })
-      .orderBy({ 'menu.createdAt': 'DESC', 'menu.id': 'DESC' })
-      .limit(limit);
-    if (after) {
-      query.andWhere('(menu.createdAt, menu.id) < (:...after)', { after });
-    }
-    return this.withParts(await query.getMany());
+    return this.db.rows<Menu>(
+      `SELECT ${MENU_COLUMNS} FROM menus m
+       WHERE m.owner_id = $1 ${after ? 'AND (m.created_at, m.id) < ($3, $4)' : ''}
+       ORDER BY m.created_at DESC, m.id DESC LIMIT $2`,
+      [ownerId, limit, ...(after ?? [])],
+    );
+  }
+
+  /** One line's edit and the number of the others, without the meals. Undefined for no such menu. */
+  async findEdit(ownerId: string, menuId: string, id: string) {
+    const [found] = await this.db.prepared<{
+      edit: ShoppingEdit | null;
+      others: number;
+    }>(
+      `SELECT
+         (SELECT to_json(edit) FROM (
+           SELECT ${EDIT_COLUMNS} FROM shopping_items WHERE menu_id = $2 AND id = $3) edit) AS edit,
+         (SELECT count(*)::int FROM shopping_items WHERE menu_id = $2 AND id <> $3) AS others
+       FROM menus WHERE owner_id = $1 AND id = $2`,
+      [ownerId, menuId, id],
+    );
+    return found;
   }
 
   /** Writes only the meals and lines that differ from those `stored`. */
@@ -85,25 +100,5 @@ export class MenuStore {
   ) {
     const rows = edits.map(edit => ({ ...edit, ...key }));
     await this.db.repository(ShoppingItemEntity).upsert(rows, ['menuId', 'id']);
-  }
-
-  private async withParts(menus: MenuEntity[]): Promise<Menu[]> {
-    if (menus.length === 0) return [];
-    const where = { menuId: In(menus.map(({ id }) => id)) };
-    const allItems = await this.db.repository(MenuItemEntity).findBy(where);
-    const allEdits = await this.db
-      .repository(ShoppingItemEntity)
-      .find({ where, order: { id: 'ASC' } });
-
-    return menus.map(menu => {
-      const items = rowsOf(allItems, menu.id);
-      return {
-        ...menu,
-        items: slotsOf(menu).flatMap(slot => itemAt(items, slot) ?? []),
-        shoppingEdits: rowsOf(allEdits, menu.id),
-        createdAt: menu.createdAt.toISOString(),
-        updatedAt: menu.updatedAt.toISOString(),
-      };
-    });
   }
 }

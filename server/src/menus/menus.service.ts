@@ -38,9 +38,14 @@ export class MenusService {
 
   async get(ownerId: string, id: string): Promise<Menu> {
     const menu = await this.store.find(ownerId, id);
-    if (menu) return menu;
+    if (!menu) throw await this.absence(ownerId, id);
+    return menu;
+  }
+
+  /** The error for a menu that isn't there. A phone drops its writes to one that was deleted. */
+  async absence(ownerId: string, id: string): Promise<ApiError> {
     const deleted = await this.log.tombstone(ownerId, 'menu', id);
-    throw deleted ? menuDeleted() : ApiError.notFound('Menu');
+    return deleted ? menuDeleted() : ApiError.notFound('Menu');
   }
 
   async save(ownerId: string, id: string, sent: MenuSave): Promise<Menu> {
@@ -54,7 +59,7 @@ export class MenusService {
       merged.shoppingEdits,
       addedLines(merged, save, now),
     );
-    assertRoomFor(shoppingEdits);
+    assertRoomFor(shoppingEdits.length);
     const menu = { ...merged, shoppingEdits };
     await this.store.put(ownerId, menu, stored);
     return menu;

@@ -4,6 +4,7 @@ import {
   MENU_LIMITS,
   type MenuSave,
   SHOPPING_LIST_FULL,
+  type ShoppingChange,
   type ShoppingEdit,
 } from '../../../shared/schemas/menu';
 import { editLine, newLine } from '../../../shared/shopping/edits';
@@ -12,7 +13,7 @@ import { needsOf } from '../../../shared/shopping/needs';
 import { shoppingList } from '../../../shared/shopping/shoppingList';
 import { ApiError } from '../common/api-error';
 
-export const linesOf = (menu: Menu) =>
+const linesOf = (menu: Menu) =>
   shoppingList(needsOf(menu.items, menu.people), menu.shoppingEdits);
 
 /** The list as the API shows it. */
@@ -20,6 +21,15 @@ export const shoppingItemsOf = (menu: Menu) =>
   linesOf(menu)
     .filter(line => !line.removed)
     .map(({ removed, covers, stamp, needsMore, ...item }) => item);
+
+/** The edit that makes a partial change to a line, or adds a line if it names one. */
+export function editOf(menu: Menu, id: string, change: ShoppingChange) {
+  const line =
+    linesOf(menu).find(line => line.id === id) ??
+    (change.name && newLine(id, change.name));
+  if (!line) throw ApiError.notFound('Shopping item');
+  return editLine(line, change, Date.now());
+}
 
 /** The `shoppingItems` of a save that the list has never had. A save changes no other line. */
 export function addedLines(
@@ -39,8 +49,8 @@ export function addedLines(
     );
 }
 
-export function assertRoomFor(edits: ShoppingEdit[]) {
-  if (edits.length > MENU_LIMITS.shoppingEdits) {
+export function assertRoomFor(edits: number) {
+  if (edits > MENU_LIMITS.shoppingEdits) {
     throw new ApiError(413, 'shopping_list_full', SHOPPING_LIST_FULL);
   }
 }

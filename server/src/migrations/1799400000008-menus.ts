@@ -40,7 +40,8 @@ export class Menus1799400000008 extends SqlMigration {
       locked boolean NOT NULL DEFAULT false,
       -- No foreign key: the meal has its own copy of the recipe, and outlives it.
       recipe_id uuid,
-      recipe jsonb,
+      -- Only ever read whole, which costs nothing as text.
+      recipe json,
       PRIMARY KEY (menu_id, day, meal),
       FOREIGN KEY (menu_id, owner_id) REFERENCES menus (id, owner_id) ON DELETE CASCADE
     );

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { type Diet, findForbidden } from '../../../shared/diet/findForbidden';
+import { allForbidden, type Diet } from '../../../shared/diet/findForbidden';
 import type { Recipe } from '../../../shared/schemas/recipe';
 import { Database } from '../database/database';
 import { RecipeReader } from '../recipes/reading/recipe-reader.service';
@@ -16,18 +16,29 @@ const MOST_OFFERED = 40;
 
 // An unrated recipe counts as three stars. Chance breaks ties, so that menus vary.
 const BEST_FIRST = `
-  SELECT id, title,
-    ARRAY(SELECT name FROM ingredients WHERE recipe_id = best.id ORDER BY position) AS foods
-  FROM (
-    SELECT r.id, r.title,
-      (f.recipe_id IS NOT NULL)::int * 10 + coalesce(s.stars, 3) + random() AS liking
-    FROM recipes r
+  SELECT ARRAY(
+    SELECT r.id FROM recipes r
     LEFT JOIN favorites f ON f.recipe_id = r.id AND f.user_id = $1
     LEFT JOIN ratings s ON s.recipe_id = r.id AND s.user_id = $1
-    WHERE r.owner_id = $1 AND r.title <> ALL ($2)
-    ORDER BY liking DESC LIMIT ${MOST_READ}
-  ) AS best
-  ORDER BY liking DESC`;
+    WHERE r.owner_id = $1
+    ORDER BY (f.recipe_id IS NOT NULL)::int * 10 + coalesce(s.stars, 3) + random() DESC
+    LIMIT ${MOST_READ}) AS ids`;
+
+const CANDIDATES = `
+  SELECT recipe.* FROM unnest($1::uuid[]) wanted, LATERAL (
+    SELECT id, title,
+      to_json(ARRAY(SELECT name FROM ingredients WHERE recipe_id = wanted ORDER BY position)) AS foods
+    FROM recipes WHERE id = wanted AND title <> ALL ($2) LIMIT 1) recipe`;
+
+const wordsOf = ({ title, foods }: Candidate) => [title, ...foods];
+
+function suiting(diet: Diet, recipes: Candidate[]) {
+  const words = [...new Set(recipes.flatMap(wordsOf))];
+  const forbidden = new Set(allForbidden(words, diet).map(({ text }) => text));
+  return recipes.filter(
+    recipe => !wordsOf(recipe).some(text => forbidden.has(text)),
+  );
+}
 
 /** The cook's collection as planning sees it. Each read is a short transaction of its own. */
 @Injectable()
@@ -38,18 +49,21 @@ export class OwnRecipes {
   ) {}
 
   /** A bounded choice that suits the diet: favorites first, then the top-rated. */
-  async candidates(userId: string, diet: Diet, exceptTitles: string[]) {
-    const best = await this.db.readAs(userId, () =>
-      this.db.rows<Candidate>(BEST_FIRST, [userId, exceptTitles]),
-    );
-    const suitable: Candidate[] = [];
-    for (const recipe of best) {
-      if (suitable.length === MOST_OFFERED) break;
-      if (!findForbidden([recipe.title, ...recipe.foods], diet)) {
-        suitable.push(recipe);
+  candidates(userId: string, diet: Diet, exceptTitles: string[]) {
+    return this.db.readAs(userId, async () => {
+      const { ids } = await this.db.one<{ ids: string[] }>(BEST_FIRST, [
+        userId,
+      ]);
+      const suitable: Candidate[] = [];
+      while (ids.length > 0 && suitable.length < MOST_OFFERED) {
+        const next = await this.db.prepared<Candidate>(CANDIDATES, [
+          ids.splice(0, MOST_OFFERED),
+          exceptTitles,
+        ]);
+        suitable.push(...suiting(diet, next));
       }
-    }
-    return suitable;
+      return suitable.slice(0, MOST_OFFERED);
+    });
   }
 
   async read(userId: string, ids: string[]): Promise<Recipe[]> {

@@ -1,7 +1,6 @@
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 import type { MealType } from '../../../../shared/menus/slots';
 import type { Draft } from '../../../../shared/schemas/recipe';
-import { asNumber } from './as-number.transformer';
 
 @Entity('menu_items')
 export class MenuItemEntity {
@@ -20,7 +19,7 @@ export class MenuItemEntity {
   @Column('text')
   title!: string;
 
-  @Column('numeric', { nullable: true, transformer: asNumber })
+  @Column('numeric', { nullable: true })
   estCost!: number | null;
 
   @Column('boolean')
@@ -29,6 +28,6 @@ export class MenuItemEntity {
   @Column('uuid', { nullable: true })
   recipeId!: string | null;
 
-  @Column('jsonb', { nullable: true })
+  @Column('json', { nullable: true })
   recipe!: Draft | null;
 }

@@ -1,6 +1,5 @@
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 import type { MealType } from '../../../../shared/menus/slots';
-import { asNumber } from './as-number.transformer';
 
 @Entity('menus')
 export class MenuEntity {
@@ -16,7 +15,7 @@ export class MenuEntity {
   @Column('integer')
   people!: number;
 
-  @Column('numeric', { transformer: asNumber })
+  @Column('numeric')
   budgetAmount!: number;
 
   @Column('text')
@@ -34,7 +33,7 @@ export class MenuEntity {
   @Column('text', { nullable: true })
   note!: string | null;
 
-  @Column('numeric', { transformer: asNumber })
+  @Column('numeric')
   estimatedTotal!: number;
 
   @Column('jsonb')

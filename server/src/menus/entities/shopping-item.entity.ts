@@ -1,6 +1,5 @@
 import { Column, Entity, PrimaryColumn } from 'typeorm';
 import type { ShoppingEdit } from '../../../../shared/schemas/menu';
-import { asNumber } from './as-number.transformer';
 
 @Entity('shopping_items')
 export class ShoppingItemEntity {
@@ -34,6 +33,6 @@ export class ShoppingItemEntity {
   @Column('jsonb')
   covers!: ShoppingEdit['covers'];
 
-  @Column('bigint', { transformer: asNumber })
+  @Column('bigint')
   stamp!: number;
 }
