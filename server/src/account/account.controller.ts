@@ -1,7 +1,16 @@
-import { Body, Controller, Delete, Get, HttpCode, Patch } from '@nestjs/common';
+import {
+  Body,
+  Controller,
+  Delete,
+  Get,
+  HttpCode,
+  Patch,
+  Res,
+} from '@nestjs/common';
+import type { Response } from 'express';
 import { ZodResponse } from 'nestjs-zod';
 import { CurrentUserId } from '../common/caller.decorator';
-import { OwnTransactions } from '../database/own-transactions.decorator';
+import { answerLongCall, LongCall } from '../common/long-call';
 import { DeleteAccountService } from './delete-account.service';
 import { ProfileDto, ProfileUpdateDto } from './dto/account.dto';
 import { OwnProfileService } from './own-profile.service';
@@ -25,10 +34,14 @@ export class AccountController {
     return this.profile.update(userId, update);
   }
 
+  /** A large account takes longer than the app waits in silence. Hanging up doesn't stop it. */
   @Delete()
-  @OwnTransactions()
   @HttpCode(204)
-  delete(@CurrentUserId() userId: string) {
-    return this.deleting.delete(userId);
+  @LongCall()
+  delete(@CurrentUserId() userId: string, @Res() response: Response) {
+    return answerLongCall(response, async () => {
+      await this.deleting.delete(userId);
+      return {};
+    });
   }
 }

@@ -22,11 +22,15 @@ export class DeleteAccountService {
     await this.db.writeAs(id, deleteAccount, { reaching });
   }
 
-  /** Copies lose their origin and averages lose a rating, which other cooks' phones must hear of. */
+  /**
+   * Copies lose their origin and averages lose a rating, which other cooks' phones must hear of.
+   * A comment also goes with its recipe, so this takes turns with that recipe's owner.
+   */
   private async recipesReachingOthers(cookId: string) {
     const recipes = await this.db.rows<{ id: string }>(
       `SELECT id FROM recipes WHERE owner_id = $1
-       UNION SELECT recipe_id FROM ratings WHERE user_id = $1`,
+       UNION SELECT recipe_id FROM ratings WHERE user_id = $1
+       UNION SELECT recipe_id FROM comments WHERE author_id = $1`,
       [cookId],
     );
     return recipes.map(({ id }) => id);

@@ -1,5 +1,7 @@
 import { readdir } from 'node:fs/promises';
+import { DeleteAccountService } from '../../src/account/delete-account.service';
 import { allPages } from '../all-pages';
+import { filesOf, uploadPhoto } from '../pictures';
 import { withClient } from '../postgres';
 import { startTestServer } from '../test-server';
 import { react, SECRET, setScene } from './scene';
@@ -121,4 +123,28 @@ test('friends who rated and copied each other can all leave at the same instant'
   }
 
   await Promise.all(cooks.map(cook => cook.delete('/me').expect(204)));
+});
+
+test('a slow deletion keeps the line alive, and is finished even if the phone hangs up', async () => {
+  const cook = await server.signUp();
+  const upload = await uploadPhoto(cook);
+  const deleting = jest.spyOn(server.app.get(DeleteAccountService), 'delete');
+
+  await withClient(server.database.url, async blocker => {
+    await blocker.query('BEGIN; LOCK TABLE recipes');
+    const { body } = await fetch(`${server.url}/me`, {
+      method: 'DELETE',
+      headers: {
+        accept: 'text/event-stream',
+        authorization: `Bearer ${cook.accessToken}`,
+      },
+    });
+    const events = body.pipeThrough(new TextDecoderStream()).getReader();
+    expect((await events.read()).value).toContain('event: heartbeat');
+    await events.cancel();
+  });
+  await deleting.mock.results[0].value;
+
+  await cook.get('/me').expect(401);
+  expect(await filesOf(server, upload)).toEqual([]);
 });
