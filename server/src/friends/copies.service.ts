@@ -17,30 +17,42 @@ export class CopiesService {
 
   /** Makes a private recipe with a photo of its own, so that it outlives the original. */
   async copy(userId: string, originId: string, id: string): Promise<Recipe> {
-    const [earlier] = await this.db.readAs(userId, () =>
-      this.reader.own(userId, [id]),
-    );
-    if (earlier?.sourceType === 'copy') return earlier;
+    const earlier = await this.earlierTry(userId, id);
+    if (earlier) return earlier;
 
-    const draft = await this.draftOfCopy(userId, originId);
-    const save = async () => {
-      await this.store.create(userId, [{ id, draft, copiedFromId: originId }]);
-      return this.reader.get(userId, id);
-    };
-    return this.db.writeAs(userId, save, { reaching: [originId] });
-  }
-
-  private async draftOfCopy(userId: string, originId: string): Promise<Draft> {
     const origin = await this.db.readAs(userId, () =>
       this.reader.get(userId, originId),
     );
     const photoId = mediaIdIn(origin.photoUrl, 'photoUrl');
     const photo = photoId ? await this.media.duplicate(userId, photoId) : null;
-    return {
-      ...origin,
-      sourceType: 'copy',
-      sourceImageUrl: null,
-      photoUrl: photo?.url ?? null,
+    try {
+      return await this.save(userId, originId, id, {
+        ...origin,
+        sourceType: 'copy',
+        sourceImageUrl: null,
+        photoUrl: photo?.url ?? null,
+      });
+    } finally {
+      // It is unused if the original was hidden meanwhile, or another try came first.
+      if (photo)
+        await this.db.writeAs(userId, () => this.media.release([photo.id]));
+    }
+  }
+
+  private save(userId: string, originId: string, id: string, draft: Draft) {
+    const saveOnce = async () => {
+      const copy = { id, draft, copiedFromId: originId };
+      if (!(await this.earlierTry(userId, id)))
+        await this.store.create(userId, [copy]);
+      return this.reader.get(userId, id);
     };
+    return this.db.writeAs(userId, saveOnce, { reaching: [originId] });
+  }
+
+  private async earlierTry(userId: string, id: string) {
+    const [recipe] = await this.db.readAs(userId, () =>
+      this.reader.own(userId, [id]),
+    );
+    return recipe?.sourceType === 'copy' ? recipe : null;
   }
 }

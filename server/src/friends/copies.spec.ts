@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { uploadPhoto } from '../../test/pictures';
 import { startTestServer } from '../../test/test-server';
+import { MediaStore } from '../media/media-store';
 
 let server, ana, ben, pie;
 beforeAll(async () => {
@@ -9,7 +10,7 @@ beforeAll(async () => {
   await server.befriend(ana, ben);
 });
 beforeEach(async () => {
-  await server.sql('DELETE FROM recipes');
+  await server.sql('DELETE FROM recipes; DELETE FROM media');
   const { body: baking } = await ana
     .put(`/categories/${randomUUID()}`)
     .send({ name: 'Baking' });
@@ -26,12 +27,15 @@ beforeEach(async () => {
     sourceImageUrl: (await uploadPhoto(ana)).url,
   });
 });
+afterEach(() => jest.restoreAllMocks());
 afterAll(() => server.close());
 
 const saveCopy = async body =>
   (await ben.post(`/recipes/${pie.id}/copy`).send(body).expect(201)).body;
 const read = async (cook, { id }) =>
   (await cook.get(`/recipes/${id}`).expect(200)).body;
+const bensPhotos = () =>
+  server.sql('SELECT id FROM media WHERE owner_id = $1', [ben.id]);
 
 test('a copy is private, has all the content, and lacks the scan and the categories', async () => {
   const { title, tips, servings, ingredients, steps } = pie;
@@ -87,4 +91,26 @@ test('asking again after a lost reply copies once', async () => {
 
   expect(await saveCopy({ id })).toEqual(copy);
   expect((await ben.get('/sync')).body.recipes).toEqual([copy]);
+});
+
+test('asking again while the first try is under way copies once', async () => {
+  const id = randomUUID();
+  const [copy, again] = await Promise.all([saveCopy({ id }), saveCopy({ id })]);
+
+  expect(again).toEqual(copy);
+  expect(await bensPhotos()).toHaveLength(1);
+  await ben.get(copy.photoUrl).expect(200);
+});
+
+test('a recipe that is hidden while its photo is being copied leaves the friend nothing', async () => {
+  jest
+    .spyOn(server.app.get(MediaStore), 'write')
+    .mockImplementationOnce(() =>
+      ana.put(`/recipes/${pie.id}/visibility`).send({ visibility: 'private' }),
+    );
+
+  await ben.post(`/recipes/${pie.id}/copy`).expect(404);
+
+  expect(await bensPhotos()).toEqual([]);
+  expect((await ben.get('/recipes')).body.items).toEqual([]);
 });
