@@ -1,6 +1,7 @@
 import { Controller, Get, Param, Query } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
 import { CurrentUserId } from '../common/caller.decorator';
+import { RateLimit } from '../common/rate-limit/rate-limit.decorator';
 import { RecipePageDto, RecipeQueryDto } from '../recipes/dto/recipes.dto';
 import { CookProfileDto, UsernameDto } from './dto/friends.dto';
 import { ProfilesService } from './profiles.service';
@@ -9,7 +10,9 @@ import { ProfilesService } from './profiles.service';
 export class ProfilesController {
   constructor(private readonly profiles: ProfilesService) {}
 
+  /** The limit keeps guessing from becoming a way to list cooks. */
   @Get()
+  @RateLimit({ limit: 300, minutes: 10 })
   @ZodResponse({ status: 200, type: CookProfileDto })
   get(@CurrentUserId() userId: string, @Param() { username }: UsernameDto) {
     return this.profiles.get(userId, username);
@@ -18,10 +21,9 @@ export class ProfilesController {
   @Get('recipes')
   @ZodResponse({ status: 200, type: RecipePageDto })
   collection(
-    @CurrentUserId() userId: string,
     @Param() { username }: UsernameDto,
     @Query() query: RecipeQueryDto,
   ) {
-    return this.profiles.collection(userId, username, query);
+    return this.profiles.collection(username, query);
   }
 }

@@ -40,17 +40,22 @@ export class ProfilesService {
     return { ...cook, friendship, recipeCount };
   }
 
+  /**
+   * A stranger's is as empty as an unknown username's, so it confirms no guess. The policies
+   * would give none either, but after a scan whose time tells the collection's size.
+   */
   async collection(
-    readerId: string,
     username: string,
     query: RecipeQueryDto,
   ): Promise<Page<RecipeSummary>> {
-    const owner = await this.named(username);
-    const friendship = await this.friendships.between(readerId, owner.id);
-    // The policies would give none either, but after a scan whose time tells the collection's size.
-    if (friendship?.status !== 'accepted' && owner.id !== readerId) {
-      return { items: [], nextCursor: null };
-    }
+    const [readable] = await this.db.prepared<{ owner: PublicProfile }>(
+      `SELECT public_profile(id) AS owner FROM cook_named($1) id
+       WHERE id = current_user_id() OR id IN (SELECT friend_ids())`,
+      [username],
+    );
+    if (!readable) return { items: [], nextCursor: null };
+
+    const { owner } = readable;
     const page = await this.recipes.page(owner.id, query);
     return { ...page, items: page.items.map(recipe => ({ ...recipe, owner })) };
   }

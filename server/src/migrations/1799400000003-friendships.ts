@@ -40,9 +40,11 @@ export class Friendships1799400000003 extends SqlMigration {
 
     -- The only way to find another cook: profiles can't be listed or searched.
     CREATE FUNCTION cook_named(exact_username text) RETURNS uuid
-    LANGUAGE sql STABLE ${AS_OWNER}
+    LANGUAGE plpgsql STABLE ${AS_OWNER} AS $$
+    BEGIN
       RETURN (
         SELECT id FROM profiles WHERE username = exact_username AND current_user_id() IS NOT NULL);
+    END $$;
 
     -- In PL/pgSQL, so that the policies that call it don't plan its query anew each time.
     CREATE FUNCTION friend_ids() RETURNS SETOF uuid LANGUAGE plpgsql STABLE ROWS 50 AS $$
