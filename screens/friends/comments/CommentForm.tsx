@@ -15,6 +15,8 @@ import {
 } from '../../../shared/schemas/comment';
 
 const COUNT_FROM = COMMENT_LIMIT - 100;
+// A longer comment scrolls, so that the field fits above a small phone's keyboard.
+const FIVE_LINES = { maxHeight: 136 };
 
 export function CommentForm({ recipeId }: { recipeId: string }) {
   const online = useOnline();
@@ -43,6 +45,7 @@ export function CommentForm({ recipeId }: { recipeId: string }) {
         label="Comment"
         placeholder="Write a comment"
         hint={online ? count : 'Needs connection'}
+        style={FIVE_LINES}
         readOnly={addComment.isPending}
         trailing={
           <View className="m-0.5 h-touch w-touch justify-center self-end">

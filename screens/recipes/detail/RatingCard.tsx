@@ -37,7 +37,6 @@ export function RatingCard({
             label="Clear"
             aria-label="Clear rating"
             variant="link"
-
             onPress={() => rate(null)}
           />
         )}

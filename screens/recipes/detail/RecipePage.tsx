@@ -39,11 +39,12 @@ const isLong = (title: string) => title.length > 45 || /\S{16}/.test(title);
 /** What the owner and a friend both see of a recipe. */
 export function RecipePage({ recipe, servings, overline, ...props }: Props) {
   const { favorite, copiedFromId } = recipe;
-  const page = useEndAboveKeyboard();
+  const { typing, scrollProps } = useEndAboveKeyboard();
   const refresh = usePullToRefresh();
   return (
     <Screen
-      footer={props.footer}
+      // Above the keyboard it would crowd the comment, and pass for its button.
+      footer={!typing && props.footer}
       header={
         <BackHeader>
           <IconButton
@@ -59,7 +60,7 @@ export function RecipePage({ recipe, servings, overline, ...props }: Props) {
         </BackHeader>
       }
     >
-      <ScrollBody ref={page} onRefresh={refresh}>
+      <ScrollBody {...scrollProps} onRefresh={refresh}>
         {props.notices}
         <RecipeCover recipe={recipe} />
         <View className="gap-1">
