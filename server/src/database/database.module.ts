@@ -22,6 +22,8 @@ async function poolOptions(
       search_path: 'public',
       // The policies inflate cost estimates, and compiling then takes longer than the query.
       jit: 'off',
+      // Requests already fill the cores, and search relies on a union being read in order.
+      max_parallel_workers_per_gather: '0',
       // The default suits spinning disks, and would sort each recipe's lines rather than read them in order.
       random_page_cost: '1.1',
       statement_timeout: '60s',

@@ -42,7 +42,9 @@ export class Recipes1799400000005 extends SqlMigration {
       CONSTRAINT recipes_source_image_fkey
         FOREIGN KEY (owner_id, source_image_id) REFERENCES media (owner_id, id)
     );
-    CREATE INDEX recipes_newest ON recipes (owner_id, created_at DESC, id DESC);
+    -- Also holds what a search of titles and the policy look at.
+    CREATE INDEX recipes_newest ON recipes (owner_id, created_at DESC, id DESC)
+      INCLUDE (visibility, search_title);
     CREATE INDEX ON recipes (photo_id) WHERE photo_id IS NOT NULL;
     CREATE INDEX ON recipes (source_image_id) WHERE source_image_id IS NOT NULL;
     CREATE INDEX ON recipes (copied_from_id) WHERE copied_from_id IS NOT NULL;

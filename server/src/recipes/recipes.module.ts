@@ -10,6 +10,7 @@ import { RecipeEntity } from './entities/recipe.entity';
 import { ReactionsController } from './reactions.controller';
 import { RecipeList } from './reading/recipe-list.service';
 import { RecipeReader } from './reading/recipe-reader.service';
+import { RecipeSearch } from './reading/recipe-search.service';
 import { RecipesController } from './recipes.controller';
 import { DeleteRecipeService } from './writing/delete-recipe.service';
 import { LostVersionsService } from './writing/lost-versions.service';
@@ -34,6 +35,7 @@ import { VisibilityService } from './writing/visibility.service';
   providers: [
     RecipeReader,
     RecipeList,
+    RecipeSearch,
     RecipeStore,
     SaveRecipeService,
     DeleteRecipeService,

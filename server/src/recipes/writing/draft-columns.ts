@@ -4,6 +4,9 @@ import { mediaIdIn } from '../../media/media-url';
 
 const DRAFT_FIELDS = draftSchema.keyof().options;
 
+/** Folding can lengthen a title many times over, and an index entry must fit its page. */
+const MAX_INDEXED_LENGTH = 600;
+
 /** The Draft within a write or a Recipe. */
 export const draftOf = (source: Draft) =>
   Object.fromEntries(
@@ -22,7 +25,7 @@ export function draftColumns(draft: Draft) {
   return {
     ...plain,
     ...mediaColumns(draft),
-    searchTitle: searchText(draft.title),
+    searchTitle: searchText(draft.title).slice(0, MAX_INDEXED_LENGTH),
     searchText: searchText(
       [draft.title, ...ingredients.map(({ name }) => name)].join(' '),
     ),
