@@ -105,6 +105,24 @@ test('a recipe made private is gone from favorites, the feed and the collection'
   await expect(app.page.getByText(CURRY)).toHaveCount(0);
 });
 
+test('an open recipe goes by itself once it is made private', async ({
+  app,
+  cook,
+  theo,
+  path,
+}) => {
+  await app.page.clock.install();
+  await openFromFeed(app, cook);
+  await app.field('Comment').fill('Half a thought');
+
+  await theo.put(`${path}/visibility`).send({ visibility: 'private' });
+  await app.page.clock.fastForward(10_000);
+
+  await expect(app.heading('This recipe isn’t available')).toBeVisible();
+  await app.tap('Back');
+  await expect(app.text(/^Nothing yet/)).toBeVisible();
+});
+
 test('a copy is edited, and outlives its original with its photo', async ({
   app,
   cook,
