@@ -26,9 +26,11 @@ export function PickRecipeScreen({
   const { data: recipes, error } = useRecipeList({ search, favorites });
   if (error) throw error;
 
-  function pick(recipeId: string) {
+  async function pick(recipeId: string) {
+    // A second tap, while the screen slides away, would go back once more.
+    if (!navigation.isFocused()) return;
     navigation.goBack();
-    return edit(editor => editor.pickRecipe(slot, recipeId));
+    await edit(editor => editor.pickRecipe(slot, recipeId));
   }
 
   const empty =
