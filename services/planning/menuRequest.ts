@@ -6,7 +6,13 @@ export function menuRequest(write: MenuWrite) {
   const { menuId } = write;
   switch (write.kind) {
     case 'saveMenu':
-      return { method: 'PUT', url: paths.menu(menuId), data: write.menu };
+      return {
+        method: 'PUT',
+        url: paths.menu(menuId),
+        data: write.menu,
+        // Sync brings the merged menu, and the phone builds its own list.
+        headers: { Prefer: 'return=minimal' },
+      };
     case 'deleteMenu':
       return {
         method: 'DELETE',

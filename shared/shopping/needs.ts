@@ -1,4 +1,4 @@
-import { v5 as idFromName } from 'uuid';
+import { parse as parseId, v5 as idFromName } from 'uuid';
 import { inflectFood } from '../ingredients/inflectFood';
 import { scaleRecipe } from '../recipes/scaleRecipe';
 import type { MenuItem } from '../schemas/menu';
@@ -23,7 +23,7 @@ export interface Need {
 
 type Use = Purchase & { meal: string };
 
-const FOOD_IDS = '6f1d3c0e-52b7-4a8e-9c41-7be0a5d2f913';
+const FOOD_IDS = parseId('6f1d3c0e-52b7-4a8e-9c41-7be0a5d2f913');
 
 /** The recipes' own spelling, in the number that the total asks for. */
 function nameFor(uses: Use[], totals: Total[]): string {

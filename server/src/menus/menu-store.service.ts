@@ -83,7 +83,10 @@ export class MenuStore {
 
   /** Has sync send the menu again, which any update of its row does. */
   async resend(ownerId: string, id: string) {
-    await this.menus.update({ ownerId, id }, { id });
+    await this.db.prepared(
+      'UPDATE menus SET id = id WHERE owner_id = $1 AND id = $2',
+      [ownerId, id],
+    );
   }
 
   async delete(ownerId: string, id: string) {

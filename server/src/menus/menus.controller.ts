@@ -6,7 +6,10 @@ import {
   HttpCode,
   Put,
   Query,
+  Res,
 } from '@nestjs/common';
+import { ApiNoContentResponse, ApiOkResponse } from '@nestjs/swagger';
+import type { Response } from 'express';
 import { ZodResponse } from 'nestjs-zod';
 import type { Menu } from '../../../shared/schemas/menu';
 import { CurrentUserId } from '../common/caller.decorator';
@@ -43,13 +46,18 @@ export class MenusController {
   }
 
   @Put(':id')
-  @ZodResponse({ status: 200, type: MenuDto })
+  @ApiOkResponse({ type: MenuDto.Output })
+  @ApiNoContentResponse({ description: 'With `Prefer: return=minimal`' })
   async save(
     @CurrentUserId() userId: string,
     @IdParam() id: string,
     @Body() save: MenuSaveDto,
+    @Res({ passthrough: true }) response: Response,
   ) {
-    return withList(await this.menus.save(userId, id, save));
+    const menu = await this.menus.save(userId, id, save);
+    if (response.req.get('Prefer') !== 'return=minimal') return withList(menu);
+    response.status(204);
+    return undefined;
   }
 
   @Delete(':id')

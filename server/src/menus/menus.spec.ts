@@ -32,8 +32,8 @@ const linePath = (menu, name) =>
   `/menus/${menu.id}/shopping-items/${lineOf(menu, name)?.id ?? randomUUID()}`;
 
 function send(write) {
-  const { method, url, data } = menuRequest(write);
-  return cook[method.toLowerCase()](url).send(data);
+  const { method, url, data, headers = {} } = menuRequest(write);
+  return cook[method.toLowerCase()](url).set(headers).send(data);
 }
 
 describe('a client that keeps no stamps', () => {
@@ -118,6 +118,30 @@ describe('the shopping list', () => {
     expect(lineOf(await read(menu.id), 'rice').checked).toBe(false);
   });
 
+  test('tells a phone that ticks a deleted menu to let it go', async () => {
+    const menu = await create();
+    await cook.delete(`/menus/${menu.id}`).expect(204);
+
+    const { body } = await cook
+      .patch(linePath(menu, 'rice'))
+      .send({ checked: true });
+
+    expect(body).toMatchObject({ statusCode: 404, code: 'menu_deleted' });
+  });
+
+  test('when full, still takes ticks but no further line', async () => {
+    const shoppingItems = Array.from({ length: 1000 }, (_, index) => ({
+      name: `Item ${index}`,
+    }));
+    const menu = await create({ items: [], shoppingItems });
+
+    await cook
+      .patch(linePath(menu, 'Item 7'))
+      .send({ checked: true })
+      .expect(200);
+    await cook.put(linePath(menu, 'foil')).send({ name: 'foil' }).expect(413);
+  });
+
   test('has no line to tick under an unknown id', async () => {
     const path = linePath(await create(), 'caviar');
     await cook.patch(path).send({ checked: true }).expect(404);
@@ -130,8 +154,8 @@ describe('two phones', () => {
     const swap = (meal, now) =>
       saveMenu(menu, { items: withMeals(menu.items, [meal]) }, now);
 
-    await send(swap(dinner(1, 'Dal'), Date.now())).expect(200);
-    await send(swap(dinner(2, 'Tacos'), Date.now() - HOUR)).expect(200);
+    await send(swap(dinner(1, 'Dal'), Date.now())).expect(204);
+    await send(swap(dinner(2, 'Tacos'), Date.now() - HOUR)).expect(204);
 
     expect((await read(menu.id)).items).toMatchObject([
       { title: 'Dal' },
@@ -148,7 +172,7 @@ describe('two phones', () => {
     const stale = await send(saveMenu(menu, { title: 'Before' }, now + 10));
     expect(stale.body).toMatchObject({ statusCode: 404, code: 'menu_deleted' });
 
-    await send(saveMenu(menu, { title: 'After' }, now + 30)).expect(200);
+    await send(saveMenu(menu, { title: 'After' }, now + 30)).expect(204);
     await send(deletion).expect(204);
     expect((await read(menu.id)).title).toBe('After');
   });
