@@ -15,6 +15,21 @@ async function change(app: App, title: string, field: string, text: string) {
   await expect(app.button('Edit')).toBeVisible();
 }
 
+/** Resolves to what mends it. */
+async function breakStorage(app: App, ...methods: string[]) {
+  const mend = await app.page.evaluateHandle(names => {
+    const store = IDBObjectStore.prototype;
+    const working = Object.fromEntries(names.map(name => [name, store[name]]));
+    for (const name of names) {
+      store[name] = () => {
+        throw new DOMException('The storage has failed');
+      };
+    }
+    return () => void Object.assign(store, working);
+  }, methods);
+  return () => mend.evaluate(run => run());
+}
+
 test('acceptance 12: offline', async ({ app, cook }) => {
   const { id } = await cook.saveRecipe();
   const titleOnServer = async () =>
@@ -262,19 +277,31 @@ test('with full storage, a save says so and the Editor keeps the text', async ({
   await app.openRecipe('Leek soup');
   await app.tap('Edit');
 
-  const freeSpace = await app.page.evaluateHandle(() => {
-    const { put } = IDBObjectStore.prototype;
-    IDBObjectStore.prototype.put = () => {
-      throw new DOMException('No room', 'QuotaExceededError');
-    };
-    return () => void (IDBObjectStore.prototype.put = put);
-  });
+  const freeSpace = await breakStorage(app, 'put');
   await app.field('Title').fill('Typed with care');
   await app.tap('Save');
   await expect(app.text(/storage is full/).first()).toBeVisible();
   await expect(app.field('Title')).toHaveValue('Typed with care');
 
-  await freeSpace.evaluate(free => free());
+  await freeSpace();
   await app.tap('Save');
   await expect(app.heading('Typed with care')).toBeVisible();
+});
+
+test('a screen that throws shows a message, and recovers', async ({
+  app,
+  cook,
+}) => {
+  await cook.saveRecipe();
+  await app.signIn(cook);
+  await expect(app.recipeRow('Leek soup')).toBeVisible();
+
+  const mend = await breakStorage(app, 'get', 'getAll');
+  await app.recipeRow('Leek soup').click();
+  await expect(app.heading('Something went wrong')).toBeVisible();
+  await app.review('sync-crashed');
+
+  await mend();
+  await app.tap('Try again');
+  await expect(app.heading('Leek soup')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useAccount } from '../../contexts/AccountContext';
-import type { RecipeEdit } from '../../services/collection/Recipes';
+import type { RecipeEdit } from '../../services/collection/saveOf';
 
 export function useSaveRecipe() {
   const { recipes } = useAccount();

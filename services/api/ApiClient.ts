@@ -8,6 +8,7 @@ import { untilSilent } from './untilSilent';
 type Options = Pick<ApiRequest, 'params' | 'signal'>;
 
 interface StreamOptions<Progress> {
+  method?: 'POST' | 'DELETE';
   signal?: AbortSignal;
   onProgress?: (progress: Progress) => void;
   onUpload?: (fraction: number) => void;
@@ -62,15 +63,20 @@ export class ApiClient {
     return this.post<Reply>(url, form, options);
   }
 
-  /** Posts to a long call, whose heartbeat keeps the connection from counting as silent. */
+  /** Makes a long call, whose heartbeat keeps the connection from counting as silent. */
   async stream<Result, Progress = unknown>(
     url: string,
     data: unknown,
-    { signal, onProgress, onUpload }: StreamOptions<Progress> = {},
+    {
+      method = 'POST',
+      signal,
+      onProgress,
+      onUpload,
+    }: StreamOptions<Progress> = {},
   ): Promise<Result> {
     const reader = eventReader<Result, Progress>(onProgress);
     const text = await this.request<string>({
-      method: 'POST',
+      method,
       url,
       data,
       signal,

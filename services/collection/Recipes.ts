@@ -1,35 +1,16 @@
 import { linkKey } from '../../shared/links/linkKey';
-import {
-  recipeWriteSchema,
-  type Draft,
-  type LostVersion,
-  type Recipe,
-  type Visibility,
+import type {
+  LostVersion,
+  Recipe,
+  Visibility,
 } from '../../shared/schemas/recipe';
 import { newId } from '../newId';
-import type { QueuedWrite, WriteQueue } from '../queue/WriteQueue';
+import type { WriteQueue } from '../queue/WriteQueue';
 import type { Clock } from '../sync/Clock';
-import { validated } from '../validated';
 import type { RecipeView } from './RecipeView';
-
-export interface RecipeEdit {
-  id: string;
-  draft: Draft;
-  /** The recipe as it was when the cook began to edit it; null for a new one. */
-  base: Recipe | null;
-  visibility?: Visibility;
-  categoryIds?: string[];
-}
+import { saveOf, type RecipeEdit } from './saveOf';
 
 export type LostVersionChoice = 'restore' | 'keepBoth' | 'dismiss';
-
-const sameIds = (a: string[], b: string[]) =>
-  a.length === b.length && a.every(id => b.includes(id));
-
-const saveThatMade = (version: Recipe | null, entries: QueuedWrite[]) =>
-  entries
-    .flatMap(({ write }) => (write.kind === 'saveRecipe' ? write.save : []))
-    .find(save => save.writeId === version?.lastWriteId);
 
 /** Reads and changes the cook's own recipes. Nothing here waits for the network. */
 export class Recipes {
@@ -63,34 +44,15 @@ export class Recipes {
     );
   }
 
-  async save({ id, draft, base, visibility, categoryIds }: RecipeEdit) {
-    const refusedBase = saveThatMade(base, this.queue.refused());
-    // What the cook left alone is left out, so that another phone's change to it stands.
-    const refiled =
-      !base ||
-      !sameIds(categoryIds ?? base.categoryIds, base.categoryIds) ||
-      saveThatMade(base, this.queue.entries.get())?.categoryIds !== undefined;
-    const published = visibility === 'public' && base?.visibility !== 'public';
+  async save(edit: RecipeEdit) {
+    const { id: recipeId, base, visibility } = edit;
     const updatedAt = this.clock.stamp(base?.updatedAt);
-
-    const save = validated(recipeWriteSchema, {
-      ...draft,
-      visibility: published ? visibility : undefined,
-      categoryIds: refiled ? (categoryIds ?? base?.categoryIds) : undefined,
-      createdAt: base?.createdAt ?? updatedAt,
-      updatedAt,
-      baseRevision: base?.revision ?? 0,
-      baseWriteId: refusedBase ? refusedBase.baseWriteId : base?.lastWriteId,
-      writeId: newId(),
-    });
+    const save = saveOf(edit, updatedAt, this.queue.entries.get());
     // Hiding goes first and by itself, so it holds even if the save loses or is refused.
     if (visibility === 'private' && base?.visibility === 'public') {
-      await this.setVisibility(id, visibility);
+      await this.setVisibility(recipeId, visibility);
     }
-    await this.queue.add({ kind: 'saveRecipe', recipeId: id, save });
-    if (visibility === 'public' && refusedBase?.visibility === 'public') {
-      await this.setVisibility(id, visibility);
-    }
+    await this.queue.add({ kind: 'saveRecipe', recipeId, save });
   }
 
   async remove(recipeId: string) {

@@ -16,7 +16,7 @@ export type WriteToRecipe = { recipeId: string } & (
   | { kind: 'dismissLostVersion'; versionId: string }
 );
 
-export type WriteToCategory = { categoryId: string } & (
+type WriteToCategory = { categoryId: string } & (
   { kind: 'saveCategory'; name: string } | { kind: 'deleteCategory' }
 );
 

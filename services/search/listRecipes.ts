@@ -2,7 +2,7 @@ import type { Visibility } from '../../shared/schemas/recipe';
 import type { ListedRecipe } from '../store/listedRecipe';
 import { searchRecipes } from './searchRecipes';
 
-export type RecipeSort = 'newest' | 'title' | 'rating';
+type RecipeSort = 'newest' | 'title' | 'rating';
 
 export interface RecipeFilter {
   search?: string;

@@ -23,8 +23,13 @@ interface SessionState {
   wasForcedOut: boolean;
 }
 
-/** `wiping` lets the next start finish a wipe that a crash cut short. */
-type KeychainEntry = SignedIn | { wiping: string };
+type KeychainEntry =
+  | (SignedIn & {
+      /** If this sign-in now ends, the account is gone, though the reply may never have come. */
+      deletionAsked?: boolean;
+    })
+  // Lets the next start finish a wipe that a crash cut short.
+  | { wiping: string };
 
 interface SignInInUse {
   account: Account;
@@ -40,6 +45,7 @@ export class Session {
   });
 
   private current: SignInInUse | null = null;
+  private deleting = false;
 
   constructor(
     private readonly device: DataDevice,
@@ -48,10 +54,8 @@ export class Session {
 
   /** Opens the account that was last signed in, without the network. */
   async start() {
-    // Android can lose the key. Signing in again then finds the store as it was.
-    const secret = await this.device.keychain.read().catch(() => null);
-    if (secret === null) return;
-    const entry = JSON.parse(secret) as KeychainEntry;
+    const entry = await this.recall();
+    if (!entry) return;
     await ('wiping' in entry ? this.wipe(entry.wiping) : this.open(entry));
   }
 
@@ -85,18 +89,16 @@ export class Session {
     }
   }
 
-  async deleteAccount({ id, api }: Account) {
+  async deleteAccount({ api }: Account) {
+    this.deleting = true;
     try {
-      await api.delete(paths.me);
-    } catch (error) {
-      // This is how a second try ends when the reply to the first was lost.
-      if (hasCode(error, 'session_ended')) await this.wipe(id);
-      throw error;
+      const entry = await this.recall();
+      if (entry) await this.remember({ ...entry, deletionAsked: true });
+      await api.stream(paths.me, undefined, { method: 'DELETE' });
+    } finally {
+      this.deleting = false;
     }
-    // A sync may have met the ended tokens first, and forced a sign-out that wipes nothing.
-    await this.close();
-    await this.wipe(id);
-    this.state.set({ account: null, wasForcedOut: false });
+    await this.signOut();
   }
 
   /** Stops all of the account's requests and writes, and leaves its data as it is. */
@@ -139,7 +141,7 @@ export class Session {
         ended,
       );
       if (ended.aborted) throw cancelledError();
-      await this.remember(signedIn);
+      await this.remember({ ...signedIn, deletionAsked: this.deleting });
       return signedIn;
     } catch (error) {
       // Only the server's own word ends a sign-in: no timeout, 5xx or lost reply does.
@@ -150,6 +152,10 @@ export class Session {
 
   private async forceOut() {
     await this.close();
+    const entry = await this.recall();
+    if (entry && 'profile' in entry && entry.deletionAsked) {
+      await this.wipe(entry.profile.id);
+    }
     await this.device.keychain.clear();
     this.state.set({ account: null, wasForcedOut: true });
   }
@@ -158,6 +164,12 @@ export class Session {
     await this.remember({ wiping: accountId });
     await wipeAccount(this.device, accountId);
     await this.device.keychain.clear();
+  }
+
+  private async recall() {
+    // Android can lose the key. Signing in again then finds the store as it was.
+    const secret = await this.device.keychain.read().catch(() => null);
+    return secret === null ? null : (JSON.parse(secret) as KeychainEntry);
   }
 
   private remember(entry: KeychainEntry) {

@@ -1,3 +1,4 @@
+import { startTestServer } from '../../server/test/test-server';
 import { serverSays } from '../../test/device/FaultyNetwork';
 import { addMenu, tickedItems, tickItem } from '../../test/device/menuSteps';
 import {
@@ -177,4 +178,25 @@ test('full storage refuses a save with a message, and sync says so too', async (
   a.device.writesLeft = Infinity;
   expect(await a.sync()).toMatchObject({ problem: null });
   expect(a.unsent).toEqual([]);
+});
+
+describe('under the real rate limits', () => {
+  const limited = phonesFixture(() =>
+    startTestServer({ settings: { RATE_LIMIT_SCALE: '1' } }),
+  );
+
+  test('500 queued writes get through in one sync', async () => {
+    const { a, b, id } = await limited.twoPhones();
+    for (let count = 1; count <= 250; count++) {
+      await a.edit(id, { title: `Edit ${count}` });
+      await a.account.recipes.setFavorite(id, count % 2 === 0);
+    }
+    await syncInTurn(a, b);
+    expect(a.unsent).toEqual([]);
+    expect(await b.recipe(id)).toMatchObject({
+      title: 'Edit 250',
+      favorite: true,
+      lostVersions: [],
+    });
+  }, 180_000);
 });

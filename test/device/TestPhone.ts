@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { picture } from '../../server/test/pictures';
-import type { RecipeEdit } from '../../services/collection/Recipes';
+import type { RecipeEdit } from '../../services/collection/saveOf';
 import { Session } from '../../services/session/Session';
 import { draftSchema, type Draft } from '../../shared/schemas/recipe';
 import { FaultyNetwork } from './FaultyNetwork';
