@@ -17,8 +17,8 @@ export function Suggestions() {
   const placeholder = online
     ? 'Get dishes drawn from your favorites and categories.'
     : 'Needs connection';
-  const remark =
-    job?.error ?? (ideas.length === 0 && !job ? placeholder : null);
+  const error = online ? job?.error : null;
+  const remark = error ?? (ideas.length === 0 && !pending ? placeholder : null);
 
   const renewButton = online && !pending && (
     <Button label="New ideas" variant="link" icon={RefreshCw} onPress={renew} />

@@ -4,7 +4,7 @@ import { foldText } from '../search/foldText';
 const singular = (word: string) => pluralize.singular(word) || word;
 
 /** Folded, singular words with a space on each side: " 2 red onion ". */
-export function toWords(text: string): string {
+function toWords(text: string): string {
   const words = foldText(text)
     // In the singular they would be the spice.
     .replace(/^[^a-z]*(?=peppers\b)/, '$&bell ')
