@@ -31,6 +31,10 @@ export const sqlStateOf = (error: unknown) => refusalIn(error)?.code;
 export const violatedConstraint = (error: unknown) =>
   refusalIn(error)?.constraint;
 
+/** PostgreSQL undid the transaction in favour of another, so running it again is safe. */
+export const lostToAnother = (error: unknown) =>
+  ['40001', '40P01'].includes(sqlStateOf(error) ?? '');
+
 /** Whether the same request may well succeed later. */
 export function isDatabaseAway(error: unknown): boolean {
   if (error instanceof QueryFailedError) {

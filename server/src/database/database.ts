@@ -11,7 +11,9 @@ import {
   QueryRunnerAlreadyReleasedError,
 } from 'typeorm';
 import { ApiError } from '../common/api-error';
-import { NoConnectionError } from './database-errors';
+import { lostToAnother, NoConnectionError } from './database-errors';
+
+const TRIES = 5;
 
 type Work<Result> = () => Promise<Result>;
 
@@ -106,7 +108,10 @@ export class Database implements OnModuleInit {
     return this.asUser(userId, work, { sessionId });
   }
 
-  /** Like `readAs`, but first locks the user's sync counter, so their writes take turns. */
+  /**
+   * Like `readAs`, but first locks the user's sync counter, so their writes take turns.
+   * `work` runs again if it lost a deadlock.
+   */
   writeAs<Result>(
     userId: string,
     work: Work<Result>,
@@ -153,6 +158,7 @@ export class Database implements OnModuleInit {
     userId: string,
     work: Work<Result>,
     { sessionId, reaching }: WriteAccess,
+    tries = TRIES,
   ): Promise<Result> {
     if (this.current.getStore()?.userId === userId) return work();
     return this.transact(userId, async () => {
@@ -164,6 +170,9 @@ export class Database implements OnModuleInit {
       );
       if (session?.live === false) throw ApiError.sessionEnded();
       return work();
+    }).catch((error: unknown) => {
+      if (tries === 1 || !lostToAnother(error)) throw error;
+      return this.asUser(userId, work, { sessionId, reaching }, tries - 1);
     });
   }
 

@@ -131,21 +131,27 @@ export class Recipes1799400000005 extends SqlMigration {
     CREATE TRIGGER sync AFTER INSERT OR DELETE ON lost_versions
       FOR EACH ROW EXECUTE FUNCTION sync_recipe_part();
 
-    -- Locks the caller's counter, and those of the cooks who own or copied these recipes.
-    -- Taking them first, and in one order, keeps two writers from deadlocking.
+    -- The caller, the owners of these recipes, and those who copied the caller's own among them.
+    CREATE FUNCTION cooks_reached(recipe_ids uuid[]) RETURNS uuid[] LANGUAGE plpgsql AS $$
+    BEGIN
+      IF cardinality(recipe_ids) = 0 THEN RETURN ARRAY[current_user_id()]; END IF;
+      RETURN current_user_id() || ARRAY(
+        SELECT owner_id FROM recipes WHERE id = ANY (recipe_ids)
+        UNION
+        SELECT owner_id FROM recipes copy WHERE copied_from_id = ANY (recipe_ids)
+          AND (SELECT owner_id FROM recipes WHERE id = copy.copied_from_id) = current_user_id());
+    END $$;
+
+    -- Taking every counter first, and in one order, keeps two writers from deadlocking.
     CREATE FUNCTION lock_sync_counters(recipe_ids uuid[]) RETURNS void
     LANGUAGE plpgsql STRICT ${AS_OWNER} AS $$
     DECLARE
-      cook_ids uuid[] := ARRAY[current_user_id()];
+      cook_ids uuid[] := cooks_reached(recipe_ids);
     BEGIN
-      IF cardinality(recipe_ids) > 0 THEN
-        cook_ids := cook_ids || ARRAY(
-          SELECT owner_id FROM recipes WHERE id = ANY (recipe_ids)
-          UNION
-          SELECT owner_id FROM recipes WHERE copied_from_id = ANY (recipe_ids));
-      END IF;
       PERFORM FROM sync_counters WHERE owner_id = ANY (cook_ids)
       ORDER BY owner_id FOR NO KEY UPDATE;
+      -- Someone saved a copy during the wait, and their counter would come out of order.
+      IF NOT cooks_reached(recipe_ids) <@ cook_ids THEN RAISE serialization_failure; END IF;
     END $$;
   `;
 }

@@ -77,7 +77,7 @@ export class Organizing1799400000006 extends SqlMigration {
       WITH CHECK (user_id = ${ME} AND can_read_recipe(recipe_id));
     -- Whoever reads a recipe reads its ratings, but for the owner's, which is personal.
     CREATE POLICY read_with_recipe ON ratings FOR SELECT
-      USING ((SELECT owner_id <> user_id FROM recipes WHERE id = recipe_id));
+      USING (user_id = ${ME} OR (SELECT owner_id <> user_id FROM recipes WHERE id = recipe_id));
     CREATE TRIGGER sync AFTER INSERT OR UPDATE OR DELETE ON ratings
       FOR EACH ROW EXECUTE FUNCTION sync_recipe_part();
   `;

@@ -1,17 +1,12 @@
-import { type Draft, draftSchema } from '../../../../shared/schemas/recipe';
+import { draftOf } from '../../../../shared/recipes/draftOf';
+import type { Draft } from '../../../../shared/schemas/recipe';
 import { searchText } from '../../../../shared/search/searchText';
 import { mediaIdIn } from '../../media/media-url';
-
-const DRAFT_FIELDS = draftSchema.keyof().options;
 
 /** Folding can lengthen a title many times over, and an index entry must fit its page. */
 const MAX_INDEXED_LENGTH = 600;
 
-/** The Draft within a write or a Recipe. */
-export const draftOf = (source: Draft) =>
-  Object.fromEntries(
-    DRAFT_FIELDS.map(field => [field, source[field]]),
-  ) as Draft;
+export { draftOf };
 
 export const mediaColumns = (draft: Draft) => ({
   photoId: mediaIdIn(draft.photoUrl, 'photoUrl'),

@@ -1,9 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
+import { draftOf } from '../../../../shared/recipes/draftOf';
 import type { Draft, Recipe } from '../../../../shared/schemas/recipe';
 import { Database } from '../../database/database';
 import { LostVersionEntity } from '../entities/lost-version.entity';
-import { draftOf, mediaColumns } from './draft-columns';
+import { mediaColumns } from './draft-columns';
 
 export const isSameDraft = (a: Draft, b: Draft) =>
   isDeepStrictEqual(draftOf(a), draftOf(b));
