@@ -1,4 +1,4 @@
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import type { TextInput } from 'react-native';
 import {
@@ -25,10 +25,6 @@ export function useRows(form: RecipeForm, list: ListName) {
   // The form's own `setFocus` waits a tick, in which the keyboard would close.
   const inputs = useRef(new Map<string | undefined, TextInput | null>());
   const awaitsFocus = useRef<string>(undefined);
-  useLayoutEffect(() => {
-    inputs.current.get(awaitsFocus.current)?.focus();
-    awaitsFocus.current = undefined;
-  }, [rows]);
 
   const actions = useMemo(() => {
     const order = () => form.getValues(`${list}.order`);
@@ -74,6 +70,14 @@ export function useRows(form: RecipeForm, list: ListName) {
       order,
       setInput: (id: string, input: TextInput | null) =>
         void inputs.current.set(id, input),
+      inputOf: (id: string) => inputs.current.get(id),
+
+      /** A row says so once it is on screen. The last one added then takes the cursor. */
+      drawn(id: string) {
+        if (awaitsFocus.current !== id) return;
+        awaitsFocus.current = undefined;
+        inputs.current.get(id)?.focus();
+      },
 
       /** A blank row that is there already serves as the new one. */
       addAfter(id: string, added: Row[]) {

@@ -4,7 +4,6 @@ import { FormField } from '../../components/fields/FormField';
 import { Card } from '../../components/layout/Card';
 import { BackHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
-import { ScrollBody } from '../../components/layout/ScrollBody';
 import { Section } from '../../components/layout/Section';
 import { VisibilitySwitch } from '../../components/recipe/VisibilitySwitch';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
@@ -19,6 +18,7 @@ import { PhotoField } from './fields/PhotoField';
 import { ServingsAndTimes } from './fields/ServingsAndTimes';
 import { TitleField } from './fields/TitleField';
 import { PinnedNote } from './note/PinnedNote';
+import { Page } from './page/Page';
 import { PasteRecipe } from './PasteRecipe';
 import { RowList } from './rows/RowList';
 import { useSaveAndLeave } from './useSaveAndLeave';
@@ -55,7 +55,7 @@ export function Editor({ start, notice, fridgeIdea, paste }: Props) {
       {values.sourceImageUrl ? (
         <PinnedNote photo={values.sourceImageUrl} startsOpen={!base} />
       ) : null}
-      <ScrollBody>
+      <Page>
         <EditorNotices
           form={form}
           notice={notice}
@@ -98,7 +98,7 @@ export function Editor({ start, notice, fridgeIdea, paste }: Props) {
             )}
           />
         </Card>
-      </ScrollBody>
+      </Page>
       <DraftGuard form={form} start={start} keeper={keeper} isSaved={isSaved} />
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import {
   formatIngredient,
   formatQuantity,
@@ -5,7 +6,7 @@ import {
 import { readMeasure } from '../../shared/ingredients/measures';
 import { parseIngredient } from '../../shared/ingredients/parseIngredient';
 import { findUnit } from '../../shared/ingredients/units';
-import type { Ingredient } from '../../shared/schemas/recipe';
+import { ingredientSchema, type Ingredient } from '../../shared/schemas/recipe';
 import { cleanLine } from '../../shared/text/cleanText';
 
 /** An ingredient's fields, as the cook types them. */
@@ -43,6 +44,14 @@ export function ingredientOf({
     note: cleanLine(note) || null,
     section: null,
   };
+}
+
+/** What is wrong with each field. */
+export function faultsOf(
+  parts: IngredientParts,
+): Partial<Record<keyof IngredientParts, string[]>> {
+  const { error } = ingredientSchema.safeParse(ingredientOf(parts));
+  return error ? z.flattenError(error).fieldErrors : {};
 }
 
 export const lineOf = (parts: IngredientParts) =>

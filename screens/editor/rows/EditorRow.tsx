@@ -1,7 +1,7 @@
-import clsx from 'clsx';
+import { clsx } from 'clsx';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import { memo, useState } from 'react';
+import { memo, useCallback, useLayoutEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View, type TextInputKeyPressEvent } from 'react-native';
 import Animated from 'react-native-reanimated';
@@ -20,6 +20,7 @@ import { DragHandle } from './DragHandle';
 import { IngredientFields } from './IngredientFields';
 import { LIST_WORDS } from './listWords';
 import { ParsedLine } from './ParsedLine';
+import { RowFrame } from './RowFrame';
 import { RowTools } from './RowTools';
 import { useDraggableRow, type Reordering } from './useReordering';
 
@@ -45,13 +46,21 @@ export const EditorRow = memo(function EditorRow({
   reordering,
 }: Props) {
   const palette = usePalette();
-  const [isFocused, setFocused] = useState(false);
   const [isOpen, setOpen] = useState(false);
   const { gesture, style, onLayout } = useDraggableRow(reordering, id);
   const {
     field: { ref, value: row, onChange },
     fieldState: { error },
   } = useController({ control: form.control, name: `${list}.byId.${id}` });
+
+  const setInput = useCallback(
+    (input: TextInput | null) => {
+      ref(input);
+      actions.setInput(id, input);
+    },
+    [actions, id, ref],
+  );
+  useLayoutEffect(() => actions.drawn(id), [actions, id]);
 
   function type(text: string) {
     const [changed, ...added] = editRow(list, row, text);
@@ -65,6 +74,8 @@ export const EditorRow = memo(function EditorRow({
     actions.backOutOf(id);
   }
 
+  const isIngredient = list === 'ingredients' && !row.isHeading;
+  const showsFields = isOpen && isIngredient;
   const { item, firstPlaceholder } = LIST_WORDS[list];
   const label = row.isHeading ? `Section ${number}` : `${item} ${number}`;
   const placeholder =
@@ -72,12 +83,7 @@ export const EditorRow = memo(function EditorRow({
 
   return (
     <Animated.View style={style} onLayout={onLayout}>
-      <View
-        className={clsx(
-          'border-b border-separator',
-          isFocused || isOpen ? 'bg-canvas' : 'bg-surface',
-        )}
-      >
+      <RowFrame isOpen={isOpen}>
         <View className="flex-row items-start">
           <DragHandle
             gesture={gesture}
@@ -85,19 +91,14 @@ export const EditorRow = memo(function EditorRow({
           />
           <View className="flex-1">
             <TextInput
-              ref={input => {
-                ref(input);
-                actions.setInput(id, input);
-              }}
+              ref={setInput}
               multiline
               scrollEnabled={false}
               aria-label={label}
               placeholder={row.isHeading ? 'Section name' : placeholder}
               placeholderTextColor={palette.muted}
               cursorColor={palette.accent}
-              autoCapitalize={
-                list === 'ingredients' && !row.isHeading ? 'none' : 'sentences'
-              }
+              autoCapitalize={isIngredient ? 'none' : 'sentences'}
               textAlignVertical="top"
               className={clsx(
                 'min-h-12 px-0 py-[13px] text-md outline-none',
@@ -108,11 +109,9 @@ export const EditorRow = memo(function EditorRow({
               value={row.text}
               onChangeText={type}
               onKeyPress={removeIfEmpty}
-              onFocus={() => setFocused(true)}
-              onBlur={() => setFocused(false)}
             />
             {row.parts && !isOpen && <ParsedLine parts={row.parts} />}
-            {error && (
+            {error && !showsFields && (
               <Text
                 role="alert"
                 variant="smallLabel"
@@ -134,8 +133,9 @@ export const EditorRow = memo(function EditorRow({
         </View>
         {isOpen && (
           <View className="gap-3 px-3.5 pb-3.5">
-            {list === 'ingredients' && !row.isHeading && (
+            {showsFields && (
               <IngredientFields
+                showsFaults={error !== undefined}
                 parts={row.parts}
                 onChange={parts =>
                   onChange({ ...row, parts, text: lineOf(parts) })
@@ -157,7 +157,7 @@ export const EditorRow = memo(function EditorRow({
             />
           </View>
         )}
-      </View>
+      </RowFrame>
     </Animated.View>
   );
 });

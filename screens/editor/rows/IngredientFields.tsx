@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { SelectField } from '../../../components/fields/SelectField';
 import { TextField } from '../../../components/fields/TextField';
 import {
+  faultsOf,
   ingredientOf,
   type IngredientParts,
 } from '../../../services/editor/ingredientParts';
@@ -22,11 +23,16 @@ const OWN_UNIT = 'Your own unit…';
 
 interface Props {
   parts?: IngredientParts;
+  showsFaults: boolean;
   onChange: (parts: IngredientParts) => void;
 }
 
 /** An ingredient's fields one by one, for when the line was read wrongly. */
-export function IngredientFields({ parts = NO_PARTS, onChange }: Props) {
+export function IngredientFields({
+  parts = NO_PARTS,
+  showsFaults,
+  onChange,
+}: Props) {
   const [wantsOwnUnit, setWantsOwnUnit] = useState(false);
   const isOwnUnit =
     wantsOwnUnit || (parts.unit !== '' && !findUnit(parts.unit));
@@ -37,8 +43,10 @@ export function IngredientFields({ parts = NO_PARTS, onChange }: Props) {
   );
   const units = new Set(['', ...common, isOwnUnit ? '' : parts.unit, OWN_UNIT]);
 
+  const faults = showsFaults ? faultsOf(parts) : {};
   const bound = (part: keyof IngredientParts) => ({
     value: parts[part],
+    error: faults[part]?.[0],
     onChangeText: (text: string) => onChange({ ...parts, [part]: text }),
     autoCapitalize: 'none' as const,
   });

@@ -1,5 +1,5 @@
-import { useMemo } from 'react';
-import type { LayoutChangeEvent } from 'react-native';
+import { useEffect, useMemo } from 'react';
+import type { HostInstance, LayoutChangeEvent } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import {
   useAnimatedStyle,
@@ -8,6 +8,8 @@ import {
 } from 'react-native-reanimated';
 import { useDevice } from '../../../contexts/DeviceContext';
 import type { RowActions } from '../../../hooks/editor/useRows';
+import { edgeSpeed, passing } from '../../../services/editor/dragging';
+import { usePageScroller } from '../page/Page';
 
 const MAKE_ROOM = { duration: 150 };
 
@@ -18,47 +20,73 @@ interface Drag {
   room: number;
 }
 
+interface Hold {
+  id: string;
+  pageOffset: number;
+  fingerMoved: number;
+  follow: (distance: number) => void;
+}
+
 /** What the rows of one list share while one of them is dragged. */
-export function useReordering({ order, move }: RowActions) {
+export function useReordering({ order, move, inputOf }: RowActions) {
   const drag = useSharedValue<Drag | null>(null);
+  const page = usePageScroller();
 
-  return useMemo(() => {
+  const reordering = useMemo(() => {
     const heights = new Map<string, number>();
+    const heightOf = (id: string) => heights.get(id) ?? 0;
+    const now: { hold: Hold | null } = { hold: null };
 
-    /** A row is passed once its middle is crossed. */
-    function passedBy(id: string, distance: number) {
-      const ids = distance < 0 ? [...order()].reverse() : order();
-      const passed: string[] = [];
-      let left = Math.abs(distance);
-      for (const other of ids.slice(ids.indexOf(id) + 1)) {
-        const height = heights.get(other) ?? 0;
-        if (left <= height / 2) break;
-        left -= height;
-        passed.push(other);
+    const placeOf = ({ id, fingerMoved, pageOffset }: Hold) =>
+      passing(order(), heightOf, id, fingerMoved + page.offset - pageOffset);
+
+    function show(hold: Hold) {
+      const { distance, passed } = placeOf(hold);
+      hold.follow(distance);
+      if (passed.join() === drag.get()?.passed.join()) return;
+      const room = -Math.sign(distance) * heightOf(hold.id);
+      drag.set({ id: hold.id, passed, room });
+    }
+
+    async function scrollAtEdges(hold: Hold, row: HostInstance) {
+      const { top } = await page.locate(row);
+      while (now.hold === hold) {
+        const y = top + placeOf(hold).distance - page.offset;
+        const speed = edgeSpeed(y, page.height);
+        // A row that is picked up at an edge doesn't set the page off by itself.
+        if (speed * hold.fingerMoved > 0) {
+          page.scrollBy(speed);
+          show(hold);
+        }
+        await new Promise(requestAnimationFrame);
       }
-      return passed;
     }
 
     return {
       drag,
       setHeight: (id: string, height: number) => void heights.set(id, height),
 
-      dragTo(id: string, distance: number) {
-        const passed = passedBy(id, distance);
-        if (passed.join() === drag.get()?.passed.join()) return;
-        drag.set({
-          id,
-          passed,
-          room: -Math.sign(distance) * (heights.get(id) ?? 0),
-        });
+      pickUp(id: string, follow: Hold['follow']) {
+        now.hold = { id, follow, pageOffset: page.offset, fingerMoved: 0 };
+        const row = inputOf(id);
+        if (row) void scrollAtEdges(now.hold, row);
       },
 
-      drop(id: string, distance: number) {
+      dragTo(fingerMoved: number) {
+        if (now.hold) show(Object.assign(now.hold, { fingerMoved }));
+      },
+
+      letGo(drops: boolean) {
+        const { hold } = now;
+        now.hold = null;
         drag.set(null);
-        move(id, Math.sign(distance) * passedBy(id, distance).length);
+        if (hold && drops) move(hold.id, placeOf(hold).places);
       },
     };
-  }, [drag, move, order]);
+  }, [drag, inputOf, move, order, page]);
+
+  useEffect(() => () => reordering.letGo(false), [reordering]);
+  return reordering;
 }
 
 export type Reordering = ReturnType<typeof useReordering>;
@@ -74,14 +102,12 @@ export function useDraggableRow(reordering: Reordering, id: string) {
       Gesture.Pan()
         .runOnJS(true)
         .minDistance(2)
-        .onStart(() => haptics.tap())
-        .onUpdate(({ translationY }) => {
-          offset.set(translationY);
-          reordering.dragTo(id, translationY);
+        .onStart(() => {
+          haptics.tap();
+          reordering.pickUp(id, distance => offset.set(distance));
         })
-        .onEnd(({ translationY }, wasLetGo) =>
-          reordering.drop(id, wasLetGo ? translationY : 0),
-        ),
+        .onUpdate(({ translationY }) => reordering.dragTo(translationY))
+        .onEnd((_event, wasLetGo) => reordering.letGo(wasLetGo)),
     [haptics, id, offset, reordering],
   );
 
