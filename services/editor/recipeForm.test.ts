@@ -75,6 +75,14 @@ test.each([
   ).toEqual(texts);
 });
 
+test('the numbers of a pasted list are no quantities', () => {
+  expect(
+    editRow('ingredients', blankRow(), '1. 200 g flour\n2. salt').map(
+      row => row.text,
+    ),
+  ).toEqual(['200 g flour', 'salt']);
+});
+
 test('a pasted recipe overwrites nothing, and loses nothing of its own', () => {
   const typed = {
     ...valuesOf(),

@@ -64,10 +64,16 @@ export function describeIngredient({
   link = null,
   ...ingredient
 }: Ingredient & { link?: Link | null }): IngredientText {
-  const { qualifiers, remark } = unpackNote(
-    ingredient.note,
-    findUnit(ingredient.unit),
-  );
+  const unit = findUnit(ingredient.unit);
+  const { remark, ...note } = unpackNote(ingredient.note, unit);
+  // The size in "2 cans (15 oz each)" stays after the unit, like a second measure.
+  const qualifiers = note.qualifiers.map(({ role, text }) => ({
+    role:
+      unit?.kind === 'package' && text.endsWith(' each')
+        ? 'secondMeasure'
+        : role,
+    text,
+  }));
   const texts = (role: QualifierRole) =>
     qualifiers
       .filter(qualifier => qualifier.role === role)

@@ -27,6 +27,8 @@ const LEADING_NUMBER = pattern`^(?!${anyOf(NOT_AMOUNTS)}|\d\d/\d[05])(${NUMBER})
 const LEADING_JOINER = pattern`^${RANGE_JOINER}`;
 const GAP_BEFORE_UNIT = /^(?: ?[-‐‑–] ?| )?/;
 const COMPOUND_WORD = pattern`^[-'’][${LETTERS}]`;
+// "½ of a can" and "½ a 400 g tin" are no Dutch or Spanish ranges.
+const PART_OF_ONE = /^ (?:of |a (?![12] |\d\/|\D))/i;
 // "40 C" is warm water, not forty cups.
 const TEMPERATURE = /[2-9]\d ?C$/;
 const NUMERAL_START = new RegExp(
@@ -34,11 +36,14 @@ const NUMERAL_START = new RegExp(
   'g',
 );
 
-/** "1,500 g" and "1.500 g" are 1500 g, while "1,500 kg" is a kilo and a half. */
+/**
+ * "1,500 g" and "1.500 g" are 1500 g, while "1,500 kg" is a kilo and a half.
+ * "1.125 g" stays a decimal, since that is how we write a quarter of 4.5 g.
+ */
 function valueOf(number: string, unit: Unit | null) {
   const isSmallUnit = unit?.system === 'metric' && unit.factor <= 1;
   const grouped = isSmallUnit
-    ? /^[1-9]\d{0,2}(?:,\d{3}|\.\d\d[05])$/.test(number)
+    ? /^[1-9]\d{0,2}(?:,\d{3}|\.\d\d0)$/.test(number)
     : !unit && /^[1-9]\d{0,2},\d00$/.test(number);
   return numberValue(grouped ? number.replace(/[.,]/, '') : number);
 }
@@ -77,6 +82,8 @@ function readSingle(text: string): Measure | null {
 export function readMeasure(text: string): Measure | null {
   const low = readSingle(text);
   if (!low) return null;
+  if (low.quantity < 1 && PART_OF_ONE.test(text.slice(low.text.length)))
+    return low;
 
   const joiner = LEADING_JOINER.exec(text.slice(low.text.length))?.[0];
   const high =

@@ -48,9 +48,10 @@ reads('regional and hurried spellings', [
   ['1 000 g de farine', 1000, 'g', 'farine'],
   ["1 500 ml d'eau", 1500, 'ml', 'eau'],
   ["1'000 g Mehl", 1000, 'g', 'Mehl'],
-  ['1.125 g Zucker', 1125, 'g', 'Zucker'],
+  ['1.125 g yeast', 1.125, 'g', 'yeast'],
   ['1 250 g steak', 1, null, 'steak', '(250 g)'],
   ['1 - 1/2 cups flour', 1.5, 'cups', 'flour'],
+  ['4 - 1/4 lb patties', 4, null, 'patties', '(1/4 lb)'],
   ['11/2 cups flour', 1.5, 'cups', 'flour'],
   ['1¹⁄₂ cups oats', 1.5, 'cups', 'oats'],
   ['1.1/2 xícara de leite', 1.5, 'xícara', 'leite'],
@@ -74,6 +75,9 @@ reads('ranges', [
   ['1.000-1.200 g Fleisch', [1000, 1200], 'g', 'Fleisch'],
   ['30/40 g di burro', [30, 40], 'g', 'burro'],
   ["2/3 spicchi d'aglio", [2, 3], 'spicchi', 'aglio'],
+  ['1/2 of an onion', 0.5, null, 'onion'],
+  ['1/2 a 400g tin beans', 0.5, 'tin', 'beans', '(400g)'],
+  ['1/2 a 1 taza de agua', [0.5, 1], 'taza', 'agua'],
   ['3/4 cups milk', 0.75, 'cups', 'milk'],
   ['3/4 sticks butter', 0.75, 'sticks', 'butter'],
 ]);
@@ -117,6 +121,9 @@ reads('words that only look like units', [
   ['2 T-bone steaks', 2, null, 'T-bone steaks'],
   ['6 whole cloves, crushed', 6, null, 'whole cloves', 'crushed'],
   ['3 ounces slab bacon', 3, 'ounces', 'slab bacon'],
+  ['2 gr. Zwiebeln', 2, null, 'große Zwiebeln'],
+  ['500 gr. Zwiebeln', 500, 'gr.', 'Zwiebeln'],
+  ['2 L eggs', 2, null, 'L eggs'],
   ['500 g leaf spinach', 500, 'g', 'leaf spinach'],
 ]);
 
@@ -180,7 +187,7 @@ reads('names and notes', [
 reads('the amount after the food', [
   ['Flour: 200 g', 200, 'g', 'Flour'],
   ['Farina 00 200 g', 200, 'g', 'Farina 00'],
-  ['Milk (1 cup)', 1, 'cup', 'Milk'],
+  ['Milk (1 cup, warm)', 1, 'cup', 'Milk', 'warm'],
   ['Uova (medie) 260 g', 260, 'g', 'Uova', 'medie'],
   ['Uova 3', 3, null, 'Uova'],
   ['eggs x2', 2, null, 'eggs'],

@@ -27,7 +27,6 @@ const NO_AMOUNT = {
   qualifiers: [],
 };
 const NAME_AND_BRACKET = /^([^,;(]{1,80}) \(([^()]{1,40})\)/;
-const ONLY_A_BRACKET = /^([^,;(\d]+) \(([^(),]+)\)$/;
 const LABEL = /^(optional|garnish|topping|(?:to|for) [^:]{1,30}): /i;
 const BEFORE_LATE_AMOUNT = new RegExp(
   `(: ?| [-–—] | [x×] ?)(?=[\\d${FRACTION_SIGNS}])|,? (?=[\\d${FRACTION_SIGNS}])`,
@@ -76,7 +75,7 @@ function amountFirst(line: string): Parts | null {
   };
 }
 
-/** "Flour: 200 g", "Milk (1 cup)", "Farina 00 200 g", "eggs x2". A bare number is no amount: "flour type 405". */
+/** "Flour: 200 g", "Farina 00 200 g", "eggs x2". A bare number is no amount: "flour type 405". */
 function amountLast(line: string): Parts | null {
   for (const { index, 0: gap, 1: separator } of line
     .slice(0, RECIPE_LIMITS.ingredientName)
@@ -91,6 +90,12 @@ function amountLast(line: string): Parts | null {
     return { ...amount, ...splitFood(`${before} ${amount.rest}`) };
   }
   return null;
+}
+
+/** "Milk (1 cup, warm)" */
+function amountInBrackets(line: string): Parts | null {
+  const { name, remark } = splitFood(line);
+  return name && remark ? amountLast(`${name}, ${remark}`) : null;
 }
 
 /** "Optional: 1 tsp thyme" */
@@ -116,7 +121,8 @@ export function parseIngredient(text: string): Ingredient {
   const line = inPlainSpelling(withoutBullet(cleanLine(text)));
   const parts =
     amountFirst(line) ??
-    amountLast(line.replace(ONLY_A_BRACKET, '$1, $2')) ??
+    amountLast(line) ??
+    amountInBrackets(line) ??
     amountAfterLabel(line) ??
     noAmount(line);
   const { head, overflow } = cutText(parts.name, RECIPE_LIMITS.ingredientName);

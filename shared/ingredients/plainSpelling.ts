@@ -44,6 +44,19 @@ const joinedDecimal: Rewrite = line =>
     (_all, whole) => `${whole || 0},`,
   );
 
+/** "1.1/2 xícara" and "2 - 1/2 cups", but not "4 - 1/4 lb patties". */
+const joinedFraction: Rewrite = line => {
+  const [start, whole, fraction] =
+    /^(\d)(?:[.,]| [-–] )(1\/[234]|2\/3|3\/4) /.exec(line) ?? [];
+  if (!start) return line;
+  const rest = line.slice(start.length);
+  return whole === '1' ||
+    start[1] !== ' ' ||
+    readUnit(rest)?.unit.kind === 'volume'
+    ? `${whole} ${fraction} ${rest}`
+    : line;
+};
+
 /** The Italian "gr. 300 di farina", "Farina g 300" and "n. 2 uova". */
 const numberFirst: Rewrite = line =>
   line.replace(/^n[.°º] ?(?=\d)/i, '').replace(SYMBOL_FIRST, '$2 $1');
@@ -54,6 +67,19 @@ const unitLast: Rewrite = line =>
     /^(\d)(?:(kg|l)(\d{1,3})(?= )| ?(kg|l) (\d{3})(?= d[e'’]))/i,
     '$1,$3$5 $2$4',
   );
+
+/** In the German "1 gr. Dose" and "2 gr. Zwiebeln", that is no gram. */
+const sizeInFull: Rewrite = line =>
+  line.replace(/^(\d) gr\. (?=([A-ZÄ][^ ,(]*))/, (all, count, noun) =>
+    isCountedFood(noun) || readUnit(noun) ? `${count} große ` : all,
+  );
+
+/** "100 + 20 g sugar" and "1/4 + 1/8 tsp salt", but not "1 + 1/2 cups". */
+const unitTwice: Rewrite = line => {
+  const [start, first] = /^(\d+\/\d|\d{2,4}) ?\+ ?[\d/]+ ?/.exec(line) ?? [];
+  const unit = start && readUnit(line.slice(start.length))?.written;
+  return unit ? line.replace(/^[^+]+\+ ?/, `${first} ${unit} + `) : line;
+};
 
 /** "un demi-citron" */
 const halfApart: Rewrite = line =>
@@ -116,8 +142,11 @@ export const inPlainSpelling: Rewrite = line =>
     usualDigits,
     joinedThousands,
     joinedDecimal,
+    joinedFraction,
     numberFirst,
     unitLast,
+    sizeInFull,
+    unitTwice,
     halfApart,
     halfInTheNumber,
     timesForDash,

@@ -12,12 +12,14 @@ export type Reading = { text: string; rest: string } | null;
 const MOST_SPELLINGS = 4;
 
 export const TIMES = /^[x×*-] ?(?=\d)|^[x×] /i;
+/** "½ of a 400 g tin" */
+const OF_ONE = /^(?:of )?an? (?=[\d(])/;
 const SIZE_WORDS = pattern`^(${SIZE}),? `;
 const DIMENSION = /^[ -](?:thick|long|wide|diameter|square|round|deep)\b/i;
 const ALTERNATIVE = pattern`^ ?(?:[/|=x×]|or |by |-by-) ?(?:${HEDGE} ?)?`;
 const ADDITION = pattern`^(?:, )?${anyOf(PLUS)} ?`;
-/** "2 Dosen à 400 g", "1 lata de 400 g" */
-const HOLDING = pattern`^${anyOf(WEIGHING)} (?=\d)`;
+/** "2 Dosen à 400 g", "1 lata de 400 g", "1 cup - 125 g" */
+const HOLDING = pattern`^${anyOf([...WEIGHING, '-', '–'])} (?=\d)`;
 
 /** A measure with a unit, and its other spellings: "400g/14oz", "9 x 13-inch". */
 function readMeasures(text: string): Reading {
@@ -64,14 +66,17 @@ function readSizeWords(text: string): Reading {
 
 /** Between a count and its unit: "large", "(400 g)", "x 400g", "14-ounce". */
 export function readBeforeUnit(text: string): Reading {
-  const rest = text.replace(TIMES, '');
+  const rest = text.replace(TIMES, '').replace(OF_ONE, '');
   return readSizeWords(rest) ?? readBracketed(rest, null) ?? readMeasures(rest);
 }
 
+/** "minus 2 tbsp", or the "- 1 kg" after 500 g. The "- 250 ml" after a cup is the same again. */
 function readAdjustment(text: string, unit: Unit): Reading {
   const word = ADJUSTING.exec(text)?.[0];
-  const measure = word && readMeasure(text.slice(word.length));
-  return measure && measure.unit?.kind === unit.kind
+  const measure = word ? readMeasure(text.slice(word.length)) : null;
+  if (!word || measure?.unit?.kind !== unit.kind) return null;
+  const isMetric = ({ system }: Unit) => system === 'metric';
+  return isMetric(measure.unit) === isMetric(unit)
     ? { text: word + measure.text, rest: after(text, word + measure.text) }
     : null;
 }

@@ -1,12 +1,13 @@
 import type { Ingredient } from '../schemas/recipe';
-import { anyOf, pattern, WORD_END } from '../text/patterns';
+import { NUMERAL } from '../text/numbers';
+import { anyOf, pattern, WORD_END, WORD_START } from '../text/patterns';
 import { TIME_WORDS } from '../text/timeWords';
 import { formatAmount } from './formatIngredient';
 import { inflectFood, withNounAgreeing } from './inflectFood';
 import { replaceMeasures, type Measure } from './measures';
 import { HEDGE, packNote, saysEach, saysTotal, unpackNote } from './qualifiers';
 import { findUnit, inflectUnit, isMeasured, readUnit } from './units';
-import { NOT_THINGS, PLUS } from './vocabulary/amountWords';
+import { NOT_THINGS, PLUS, WEIGHING } from './vocabulary/amountWords';
 import { BEFORE_MORE } from './vocabulary/noteWords';
 
 /** Turns a quantity as written into the quantity wanted. */
@@ -15,6 +16,9 @@ export type Scale = (quantity: number) => number;
 const CLAUSE = /(?:[^,;()]|,(?=\d))+/g;
 const BEFORE_A_COUNT = pattern`^ ?(?:${anyOf([...BEFORE_MORE, ...PLUS])} )?(?:${HEDGE} ?)?$`;
 const NOT_COUNTED = pattern`^(?:$|\S| [%°x×] ?| ${anyOf([...TIME_WORDS.keys(), ...NOT_THINGS])}${WORD_END})`;
+/** The 2 of "2 x 400 g" and of "2 x 20 cm cakes" counts, unlike the 9 of "9 x 13 inch". */
+const TIMES_A_SIZE = pattern`^(?:${NUMERAL} ?[x×] ?${NUMERAL}[ -]?(?:k?g|m?l|oz|ounce|lb|pound)|[1-4] ?[x×] ?\d\d ?cm)`;
+const BEFORE_A_SIZE = pattern`(?:${WORD_START}(?<!cerca )${anyOf(WEIGHING)} |\d ?[x×] ?)$`;
 
 export const scaleMeasure = (
   { quantity, quantityMax, writtenUnit }: Measure,
@@ -27,10 +31,15 @@ export const scaleMeasure = (
   });
 
 /** Tells an amount of food from a size, as in "2 cm cubes" or "a 400 g tin". */
-export function isAmountOfFood({ unit, hyphenated }: Measure, after: string) {
-  if (!unit) return !NOT_COUNTED.test(after);
+export function isAmountOfFood(
+  { unit, hyphenated, text }: Measure,
+  before: string,
+  after: string,
+) {
+  if (!unit) return TIMES_A_SIZE.test(text + after) || !NOT_COUNTED.test(after);
 
-  if (hyphenated || unit.kind === 'length') return false;
+  if (hyphenated || unit.kind === 'length' || BEFORE_A_SIZE.test(before))
+    return false;
   const next = readUnit(after.trimStart());
   return !next || isMeasured(next.unit);
 }
@@ -42,7 +51,7 @@ function scaleWords(text: string, scale: Scale, isPackaged = false) {
     let isCount = false;
     const scaled = replaceMeasures(clause, (measure, before, after) => {
       const scales =
-        isAmountOfFood(measure, after) &&
+        isAmountOfFood(measure, before, after) &&
         (measure.unit !== null || BEFORE_A_COUNT.test(before));
       isCount ||= scales && !measure.unit && !measure.quantityMax;
       return scales ? scaleMeasure(measure, scale) : null;

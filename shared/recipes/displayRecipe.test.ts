@@ -35,6 +35,11 @@ describe('scaling', () => {
     ['2 huevos y 1 yema', 2, '4 huevos, y 2 yemas'],
     ['1 cup minus 2 tbsp flour', 2, '2 cups minus 4 tbsp flour'],
     ['750 ml bis 1 l Brühe', 2, '1500 ml bis 2 l Brühe'],
+    ['800 g tomatoes (2 x 400 g)', 2, '1600 g tomatoes, 4 x 400 g'],
+    ['800 g Mais (2 Dosen à 400 g)', 2, '1600 g Mais, 4 Dosen à 400 g'],
+    ['2 cans (15 oz each) beans', 2, '4 cans (15 oz each) beans'],
+    ['1 cup - 125 g flour', 2, '2 cups (250 g) flour'],
+    ['100 + 20 g sugar', 2, '200 g + 40 g sugar'],
     ['4 Schnitzel à 150 g', 2, '8 Schnitzel, à 150 g'],
     ['1 Liter Wasser (37 Grad)', 2, '2 Liter Wasser, 37 Grad'],
     ['1 cup water, 110 F', 2, '2 cups water, 110 F'],
@@ -55,6 +60,8 @@ describe('scaling', () => {
   test.each([
     ['Makes 1.5 litres', 'Makes 3 litres'],
     ['12 cookies', '24 cookies'],
+    ['3 x 450g jars', '6 x 450g jars'],
+    ['1 cake (20 x 30 cm)', '2 cakes (20 x 30 cm)'],
     ['1 loaf', '2 loaves'],
     ['one 9-inch pie', '2 9-inch pies'],
     ['2 jars (250 ml each)', '4 jars (250 ml each)'],
@@ -143,6 +150,8 @@ describe('metric and US display', () => {
       'us',
       'Bake, turning it 180 degrees once.',
     ],
+    ['Bake at 220°C (fan 200).', 'us', 'Bake at 425°F (fan 400°F).'],
+    ['Lower the oven by 25°F.', 'metric', 'Lower the oven by 14°C.'],
     ['Add 2 C flour.', 'us', 'Add 2 C flour.'],
   ])('"%s" in %s is "%s"', (step, unitSystem, expected) => {
     expect(

@@ -9,8 +9,8 @@ import { isMeasured } from '../ingredients/units';
 import { numberValue } from '../text/numbers';
 
 const COUNT_IN_WORDS = /(?<=^(?:makes )?)(?:one|two|three|four)\b/i;
-const CLAUSE_END = /^\)?(?:$|[,;.])/;
 const BEFORE_A_SIZE = /(?:of |à |de |[x×] ?)$/;
+const CLAUSE_END = /^\)?(?:$|[,;.])/;
 
 /** "Makes 1.5 litres" doubles to "Makes 3 litres". The size of a tin or of one piece stays. */
 export function scaleYield(text: string, scale: Scale) {
@@ -24,9 +24,9 @@ export function scaleYield(text: string, scale: Scale) {
     // After a count of pieces, only a measure that stands alone is that of the whole.
     const standsAlone = CLAUSE_END.test(after) && !BEFORE_A_SIZE.test(before);
     const scales = measure.unit
-      ? isAmountOfFood(measure, after) &&
+      ? isAmountOfFood(measure, before, after) &&
         (standsAlone || !isWeighed || !countsPieces)
-      : isAmountOfFood(measure, after) || standsAlone;
+      : isAmountOfFood(measure, before, after) || standsAlone;
     countsPieces ||= scales && !isWeighed;
     return scales ? scaleMeasure(measure, scale) : null;
   });

@@ -9,6 +9,11 @@ const findDegrees = finderOf(
 );
 const OVEN =
   /oven|bak(?:e|ing)|roast|preheat|ofen|backen|(?:ober|unter)hitze|umluft|\b(?:le|au|un) four|enfourn|horn[oe]|forn[oa]/i;
+/** A fan oven's figure goes without its sign: "180°C (fan 160)". */
+const FAN_BEFORE = /\b(?:fan|umluft|heißluft):? $/i;
+const FAN_AFTER = /^ (?:fan|umluft|heißluft)\b/i;
+/** "Lower the heat by 25°F" is a step on the scale, and no point on it. */
+const BEFORE_A_DIFFERENCE = /\b(?:by|um) (?:about |ca\. )?$/i;
 
 /** How far apart the two halves of "180°C (160°C fan) or 350°F" may stand. */
 const NEARBY = 30;
@@ -48,17 +53,17 @@ function findTemperatures(text: string, isOven: boolean) {
   return [...findDegrees(text)].flatMap(match => {
     const [all, low = '', joiner = '', high, degrees, sign] = match;
     const value = Number(low.replace(',', '.').replace('−', '-'));
-    const system = scaleOf(value, degrees, sign, isOven);
+    const [start, end] = [match.index, match.index + all.length];
+    const before = text.slice(Math.max(0, start - NEARBY), start);
+    const isFan =
+      value >= 100 &&
+      value <= 260 &&
+      (FAN_BEFORE.test(before) || FAN_AFTER.test(text.slice(end)));
+    const system =
+      scaleOf(value, degrees, sign, isOven) ?? (isFan ? 'metric' : null);
+    const isDifference = BEFORE_A_DIFFERENCE.test(before);
     const values = high ? [value, Number(high)] : [value];
-    return system
-      ? {
-          start: match.index,
-          end: match.index + all.length,
-          system,
-          values,
-          joiner,
-        }
-      : [];
+    return system ? { start, end, system, values, joiner, isDifference } : [];
   });
 }
 
@@ -70,15 +75,20 @@ export function convertTemperatures(text: string, system: MeasuringSystem) {
   const isOven = OVEN.test(text);
   const found = findTemperatures(text, isOven);
   const wanted = found.filter(temperature => temperature.system === system);
-  const [convert, sign] =
-    system === 'us' ? [toFahrenheit, '°F'] : [toCelsius, '°C'];
+  const [convert, ratio, sign] =
+    system === 'us' ? [toFahrenheit, 1.8, '°F'] : [toCelsius, 1 / 1.8, '°C'];
 
-  return found.reduceRight((result, { start, end, values, joiner }) => {
+  return found.reduceRight((result, temperature) => {
+    const { start, end, values, joiner, isDifference } = temperature;
     const isGiven = wanted.some(
       other => other.start - end < NEARBY && start - other.end < NEARBY,
     );
     if (isGiven) return result;
-    const converted = values.map(value => convert(value, isOven)).join(joiner);
+    const converted = values
+      .map(value =>
+        isDifference ? Math.round(value * ratio) : convert(value, isOven),
+      )
+      .join(joiner);
     return result.slice(0, start) + converted + sign + result.slice(end);
   }, text);
 }

@@ -62,7 +62,7 @@ export const NOT_AMOUNTS = list(`
   seven spice, 7 up, 7-up, four cheese, three cheese, quatre épices, quatre-épices, tres leches, demi-glace, demi glace,
   pak choi, pak choy, rib eye, rib-eye, rib roast, rib steak, rib chop, strip steak, strip loin, cube steak,
   stem ginger, leaf lettuce, glass noodle, pot roast, pot barley, bottle gourd, bouquet garni,
-  1000 island, tube pasta, pot cheese, square wonton, chunk light, gocce di cioccolato`);
+  1000 island, l eggs, l. eggs, tube pasta, pot cheese, square wonton, chunk light, gocce di cioccolato`);
 
 /** After a number in a note, they show that it counts no food: "37 Grad", "24 months". */
 export const NOT_THINGS = list(`

@@ -208,7 +208,7 @@ const ITALIAN: UnitNames = {
   link: 'di',
   names: {
     gram: 'grammo/grammi',
-    hectogram: 'etto/etti',
+    hectogram: 'etto/etti, hg',
     kilogram: 'chilo',
     litre: 'litro/litri',
     teaspoon: 'cucchiaino/cucchiaini',

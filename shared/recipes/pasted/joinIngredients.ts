@@ -4,6 +4,7 @@ import { hasStepNumber, sectionOpenedBy, withoutStepMark } from '../lineMarks';
 import { beginsWithAmount } from './lineKinds';
 
 const FEWEST_ITEMS_IN_A_LINE = 3;
+const COUNT_AND_DASH = /^\d+ ?[-–—] /;
 
 /** "2 slices bread (white, thick), butter" has two. */
 export const itemsIn = (line: string) => line.split(/[,;] (?![^()]{0,80}\))/);
@@ -13,12 +14,14 @@ function isOnlyAnAmount(line = '') {
   return Boolean(amount?.quantity) && amount?.rest === '';
 }
 
-/** In "1. flour, 2. eggs" the numbers are the list's. In "2 - eggs, 3 - leeks" they are amounts. */
+/** In "1. flour, 2. eggs" the numbers are the list's. In "1 - leek, 2 - eggs" they are amounts. */
 function withoutListNumbers(lines: string[]) {
   const numbers = lines
     .filter(line => !sectionOpenedBy(line))
     .map(line =>
-      hasStepNumber(line) ? Number(/\d+/.exec(line.normalize('NFKC'))) : NaN,
+      hasStepNumber(line) && !COUNT_AND_DASH.test(line)
+        ? Number(/\d+/.exec(line.normalize('NFKC')))
+        : NaN,
     );
   const isNumbered = numbers.every(
     (number, at) => number === 1 || number === (numbers[at - 1] ?? 0) + 1,
