@@ -27,14 +27,16 @@ const usualDigits: Rewrite = line =>
 const joinedThousands: Rewrite = line =>
   line
     .replace(/(?<![\d.,/])(\d{1,2})(?: (?=0\d0)|['’](?=\d{3}))/, '$1')
-    .replace(/^(\d) (?=\d{3} (?:g|ml) ([^,(]*[^,( ]))/, (all, first, food) =>
-      /^d[ei] |^d['’]/.test(food) ||
-      (first === '1' &&
-        !/ /.test(food) &&
-        !readUnit(food) &&
-        !isCountedFood(food))
-        ? first
-        : all,
+    .replace(
+      /^(\d) (?=\d{3} (?:g|ml) ([^,(]*[^,( ]))/,
+      (all, first: string, food: string) =>
+        /^d[ei] |^d['’]/.test(food) ||
+        (first === '1' &&
+          !/ /.test(food) &&
+          !readUnit(food) &&
+          !isCountedFood(food))
+          ? first
+          : all,
     );
 
 /** "0, 5 l" and ",5 l" */
@@ -46,13 +48,11 @@ const joinedDecimal: Rewrite = line =>
 
 /** "1.1/2 xícara" and "2 - 1/2 cups", but not "4 - 1/4 lb patties". */
 const joinedFraction: Rewrite = line => {
-  const [start, whole, fraction] =
-    /^(\d)(?:[.,]| [-–] )(1\/[234]|2\/3|3\/4) /.exec(line) ?? [];
+  const [start, whole, dash, fraction] =
+    /^(\d)(?:[.,]|( [-–] ))(1\/[234]|2\/3|3\/4) /.exec(line) ?? [];
   if (!start) return line;
   const rest = line.slice(start.length);
-  return whole === '1' ||
-    start[1] !== ' ' ||
-    readUnit(rest)?.unit.kind === 'volume'
+  return whole === '1' || !dash || readUnit(rest)?.unit.kind === 'volume'
     ? `${whole} ${fraction} ${rest}`
     : line;
 };
@@ -70,7 +70,7 @@ const unitLast: Rewrite = line =>
 
 /** In the German "1 gr. Dose" and "2 gr. Zwiebeln", that is no gram. */
 const sizeInFull: Rewrite = line =>
-  line.replace(/^(\d) gr\. (?=([A-ZÄ][^ ,(]*))/, (all, count, noun) =>
+  line.replace(/^(\d) gr\. (?=([A-ZÄ][^ ,(]*))/, (all, count, noun: string) =>
     isCountedFood(noun) || readUnit(noun) ? `${count} große ` : all,
   );
 

@@ -6,7 +6,7 @@ const LINE_BREAK = /\r\n|[\n\r\v\f\u0085\u2028\u2029]/;
 const BULLET =
   /^(?:[•◦▪▫●○■□▢☐☑✓✔‣⁃·►▶➤→]\ufe0f? ?|[-–—*+] |[-–*](?![-–*])|\[[ x]?\] ?){1,3}/;
 const EMOJI_BULLET =
-  /^(?:[\u231a-\u23ff\u2600-\u27bf\u2b50]|\ufe0f|\u200d|[\ud83c-\ud83e][\udc00-\udfff]){1,8} ?(?=[^\ufe0f\u200d\ud83c-\ud83e])/;
+  /^(?:[\u231a-\u23ff\u2600-\u27bf\u2b50]|\ufe0f|\u200d|[\ud83c-\ud83e][\udc00-\udfff]){1,8} ?(?!$|\ufe0f|\u200d|[\ud83c-\ud83e])/;
 
 const storable = (text: string) =>
   text.replace(INVISIBLE, '').replace(LONE_SURROGATE, '').normalize('NFC');
