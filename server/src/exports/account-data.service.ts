@@ -4,6 +4,7 @@ import { ownProfileJson } from '../auth/own-profile.sql';
 import { CategoriesService } from '../categories/categories.service';
 import { Database } from '../database/database';
 import { MenusService } from '../menus/menus.service';
+import { shoppingItemsOf } from '../menus/shopping-lines';
 
 /** The title is null where the cook may no longer read the recipe. */
 const RECIPE = `recipe_id AS "recipeId", (SELECT title FROM recipes WHERE id = recipe_id) AS "recipeTitle"`;
@@ -31,10 +32,14 @@ export class AccountData {
        FROM accounts WHERE id = $1`,
       [userId],
     );
+    const menus = await this.menus.own(userId, menuIds);
     return {
       ...account,
       categories: await this.categories.own(userId),
-      menus: await this.menus.own(userId, menuIds),
+      menus: menus.map(menu => ({
+        ...menu,
+        shoppingItems: shoppingItemsOf(menu),
+      })),
       friendships: await select(
         `SELECT public_profile(requester_id) ->> 'username' AS requester,
            public_profile(addressee_id) ->> 'username' AS addressee, status, created_at AS "createdAt"

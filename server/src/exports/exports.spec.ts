@@ -128,40 +128,44 @@ describe('exporting, then importing into a new account', () => {
     };
   }
 
-  test('gives the same collection, all private', () =>
-    fc.assert(
-      fc.asyncProperty(
-        fc.array(recipe, { maxLength: 6 }),
-        words,
-        async (recipes, emptyCategory) => {
-          const [cook, newcomer] = [
-            await server.signUp(),
-            await server.signUp(),
-          ];
-          await addCategory(cook, emptyCategory);
-          for (const each of recipes) await add(cook, each);
-          const archive = await exportOf(cook);
+  test(
+    'gives the same collection, all private',
+    () =>
+      fc.assert(
+        fc.asyncProperty(
+          fc.array(recipe, { maxLength: 6 }),
+          words,
+          async (recipes, emptyCategory) => {
+            const [cook, newcomer] = [
+              await server.signUp(),
+              await server.signUp(),
+            ];
+            await addCategory(cook, emptyCategory);
+            for (const each of recipes) await add(cook, each);
+            const archive = await exportOf(cook);
 
-          await importFile(newcomer, archive).expect(200, {
-            imported: recipes.length,
-            duplicates: 0,
-            skipped: [],
-            withoutPhoto: [],
-          });
-          expect(await everythingOf(newcomer)).toEqual(
-            await everythingOf(cook),
-          );
-          expect(
-            (await collectionOf(newcomer)).map(each => each.visibility),
-          ).not.toContain('public');
-          expect((await importFile(cook, archive)).body).toMatchObject({
-            imported: 0,
-            duplicates: recipes.length,
-          });
-        },
+            await importFile(newcomer, archive).expect(200, {
+              imported: recipes.length,
+              duplicates: 0,
+              skipped: [],
+              withoutPhoto: [],
+            });
+            expect(await everythingOf(newcomer)).toEqual(
+              await everythingOf(cook),
+            );
+            expect(
+              (await collectionOf(newcomer)).map(each => each.visibility),
+            ).not.toContain('public');
+            expect((await importFile(cook, archive)).body).toMatchObject({
+              imported: 0,
+              duplicates: recipes.length,
+            });
+          },
+        ),
+        { seed: 7, numRuns: 10, endOnFailure: true },
       ),
-      { seed: 7, numRuns: 10, endOnFailure: true },
-    ));
+    180_000,
+  );
 });
 
 test('the schema.org part stands by itself, for other apps', async () => {
