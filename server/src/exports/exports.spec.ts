@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import sharp from 'sharp';
+import { draftOf } from '../../../shared/recipes/draftOf';
 import { draftSchema } from '../../../shared/schemas/recipe';
 import { dinner, WEEK } from '../../../test/menuFixtures';
 import { collectionOf, importFile, unzip, zipOf } from '../../test/archives';
 import { picture, uploadPhoto } from '../../test/pictures';
 import { startTestServer } from '../../test/test-server';
-import { draftOf } from '../recipes/writing/draft-columns';
 
 let server;
 beforeAll(async () => (server = await startTestServer()));

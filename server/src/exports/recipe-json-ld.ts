@@ -1,6 +1,6 @@
 import { displayRecipe } from '../../../shared/recipes/displayRecipe';
+import { draftOf } from '../../../shared/recipes/draftOf';
 import type { Draft, Recipe } from '../../../shared/schemas/recipe';
-import { draftOf } from '../recipes/writing/draft-columns';
 import { type ExactRecipe, EXPORT_VERSION } from './export-format';
 
 const duration = (minutes: number | null) =>

@@ -6,8 +6,6 @@ import { mediaIdIn } from '../../media/media-url';
 /** Folding can lengthen a title many times over, and an index entry must fit its page. */
 const MAX_INDEXED_LENGTH = 600;
 
-export { draftOf };
-
 export const mediaColumns = (draft: Draft) => ({
   photoId: mediaIdIn(draft.photoUrl, 'photoUrl'),
   sourceImageId: mediaIdIn(draft.sourceImageUrl, 'sourceImageUrl'),
