@@ -55,19 +55,23 @@ const anyMealSchema = z.object({
 });
 
 /** The own recipe that a meal means. Models copy a title more reliably than its number. */
-export const ownRecipeOf = (meal: ProposedMeal, { ownRecipes }: MealsBrief) => {
-  const namesakes = ownRecipes.filter(own => isSameDish(own.title, meal.title));
-  const choices = namesakes.length > 0 ? namesakes : ownRecipes;
-  return choices.find(({ own }) => own === meal.own) ?? namesakes[0];
-};
+export function ownRecipeOf(meal: ProposedMeal, { ownRecipes }: MealsBrief) {
+  const numbered = ownRecipes.filter(({ own }) => own === meal.own);
+  return (
+    [...numbered, ...ownRecipes].find(({ title }) =>
+      isSameDish(title, meal.title),
+    ) ?? numbered[0]
+  );
+}
 
 function choiceFault(meals: ProposedMeal[], brief: MealsBrief, diet: Diet) {
-  const invented = meals.filter(meal => !ownRecipeOf(meal, brief));
+  const meant = meals.map(meal => ownRecipeOf(meal, brief) ?? meal);
+  const invented = meals.filter(meal => meant.includes(meal));
   const stray = invented.find(({ own }) => own);
   if (stray) return `"ownRecipes" has no number ${stray.own}`;
 
   // One repeat in a week isn't worth a minute's retry, but a swap must change something.
-  const titles = meals.map(meal => (ownRecipeOf(meal, brief) ?? meal).title);
+  const titles = meant.map(({ title }) => title);
   const isBarred = (title: string) =>
     brief.notThese.some(barred => isSameDish(barred, title));
   if (titles.every(isBarred)) return `"${titles[0]}" is in "notThese"`;

@@ -30,14 +30,28 @@ const CANDIDATES = `
       to_json(ARRAY(SELECT name FROM ingredients WHERE recipe_id = wanted ORDER BY position)) AS foods
     FROM recipes WHERE id = wanted AND title <> ALL ($2) LIMIT 1) recipe`;
 
-const wordsOf = ({ title, foods }: Candidate) => [title, ...foods];
-
-function suiting(diet: Diet, recipes: Candidate[]) {
-  const words = [...new Set(recipes.flatMap(wordsOf))];
-  const forbidden = new Set(allForbidden(words, diet).map(({ text }) => text));
-  return recipes.filter(
-    recipe => !wordsOf(recipe).some(text => forbidden.has(text)),
-  );
+/** A filter for the recipes that suit a diet. Recipes share most of their foods, so each is judged once. */
+function dietFilter(diet: Diet) {
+  const allowed = new Map<string, boolean>();
+  function keep(
+    recipes: Candidate[],
+    textsOf: (recipe: Candidate) => string[],
+  ) {
+    const unjudged = [...new Set(recipes.flatMap(textsOf))].filter(
+      text => !allowed.has(text),
+    );
+    for (const text of unjudged) allowed.set(text, true);
+    for (const { text } of allForbidden(unjudged, diet))
+      allowed.set(text, false);
+    return recipes.filter(recipe =>
+      textsOf(recipe).every(text => allowed.get(text)),
+    );
+  }
+  return (recipes: Candidate[]) =>
+    keep(
+      keep(recipes, ({ foods }) => foods),
+      ({ title }) => [title],
+    );
 }
 
 /** The cook's collection as planning sees it. Each read is a short transaction of its own. */
@@ -54,13 +68,14 @@ export class OwnRecipes {
       const { ids } = await this.db.one<{ ids: string[] }>(BEST_FIRST, [
         userId,
       ]);
+      const suiting = dietFilter(diet);
       const suitable: Candidate[] = [];
       while (ids.length > 0 && suitable.length < MOST_OFFERED) {
         const next = await this.db.prepared<Candidate>(CANDIDATES, [
           ids.splice(0, MOST_OFFERED),
           exceptTitles,
         ]);
-        suitable.push(...suiting(diet, next));
+        suitable.push(...suiting(next));
       }
       return suitable.slice(0, MOST_OFFERED);
     });
