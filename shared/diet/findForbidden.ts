@@ -1,6 +1,6 @@
 import type { Profile } from '../schemas/profile';
 import { readDiet } from './dietRules';
-import { matcherOf } from './foodMatcher';
+import { matcherOf, toFoodLine } from './foodMatcher';
 import { toClauses } from './foodWords';
 
 /** The profile's wishes, and the note of one request, which may name a diet too. */
@@ -32,14 +32,14 @@ export function allForbidden(
   if (rules.length === 0) return [];
 
   return texts.flatMap(text => {
-    const clauses = toClauses(text);
-    const rule = rules.find(({ isNamedIn }) => isNamedIn(clauses));
+    const line = toFoodLine(toClauses(text));
+    const rule = rules.find(({ isNamedIn }) => isNamedIn(line));
     return rule ? [{ text, food: rule.food }] : [];
   });
 }
 
 function foodsRuledOutBy(words: string): string[] {
   const { ruledOut, allowances } = readDiet(words);
-  const allowed = allowances.flatMap(toClauses);
+  const allowed = toFoodLine(allowances.flatMap(toClauses));
   return ruledOut.filter(food => !matcherOf(food)(allowed));
 }

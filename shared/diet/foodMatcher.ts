@@ -11,13 +11,23 @@ const GROUPS = FOOD_GROUPS.map(({ names, foods, substitutes }) => ({
 const IMITATION = wordPattern('replacer, *ersatz');
 const ADVICE = wordPattern('use, choose, certified, ensure, make sure it *');
 
-/** Gives a test of whether a line, split by `toClauses`, holds this food or one of its group. */
-export function matcherOf(name: string): (clauses: string[]) => boolean {
+interface FoodLine {
+  clauses: string[];
+  /** For each clause, what is left once its lookalikes are gone. */
+  foods: string[];
+}
+
+export function toFoodLine(clauses: string[]): FoodLine {
+  return { clauses, foods: clauses.map(realFoods) };
+}
+
+/** Gives a test of whether a line holds this food or one of its group. */
+export function matcherOf(name: string): (line: FoodLine) => boolean {
   const food = joinClauses(toClauses(name));
   if (!food) return () => false;
   // Someone who avoids "peanut butter" means just that.
   if (realFoods(food) !== food) {
-    return clauses => joinClauses(clauses).includes(food);
+    return ({ clauses }) => joinClauses(clauses).includes(food);
   }
 
   const groups = GROUPS.filter(group => group.name.test(food));
@@ -32,11 +42,10 @@ export function matcherOf(name: string): (clauses: string[]) => boolean {
     IMITATION,
   ]);
 
-  return clauses => {
-    const real = clauses.filter(
-      (clause, at) => !isSubstitute(clause, clauses[at + 1]),
+  return ({ clauses, foods }) => {
+    const words = joinClauses(
+      foods.filter((_, at) => !isSubstitute(clauses[at], clauses[at + 1])),
     );
-    const words = joinClauses(real.map(realFoods));
     return spellings.some(spelling => spelling.test(words));
   };
 }
@@ -46,7 +55,7 @@ function substituteTest(marks: string[]) {
   const mark = `(?:${marks.join('|')})`;
   const within = new RegExp(` ${mark} `);
   const alone = new RegExp(`^ (?:${ADVICE} )?${mark} (?:if .*)?$`);
-  return (clause: string, next = '') => within.test(clause) || alone.test(next);
+  return (clause = '', next = '') => within.test(clause) || alone.test(next);
 }
 
 const ENDING = '(?:en|[aeion]|ов|[аиы])';
