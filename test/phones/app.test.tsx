@@ -1,6 +1,6 @@
 import { act, configure, screen, waitFor } from '@testing-library/react-native';
 import { colorScheme } from 'nativewind';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform, ScrollView } from 'react-native';
 import { startServer, type Server } from '../../e2e/support/startServer';
 import { palettes } from '../../theme/palette';
 import { quietDevice } from './quietDevice';
@@ -14,8 +14,12 @@ let server: Server;
 beforeAll(async () => void (server = await startServer()));
 afterAll(() => server.close());
 
-async function signIn(device = quietDevice(server.url)) {
+async function signIn({
+  device = quietDevice(server.url),
+  recipe = null,
+} = {}) {
   const cook = await server.signUp();
+  if (recipe) await cook.saveRecipe(recipe);
   renderApp(device);
   await fill('E-mail address', cook.email);
   await fill('Password', cook.password);
@@ -92,6 +96,23 @@ test('the other tabs and their forms open', async () => {
   ).toBeOnTheScreen();
 });
 
+test('the comment field stays above the keyboard', async () => {
+  await signIn({ recipe: { title: 'Leek soup', visibility: 'public' } });
+  await tap(/^Leek soup/);
+  await screen.findByLabelText('Comment');
+  const page = () => screen.UNSAFE_getAllByType(ScrollView).at(-1);
+  const scrollToEnd = jest.mocked(ScrollView.prototype.scrollToEnd).mockClear();
+
+  act(() => DeviceEventEmitter.emit('keyboardDidShow', {}));
+  page().props.onLayout();
+  page().props.onContentSizeChange();
+  expect(scrollToEnd).toHaveBeenCalledTimes(3);
+  expect(screen.queryByText('Start cooking')).toBeNull();
+
+  act(() => DeviceEventEmitter.emit('keyboardDidHide', {}));
+  expect(screen.getByText('Start cooking')).toBeOnTheScreen();
+});
+
 test('a link shared before signing in opens From link afterwards', async () => {
   const device = quietDevice(server.url);
   const page = `${server.url}/plum-cake?a=1&b=2`;
@@ -99,7 +120,7 @@ test('a link shared before signing in opens From link afterwards', async () => {
     `ladlebook://add?url=${encodeURIComponent(`So good\n${page}`)}`,
   );
 
-  await signIn(device);
+  await signIn({ device });
   expect(await screen.findByDisplayValue(page)).toBeOnTheScreen();
 });
 
