@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { Badge } from '../../../components/base/Badge';
 import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
@@ -27,7 +27,11 @@ const VISIBILITY_BADGES = {
   public: <Badge icon={UsersRound} label="Public" hue="success" />,
 };
 
-export function OwnRecipe({ recipe }: { recipe: Recipe }) {
+export const OwnRecipe = memo(function OwnRecipe({
+  recipe,
+}: {
+  recipe: Recipe;
+}) {
   const { id } = recipe;
   const stack = useStack();
   const setFavorite = useSetFavorite();
@@ -95,4 +99,4 @@ export function OwnRecipe({ recipe }: { recipe: Recipe }) {
       </Card>
     </RecipePage>
   );
-}
+});

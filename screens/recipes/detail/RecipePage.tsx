@@ -1,5 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/base/Text';
 import { IconButton } from '../../../components/controls/IconButton';
@@ -41,6 +41,8 @@ export function RecipePage({ recipe, servings, overline, ...props }: Props) {
   const { favorite, copiedFromId } = recipe;
   const { typing, scrollProps } = useEndAboveKeyboard();
   const refresh = usePullToRefresh();
+  // What lies below the fold needn't hold up the first frame.
+  const opened = useDeferredValue(true, false);
   return (
     <Screen
       // Above the keyboard it would crowd the comment, and pass for its button.
@@ -85,11 +87,15 @@ export function RecipePage({ recipe, servings, overline, ...props }: Props) {
           servings={servings}
           onScale={props.onScale}
         />
-        <Sources recipe={recipe} />
-        {copiedFromId && <CopyOrigin originId={copiedFromId} />}
-        <RatingCard rating={recipe.rating} onRate={props.onRate} />
-        {props.children}
-        <Comments recipe={recipe} />
+        {opened && (
+          <>
+            <Sources recipe={recipe} />
+            {copiedFromId && <CopyOrigin originId={copiedFromId} />}
+            <RatingCard rating={recipe.rating} onRate={props.onRate} />
+            {props.children}
+            <Comments recipe={recipe} />
+          </>
+        )}
       </ScrollBody>
     </Screen>
   );
