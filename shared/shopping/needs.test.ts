@@ -98,6 +98,17 @@ test('the order of the meals changes nothing', () => {
   });
 });
 
+test.each(['2 1/3 cups pasta', '5 tablespoons plus 1 teaspoon oil'])(
+  '%s can be ticked, though thirds never add up exactly',
+  line => {
+    for (let people = 1; people <= 20; people++) {
+      const needs = needsOf([dinner(1, 'Pasta', { lines: [line] })], people);
+      const tick = editLine(shoppingList(needs, [])[0], { checked: true }, 1);
+      expect(shoppingList(needs, [tick])).toMatchObject([{ checked: true }]);
+    }
+  },
+);
+
 test('any line can be ticked, and stays so in every unit system', () => {
   const system = fc.constantFrom('asWritten', 'metric', 'us');
   check(uses, people, system, system, (uses, people, tickedIn, readIn) => {

@@ -6,7 +6,7 @@ import { joinPresent } from '../text/cleanText';
 import { AISLE_TITLES, aisleOf, AISLES, type Aisle } from './aisles';
 import { foodKey } from './foodKey';
 import type { Need } from './needs';
-import { amountBought, formatTotal, withoutDust } from './totals';
+import { amountBought, formatTotal } from './totals';
 
 export interface ShoppingLine extends ShoppingEdit {
   /** "800 g + 1 cup", or empty. `quantity` and `unit` hold only a single measure. */
@@ -18,12 +18,14 @@ export interface ShoppingLine extends ShoppingEdit {
   needsMore: boolean;
 }
 
+/** The same amount, reached by other arithmetic, can differ in its last digits. */
+const NEAR_ENOUGH = 1 - 1e-6;
+
 const isCovered = ({ totals }: Need, { covers }: ShoppingEdit) =>
   totals.every(needed =>
     covers.some(
       ({ measure, amount }) =>
-        measure === needed.measure &&
-        withoutDust(amount) >= withoutDust(needed.amount),
+        measure === needed.measure && amount >= needed.amount * NEAR_ENOUGH,
     ),
   );
 

@@ -31,7 +31,7 @@ const MOST_ML_IN_SPOONS = 180;
 const COOKS_FRACTIONS = [0, 1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 4];
 
 /** Three thirds of an onion can add up to a hair over one. */
-export const withoutDust = (value: number) => Number(value.toPrecision(10));
+const withoutDust = (value: number) => Number(value.toPrecision(10));
 
 const upTo = (step: number, value: number) =>
   Math.ceil(withoutDust(value / step)) * step;
