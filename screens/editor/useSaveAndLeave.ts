@@ -3,12 +3,17 @@ import { useToast } from '../../components/overlays/Toast';
 import type { DraftKeeper } from '../../hooks/editor/useDraftKeeper';
 import type { EditorStart } from '../../hooks/editor/useEditorStart';
 import { useLatePagePhoto } from '../../hooks/editor/usePagePhoto';
+import type { RecipeForm } from '../../hooks/editor/useRecipeForm';
 import { useSaveRecipe } from '../../hooks/recipes/useSaveRecipe';
 import { useStack } from '../../navigation/types';
-import type { CheckedRecipe } from '../../services/editor/recipeForm';
+import {
+  recipeFormSchema,
+  type CheckedRecipe,
+} from '../../services/editor/recipeForm';
 
-/** Saves the checked form, drops its draft, and goes to the recipe. */
+/** Checks and saves the form, drops its draft, and goes to the recipe. */
 export function useSaveAndLeave(
+  form: RecipeForm,
   { recipeId, base }: EditorStart,
   keeper: DraftKeeper,
 ) {
@@ -34,7 +39,7 @@ export function useSaveAndLeave(
       );
   }
 
-  function save({
+  function store({
     visibility,
     categoryIds,
     imageUrl,
@@ -44,6 +49,13 @@ export function useSaveAndLeave(
       { id: recipeId, draft, base, visibility, categoryIds },
       { onSuccess: () => void finish(imageUrl) },
     );
+  }
+
+  // `handleSubmit` redraws every field twice, which is worth it only to show faults.
+  function save() {
+    const { data } = recipeFormSchema.safeParse(form.getValues());
+    if (data) store(data);
+    else void form.handleSubmit(store)();
   }
 
   return { save, error, isSaving: isPending || isSuccess, isSaved };
