@@ -1,7 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { gzipSync } from 'node:zlib';
 import { fromBufferPromise } from 'yauzl';
-import { ZipFile } from 'yazl';
+import { type EndOptions, ZipFile } from 'yazl';
 import type { Cook } from './cooks';
 
 type Content = Buffer | string | object;
@@ -14,11 +14,11 @@ const bytesOf = (content: Content) =>
       );
 
 /** Objects are written as JSON. */
-export function zipOf(files: Record<string, Content>) {
+export function zipOf(files: Record<string, Content>, ending?: EndOptions) {
   const zip = new ZipFile();
   for (const [path, content] of Object.entries(files))
     zip.addBuffer(bytesOf(content), path);
-  zip.end();
+  zip.end(ending);
   return buffer(zip.outputStream);
 }
 

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 
 export const MAX_IMPORT_BYTES = 2 * 1024 ** 3;
-export const IMPORT_TOO_LARGE =
-  'A file can be at most 2 GB. Export your recipes in several parts';
+export const IN_PARTS =
+  'Unzip it, zip its recipes in several parts, and import each';
+export const IMPORT_TOO_LARGE = `A file can be at most 2 GB. ${IN_PARTS}`;
 
 const remarkSchema = z.object({ name: z.string(), reason: z.string() });
 

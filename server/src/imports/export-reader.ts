@@ -2,7 +2,7 @@ import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { RecipeTooLongError } from '../../../shared/recipes/tidyRecipe';
 import type { ImportRemark } from '../../../shared/schemas/transfer';
 import { ApiError } from '../common/api-error';
-import { isZip, type PackedFile, type Unpacker } from './unpacker';
+import type { PackedFile, Unpacker } from './unpacker';
 import { contentsOf } from './formats/file-contents';
 import type { ImportedRecipe, RecipeRecord } from './formats/format';
 import { cannotImport, notAnExport, tooManyRecipes } from './import-errors';
@@ -11,6 +11,19 @@ import { IMPORT_LIMITS } from './import-limits';
 const MAY_HOLD_RECIPES =
   /^$|\.(?:json(?:ld)?|html?|[ct]sv|zip|gz|(?:paprika|mela)recipes?)$/i;
 const LONGEST_NAME = 200;
+
+/** Archives that are brought by mistake, each told by a file inside it. */
+const MISTAKES = [
+  {
+    telltale: /(?:^|\/)database\.json$/,
+    advice:
+      "This is a backup of Mealie's database. Make its recipe export instead",
+  },
+  {
+    telltale: /^xl\/workbook\.xml$/,
+    advice: 'This is an Excel workbook. Save it as "CSV UTF-8" and import that',
+  },
+];
 
 /** Walks through an upload's recipes, one file at a time, and notes those that can't be read. */
 export class ExportReader {
@@ -30,7 +43,7 @@ export class ExportReader {
   ) {}
 
   async *recipes(): AsyncGenerator<ImportedRecipe> {
-    yield* this.readFiles(await this.unpacker.files(), 1);
+    yield* this.readFiles([this.unpacker.root], 1);
     if (!this.isRecognised) throw this.firstRefusal ?? notAnExport();
   }
 
@@ -41,10 +54,9 @@ export class ExportReader {
   ): AsyncGenerator<ImportedRecipe> {
     const wanted = files.filter(({ path }) => MAY_HOLD_RECIPES.test(path));
     if (wanted.length > IMPORT_LIMITS.recipes + 1) throw tooManyRecipes();
-    if (wanted.some(({ path }) => /(?:^|\/)database\.json$/.test(path))) {
-      throw cannotImport(
-        "This is a backup of Mealie's database. Make its recipe export instead",
-      );
+    for (const { telltale, advice } of MISTAKES) {
+      if (files.some(({ path }) => telltale.test(path)))
+        throw cannotImport(advice);
     }
     for (const file of wanted) {
       this.signal.throwIfAborted();
@@ -61,16 +73,10 @@ export class ExportReader {
     file: PackedFile,
     share: number,
   ): AsyncGenerator<ImportedRecipe> {
-    const bytes = await file.read();
-    if (isZip(bytes)) {
-      yield* this.readFiles(
-        await this.unpacker.filesInside(file, bytes),
-        share,
-      );
-      return;
-    }
+    const opened = await this.unpacker.open(file);
+    if (Array.isArray(opened)) return yield* this.readFiles(opened, share);
 
-    const { records, categories } = contentsOf(bytes, file);
+    const { records, categories } = await contentsOf(opened, file);
     if (!records) return this.skip(file.path, "It isn't a recipe");
     this.recordCount += records.length;
     if (this.recordCount > IMPORT_LIMITS.recipes) throw tooManyRecipes();
@@ -79,6 +85,7 @@ export class ExportReader {
 
     for (const [index, record] of records.entries()) {
       await yieldToOthers();
+      if (this.signal.aborted) return;
       this.fraction += share / records.length;
       const place =
         records.length === 1 && file.path ? file.path : `Recipe ${index + 1}`;

@@ -1,23 +1,21 @@
-import { IMPORT_TOO_LARGE } from '../../../shared/schemas/transfer';
+import { IMPORT_TOO_LARGE, IN_PARTS } from '../../../shared/schemas/transfer';
 import { ApiError } from '../common/api-error';
-
-const IN_PARTS = 'Export your recipes in several parts';
 
 const pastLimit = (message: string) => () =>
   new ApiError(413, 'import_too_large', message);
 
 export const uploadTooLarge = pastLimit(IMPORT_TOO_LARGE);
 export const fileTooLarge = pastLimit(
-  `A single file, in an archive or by itself, can be at most 32 MB. ${IN_PARTS}`,
+  "A file that isn't a zip can be at most 32 MB. Export your recipes in several parts",
 );
 export const unpacksTooLarge = pastLimit(
   `This archive unpacks to more than an import can hold. ${IN_PARTS}`,
 );
 export const tooManyFiles = pastLimit(
-  `An archive can hold at most 60,000 files. ${IN_PARTS}`,
+  `An archive can hold at most 150,000 files. ${IN_PARTS}`,
 );
 export const tooManyRecipes = pastLimit(
-  `An import can hold at most 20,000 recipes. ${IN_PARTS}`,
+  `An import can hold at most 100,000 recipes. ${IN_PARTS}`,
 );
 export const nestedTooDeep = pastLimit(
   'Archives can be nested at most 3 deep. Unpack this one and import what is inside',

@@ -58,8 +58,8 @@ export class ImportsService {
         call,
       );
     } finally {
-      unpacker.close();
       this.importing.delete(ownerId);
+      await unpacker.close();
     }
   }
 

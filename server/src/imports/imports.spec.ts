@@ -1,3 +1,4 @@
+import { randomBytes } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import {
   collectionOf,
@@ -44,6 +45,61 @@ describe('a bad recipe is named and the rest go in', () => {
       ],
     });
     expect(await collectionOf(cook)).toHaveLength(5);
+  });
+});
+
+test('a book in one field is named, and the rest go in', async () => {
+  const notes = 'Stir. '.repeat(IMPORT_LIMITS.recipeCharacters / 5);
+  const archive = await zipOf(
+    soups(2, number => (number === 1 ? { notes } : {})),
+  );
+  expect((await importFile(cook, archive)).body).toMatchObject({
+    imported: 1,
+    skipped: [{ name: 'Soup 1', reason: expect.stringMatching(/more text/) }],
+  });
+});
+
+test('half a recipe at the end of an HTML export is not taken for a whole one', async () => {
+  const start =
+    '<div class="recipe"><div id="name">Soup</div><li class="recipeIngredient">2 le';
+  expect(
+    (await importFile(cook, `${start}eks</li></div>${start}`)).body,
+  ).toMatchObject({
+    imported: 1,
+    skipped: [{ name: 'Recipe 2', reason: expect.stringMatching(/cut short/) }],
+  });
+});
+
+describe('archives as people hand them over', () => {
+  /** For names that a careful zip writer refuses. */
+  const renamed = (archive, from, to) =>
+    Buffer.from(archive.toString('latin1').replaceAll(from, to), 'latin1');
+
+  test.each([
+    [
+      'an export too large to hold, zipped once more',
+      async () =>
+        zipOf({
+          'Export/My.paprikarecipes': await zipOf({
+            ...soups(2),
+            'film.mov': randomBytes(IMPORT_LIMITS.fileBytes),
+          }),
+        }),
+    ],
+    [
+      'paths that start with a slash',
+      async () => renamed(await zipOf(soups(2)), 'Soup 1.pap', '/Soup1.pap'),
+    ],
+    [
+      'two files of one name',
+      async () => renamed(await zipOf(soups(2)), 'Soup 1.pap', 'Soup 2.pap'),
+    ],
+  ])('%s', async (_kind, archive) => {
+    await importFile(cook, await archive()).expect(200);
+    expect(await collectionOf(cook)).toMatchObject([
+      { title: 'Soup 1' },
+      { title: 'Soup 2' },
+    ]);
   });
 });
 
@@ -186,6 +242,11 @@ describe('refusals', () => {
     ['a zip of other JSON', () => zipOf({ 'package.json': { name: 'tool' } })],
     ['an empty zip', () => zipOf({})],
     ['an empty list', () => []],
+    ['an empty file', () => ''],
+    [
+      "an unknown app's JSON",
+      () => [{ title: 'Soup', ingredients: [{ name: 'leeks', kg: 2 }] }],
+    ],
     ['a web page', () => '<html><p>Hello</p></html>'],
     ['a letter', () => 'Dear May,\nthank you, "as ever", for the pie.'],
     ['a photo', () => picture().jpeg().toBuffer()],
@@ -201,6 +262,13 @@ describe('refusals', () => {
       /recipe export/,
     ));
 
+  test('an Excel workbook is told from a CSV', () =>
+    expectRefusal(
+      zipOf({ 'xl/workbook.xml': '<workbook/>' }),
+      422,
+      /Save it as "CSV/,
+    ));
+
   test('half an archive', async () =>
     expectRefusal((await zipOf(soups(3))).subarray(0, 200), 422, /incomplete/));
 
@@ -211,16 +279,16 @@ describe('refusals', () => {
         name: 'Toast',
       }),
       413,
-      /20,000 recipes/,
+      /100,000 recipes/,
     ));
 
   test('too many files', async () => {
-    const archive = await zipOf(soups(1));
-    archive.writeUInt16LE(
+    const archive = await zipOf(soups(1), { forceZip64Format: true });
+    archive.writeUInt32LE(
       IMPORT_LIMITS.filesInArchive + 1,
-      archive.length - 12,
+      archive.lastIndexOf('PK\x06\x06') + 32,
     );
-    await expectRefusal(archive, 413, /60,000 files/);
+    await expectRefusal(archive, 413, /150,000 files/);
   });
 
   test('an archive that unpacks to too much', async () => {

@@ -1,8 +1,16 @@
-import { open, readFile } from 'node:fs/promises';
+import { createReadStream } from 'node:fs';
+import { open, rm, writeFile } from 'node:fs/promises';
 import { posix } from 'node:path';
+import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { constants, gunzip } from 'node:zlib';
-import { fromBufferPromise, openPromise, type ZipFile } from 'yauzl';
+import {
+  type Entry,
+  fromBufferPromise,
+  getFileNameLowLevel,
+  openPromise,
+  type ZipFile,
+} from 'yauzl';
 import { ApiError } from '../common/api-error';
 import {
   cannotImport,
@@ -18,91 +26,125 @@ export type Upload = Pick<Express.Multer.File, 'path' | 'size'>;
 /** The upload itself, or a file inside it. Nothing is unpacked until it is read. */
 export interface PackedFile {
   path: string;
+  size: number;
   /** How many archives it lies in. */
   depth: number;
+  stream: () => Promise<Readable>;
   read: () => Promise<Buffer>;
   /** Another file of the same archive, by its path from this one's folder. */
-  beside(path: string): PackedFile | undefined;
+  beside: (path: string) => PackedFile | undefined;
 }
 
 const SYSTEM_LITTER = /(?:^|\/)(?:__MACOSX\/|\._|\.DS_Store$)/;
 
-export const isZip = (bytes: Buffer) =>
+// Left to decode names, yauzl refuses a zip with a path that starts with "/". No name reaches our disk.
+const ZIP_OPTIONS = { autoClose: false, decodeStrings: false };
+
+const nameOf = (entry: Entry) =>
+  getFileNameLowLevel(
+    entry.generalPurposeBitFlag,
+    entry.fileNameRaw,
+    entry.extraFields,
+    false,
+  );
+
+const isZip = (bytes: Buffer) =>
   /^504b(?:0304|0506)/.test(bytes.toString('hex', 0, 4));
 const isGzip = (bytes: Buffer) =>
   bytes.length > 18 && bytes.toString('hex', 0, 2) === '1f8b';
 
 /** Opens one upload's archives, and holds all of them together to the limits. */
 export class Unpacker {
+  readonly root: PackedFile;
   private bytesLeft: number;
+  private diskLeft: number;
   private filesLeft: number = IMPORT_LIMITS.filesInArchive;
-  private onDisk?: ZipFile;
+  private readonly zipsOnDisk: ZipFile[] = [];
+  private readonly copiesOnDisk: string[] = [];
 
   constructor(private readonly upload: Upload) {
     this.bytesLeft = unpackedLimit(upload.size);
+    this.diskLeft = 3 * upload.size;
+    this.root = {
+      path: '',
+      size: upload.size,
+      depth: 0,
+      stream: () => Promise.resolve(createReadStream(upload.path)),
+      read: () => this.read(this.root),
+      beside: () => undefined,
+    };
   }
 
-  async files(): Promise<PackedFile[]> {
-    const { path, size } = this.upload;
-    if (!isZip(await firstBytes(path))) {
-      const read = () => this.read(size, () => readFile(path));
-      return [{ path: '', depth: 0, read, beside: () => undefined }];
+  /** An archive's files, or any other file's bytes. */
+  async open(file: PackedFile): Promise<PackedFile[] | Buffer> {
+    if (file.size <= IMPORT_LIMITS.fileBytes) {
+      const bytes = await file.read();
+      return isZip(bytes)
+        ? this.filesIn(file, () => fromBufferPromise(bytes, ZIP_OPTIONS))
+        : bytes;
     }
-    this.onDisk = await openPromise(path, { autoClose: false }).catch(
-      refuseAsDamaged,
-    );
-    return this.list(this.onDisk, 1).catch(refuseAsDamaged);
+
+    const path =
+      file === this.root ? this.upload.path : await this.copyToDisk(file);
+    if (!isZip(await firstBytes(path))) throw fileTooLarge();
+    return this.filesIn(file, async () => {
+      const zip = await openPromise(path, ZIP_OPTIONS);
+      this.zipsOnDisk.push(zip);
+      return zip;
+    });
   }
 
-  async filesInside(archive: PackedFile, bytes: Buffer): Promise<PackedFile[]> {
+  async close() {
+    for (const zip of this.zipsOnDisk) zip.close();
+    await Promise.all(this.copiesOnDisk.map(path => rm(path, { force: true })));
+  }
+
+  /** An archive hardly shrinks in another, so the copies needn't take much more room than the upload. */
+  private async copyToDisk(file: PackedFile) {
+    if (file.size > this.diskLeft) throw fileTooLarge();
+    this.diskLeft -= file.size;
+    const path = `${this.upload.path}-${this.copiesOnDisk.length}`;
+    this.copiesOnDisk.push(path);
+    await writeFile(path, await file.stream());
+    return path;
+  }
+
+  private filesIn(archive: PackedFile, openZip: () => Promise<ZipFile>) {
     if (archive.depth >= IMPORT_LIMITS.archiveDepth) throw nestedTooDeep();
-    return this.list(
-      await fromBufferPromise(bytes),
-      archive.depth + 1,
-      archive.path,
-    );
+    return openZip()
+      .then(zip => this.list(zip, archive))
+      .catch(refuseAsDamaged);
   }
 
-  close() {
-    this.onDisk?.close();
-  }
-
-  private async list(
-    zip: ZipFile,
-    depth: number,
-    folder = '',
-  ): Promise<PackedFile[]> {
+  private async list(zip: ZipFile, archive: PackedFile): Promise<PackedFile[]> {
     this.filesLeft -= zip.entryCount;
     if (this.filesLeft < 0) throw tooManyFiles();
 
-    const files = new Map<string, PackedFile>();
+    // Two recipes of one title may be two files of one name.
+    const files: PackedFile[] = [];
+    const byPath = new Map<string, PackedFile>();
     for await (const entry of zip.eachEntry()) {
-      const path = posix.join(folder, entry.fileName);
+      const path = posix.join(archive.path, nameOf(entry)).normalize();
       if (SYSTEM_LITTER.test(path)) continue;
       // yauzl fails a read that outgrows the size stated here.
       this.spend(entry.uncompressedSize);
-      const unzip = async () => {
-        if (entry.isEncrypted())
-          throw cannotImport('The archive is locked with a password');
-        const stream = await zip.openReadStreamPromise(entry);
-        return Buffer.concat((await stream.toArray()) as Buffer[]);
-      };
-      files.set(path, {
+      const file: PackedFile = {
         path,
-        depth,
-        read: () => this.read(entry.uncompressedSize, unzip),
-        beside: other => files.get(posix.join(path, '..', other)),
-      });
+        size: entry.uncompressedSize,
+        depth: archive.depth + 1,
+        stream: () => unzip(zip, entry),
+        read: () => this.read(file),
+        beside: other => byPath.get(posix.join(path, '..', other).normalize()),
+      };
+      files.push(file);
+      byPath.set(path, file);
     }
-    return [...files.values()];
+    return files;
   }
 
-  private async read(
-    size: number,
-    load: () => Promise<Buffer>,
-  ): Promise<Buffer> {
+  private async read({ size, stream }: PackedFile): Promise<Buffer> {
     if (size > IMPORT_LIMITS.fileBytes) throw fileTooLarge();
-    const bytes = await load();
+    const bytes = Buffer.concat((await (await stream()).toArray()) as Buffer[]);
     return isGzip(bytes) ? this.gunzip(bytes) : bytes;
   }
 
@@ -122,6 +164,12 @@ export class Unpacker {
     this.bytesLeft -= bytes;
     if (this.bytesLeft < 0) throw unpacksTooLarge();
   }
+}
+
+async function unzip(zip: ZipFile, entry: Entry) {
+  if (entry.isEncrypted())
+    throw cannotImport('The archive is locked with a password');
+  return zip.openReadStreamPromise(entry);
 }
 
 async function firstBytes(path: string): Promise<Buffer> {

@@ -7,6 +7,7 @@ import { list } from '../../../../shared/text/patterns';
 const HEADERS = {
   ...PART_HEADINGS,
   ...TIME_LABELS,
+  steps: [...PART_HEADINGS.steps, ...list('step, direction, instruction')],
   title: list(
     'title, name, recipe, recipe name, recipe title, dish, titel, rezept, titre, nom, título, nombre, titolo, nome, naam',
   ),
@@ -14,7 +15,10 @@ const HEADERS = {
   servings: list(
     'servings, serves, portions, people, portionen, personen, personnes, raciones, porzioni, porções',
   ),
-  yield: list('yield, makes, quantity'),
+  yield: list('yield, makes'),
+  /** The yield, unless each ingredient has a row of its own. */
+  quantity: list('quantity, qty, amount, menge, quantité, cantidad'),
+  unit: list('unit, units, measure, einheit, unité, unidad'),
   link: list('url, link, source url, source link, website'),
   source: list('source, quelle, fuente, fonte, bron'),
   categories: list(

@@ -1,5 +1,8 @@
-import { CsvError, type Options, parse } from 'csv-parse/sync';
-import { cannotImport } from '../import-errors';
+import { Readable } from 'node:stream';
+import { setImmediate as yieldToOthers } from 'node:timers/promises';
+import { CsvError, type Options, Parser } from 'csv-parse';
+import { parse } from 'csv-parse/sync';
+import { cannotImport, tooManyRecipes } from '../import-errors';
 import { IMPORT_LIMITS } from '../import-limits';
 import { columnOf } from './csv-columns';
 
@@ -13,6 +16,9 @@ const DELIMITERS = [',', ';', '\t', '|'];
 /** The header is looked for in this much of the file, since a title may stand above it. */
 const TOP = { characters: 20_000, rows: 30 };
 
+const MOST_COLUMNS = 20_000;
+const BYTES_BETWEEN_PAUSES = 16_384;
+
 const AS_PEOPLE_SAVE_IT: Options = {
   record_delimiter: ['\r\n', '\n', '\r'],
   relax_column_count: true,
@@ -23,7 +29,7 @@ const AS_PEOPLE_SAVE_IT: Options = {
 };
 
 /** The rows under a header that names a recipe's parts, or undefined if there is no such header. */
-export function readCsvTable(csv: string): CsvTable | undefined {
+export async function readCsvTable(csv: string): Promise<CsvTable | undefined> {
   const header = findHeader(csv);
   if (!header) return undefined;
 
@@ -38,15 +44,15 @@ export function readCsvTable(csv: string): CsvTable | undefined {
       'This CSV has neither an Ingredients nor a Directions column',
     );
   }
-  const rows = parseAll(csv, delimiter)
+  const rows = (await parseAll(csv, delimiter))
     .slice(index + 1)
-    .filter(row => row.join() !== cells.join());
+    .filter(row => cells.some((cell, at) => cell !== row[at]));
   if (rows.length === 0)
     throw cannotImport('This CSV has no recipes under its header');
   const headers = withoutBlankEnd(cells);
   return {
     headers,
-    rows: rows.map(row => realigned(withoutBlankEnd(row), headers)),
+    rows: rows.map(row => realigned(row, headers)),
   };
 }
 
@@ -82,13 +88,37 @@ function findHeader(csv: string) {
     .sort((a, b) => b.columns.size - a.columns.size)[0];
 }
 
-function parseAll(csv: string, delimiter: string): string[][] {
-  try {
-    return parse(csv, {
+async function* withPauses(bytes: Buffer) {
+  for (let at = 0; at < bytes.length; at += BYTES_BETWEEN_PAUSES) {
+    yield bytes.subarray(at, at + BYTES_BETWEEN_PAUSES);
+    await yieldToOthers();
+  }
+}
+
+async function parseAll(csv: string, delimiter: string): Promise<string[][]> {
+  const parser: AsyncIterable<string[]> = Readable.from(
+    withPauses(Buffer.from(csv)),
+  ).pipe(
+    new Parser({
       ...AS_PEOPLE_SAVE_IT,
       delimiter,
-      to: IMPORT_LIMITS.recipes + TOP.rows + 1,
-    });
+      ignore_last_delimiters: MOST_COLUMNS,
+    }),
+  );
+  try {
+    const rows = [];
+    let cells = 0;
+    for await (const written of parser) {
+      const row = withoutBlankEnd(written);
+      rows.push(row);
+      cells += row.length;
+      if (
+        rows.length > IMPORT_LIMITS.recipes + TOP.rows ||
+        cells > IMPORT_LIMITS.valuesInFile
+      )
+        throw tooManyRecipes();
+    }
+    return rows;
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw cannotImport(

@@ -1,8 +1,9 @@
 import { contentsOf } from './file-contents';
 
-const recordsOf = csv =>
-  contentsOf(Buffer.from(csv), { beside: () => undefined }).records;
-const recipesOf = csv => recordsOf(csv).map(record => record.read());
+const recordsOf = async csv =>
+  (await contentsOf(Buffer.from(csv), { beside: () => undefined })).records;
+const recipesOf = async csv =>
+  (await recordsOf(csv)).map(record => record.read());
 
 const HEADER = [
   'Title',
@@ -27,8 +28,8 @@ const table = (rows, delimiter = ',') =>
   rows.map(row => row.join(delimiter)).join('\n');
 const CLEAN = table([HEADER, ...ROWS]);
 
-test('a clean CSV is mapped by its headers', () => {
-  expect(recipesOf(CLEAN)[0]).toMatchObject({
+test('a clean CSV is mapped by its headers', async () => {
+  expect((await recipesOf(CLEAN))[0]).toMatchObject({
     categories: ['Sweet', 'French'],
     draft: {
       title: 'Crème brûlée',
@@ -72,8 +73,8 @@ test.each([
   ['a title above the header', `My recipes, 2026\n\n${CLEAN}`],
   ["Excel's separator line", `sep=;\n${table([HEADER, ...ROWS], ';')}`],
   ['the header repeated', table([HEADER, ROWS[0], HEADER, ROWS[1]])],
-])('%s gives the same recipes', (_variant, csv) => {
-  expect(recipesOf(csv)).toEqual(recipesOf(CLEAN));
+])('%s gives the same recipes', async (_variant, csv) => {
+  expect(await recipesOf(csv)).toEqual(await recipesOf(CLEAN));
 });
 
 test.each([
@@ -82,12 +83,12 @@ test.each([
   [/neither an Ingredients nor a Directions/, 'Name,Rating\nMay,5'],
   [/no recipes under its header/, table([HEADER])],
   [/quotation mark in row 4/, `${CLEAN}\nSoup,"2 leeks`],
-])('a file that would be misread is refused with %p', (cause, csv) => {
-  expect(() => recordsOf(csv)).toThrow(cause);
+])('a file that would be misread is refused with %p', async (cause, csv) => {
+  await expect(recordsOf(csv)).rejects.toThrow(cause);
 });
 
-test('a row whose cells have slipped, and a row of totals, are named instead of imported', () => {
-  const [, , slipped, footer] = recordsOf(
+test('a row whose cells have slipped, and a row of totals, are named instead of imported', async () => {
+  const [, , slipped, footer] = await recordsOf(
     `${CLEAN}\nSoup,2 leeks, sliced,Boil.,2,20,Soups\nTotal,,,9,60,`,
   );
   expect(slipped.name).toBe('Soup');
@@ -95,8 +96,8 @@ test('a row whose cells have slipped, and a row of totals, are named instead of 
   expect(footer.read).toThrow('no ingredients, steps');
 });
 
-test('an unknown column is kept in the tips, and a list on one line is divided', () => {
-  const [{ draft }] = recipesOf(
+test('an unknown column is kept in the tips, and a list on one line is divided', async () => {
+  const [{ draft }] = await recipesOf(
     'Title,Ingredients,Wine\nSoup,"2 leeks, sliced, 1 l stock; salt",Riesling',
   );
   expect(draft.tips).toBe('Wine: Riesling');
@@ -107,8 +108,8 @@ test('an unknown column is kept in the tips, and a list on one line is divided',
   ]);
 });
 
-test("a spreadsheet's numbers keep their value, and a date that could be two days keeps its words", () => {
-  const [{ draft }] = recipesOf(
+test("a spreadsheet's numbers keep their value, and a date that could be two days keeps its words", async () => {
+  const [{ draft }] = await recipesOf(
     'Title;Method;Prep time;Cook time (hours);Created\nHam;Cure it.;1.440;1,5;01/02/2024',
   );
   expect(draft).toMatchObject({
@@ -118,8 +119,8 @@ test("a spreadsheet's numbers keep their value, and a date that could be two day
   });
 });
 
-test("Plan to Eat's headings become sections", () => {
-  const [{ draft }] = recipesOf(
+test("Plan to Eat's headings become sections", async () => {
+  const [{ draft }] = await recipesOf(
     'Title,Ingredients\nPie,", Pastry\n200 g flour"',
   );
   expect(draft.ingredients).toMatchObject([
@@ -127,8 +128,8 @@ test("Plan to Eat's headings become sections", () => {
   ]);
 });
 
-test("My Recipe Box's second category doesn't push the links out of place", () => {
-  const [recipe] = recipesOf(
+test("My Recipe Box's second category doesn't push the links out of place", async () => {
+  const [recipe] = await recipesOf(
     'title,ingredients,favorite,categories,source,originalPicture,\n' +
       'Slaw,1 cabbage,true,Sides,Salads,https://a.example/slaw,https://a.example/slaw.jpg',
   );
@@ -138,4 +139,65 @@ test("My Recipe Box's second category doesn't push the links out of place", () =
     draft: { sourceUrl: 'https://a.example/slaw' },
     photos: ['https://a.example/slaw.jpg'],
   });
+});
+
+describe('other layouts', () => {
+  const SOUP =
+    'Title,Ingredients,Steps\nSoup,"2 kg leeks\n1 l stock\nsalt","Chop.\nBoil."';
+
+  test.each([
+    [
+      'a row for each ingredient, with the title once',
+      'Title,Ingredient,Steps\nSoup,2 kg leeks,Chop.\n,1 l stock,Boil.\n,salt,',
+    ],
+    [
+      'a row for each ingredient, with amounts apart and the rest repeated',
+      table([
+        ['Recipe', 'Quantity', 'Unit', 'Ingredient', 'Method'],
+        ...['2,kg,leeks', '1,l,stock', ',,salt'].map(cells => [
+          'Soup',
+          cells,
+          '"Chop.\nBoil."',
+        ]),
+      ]),
+    ],
+    [
+      'numbered columns',
+      'Title,Ingredient 1,Ingredient 2,Ingredient 3,Step 1,Step 2\nSoup,2 kg leeks,1 l stock,salt,Chop.,Boil.',
+    ],
+    [
+      'lists on one line',
+      'Title,Ingredients,Steps\nSoup,2 kg leeks; 1 l stock; salt,1. Chop. 2. Boil.',
+    ],
+  ])('%s', async (_layout, csv) => {
+    expect(await recipesOf(csv)).toEqual(await recipesOf(SOUP));
+  });
+
+  test('namesakes, and a recipe without a title, stay apart', async () => {
+    expect(
+      await recipesOf(
+        'Title,Ingredients,Steps\nEgg,1 egg,Boil.\nEgg,2 eggs,Fry.\n,1 leek,Chop.',
+      ),
+    ).toHaveLength(3);
+  });
+
+  test('foods without amounts are divided at commas', async () => {
+    const [{ draft }] = await recipesOf(
+      'Title,Ingredients\nSoup,"leeks, stock, salt"',
+    );
+    expect(draft.ingredients).toHaveLength(3);
+  });
+
+  test('a second name and a time that is no number keep their words', async () => {
+    const [{ draft }] = await recipesOf(
+      'Title,Steps,Name,Cook time\nSoup,Boil.,May,1 CD',
+    );
+    expect(draft.tips).toBe('Name: May\n\nCook time: 1 CD');
+  });
+});
+
+test('a long file is read whole', async () => {
+  const rows = Array(1000).fill(ROWS[0]);
+  const records = await recordsOf(table([HEADER, ...rows]));
+  expect(records.map(({ name }) => name)).toEqual(rows.map(([title]) => title));
 });

@@ -1,6 +1,8 @@
 import { cannotImport } from '../import-errors';
+import { checkRecipeLength } from '../import-limits';
 import type { PackedFile } from '../unpacker';
 import { type Column, columnOf } from './csv-columns';
+import { oneRowPerRecipe } from './csv-rows';
 import { readCsvTable } from './csv-table';
 import type { RecipeRecord } from './format';
 import { pastDate, tidyImport } from './tidy-import';
@@ -21,15 +23,24 @@ const CONTENT: Column[] = [
   'source',
   'photo',
 ];
+const ONE_VALUE: Column[] = [
+  'title',
+  'servings',
+  'prepTime',
+  'cookTime',
+  'totalTime',
+  'rating',
+];
 const YES = /^(?:true|yes|y|x|1|wahr|ja|vrai|oui|s[ií]|[★⭐✓✔])$/i;
 
-export function csvRecords(
+export async function csvRecords(
   csv: string,
   file: PackedFile,
-): RecipeRecord[] | undefined {
-  const table = readCsvTable(csv);
-  const columns = table?.headers.map(columnOf) ?? [];
-  return table?.rows.map((row, index) => ({
+): Promise<RecipeRecord[] | undefined> {
+  const table = await readCsvTable(csv);
+  if (!table) return undefined;
+  const columns = table.headers.map(columnOf);
+  return oneRowPerRecipe(table.rows, columns).map((row, index) => ({
     name: row[columns.indexOf('title')] || `Row ${index + 1} under the header`,
     read() {
       if (row.length > columns.length) {
@@ -37,6 +48,7 @@ export function csvRecords(
           'Its row has more cells than the header. A cell that holds the separator needs quotation marks',
         );
       }
+      checkRecipeLength(row.join().length);
       const cells = row
         .map((value, at) => ({
           header: table.headers[at] ?? '',
@@ -58,18 +70,19 @@ function readRow(cells: Cell[], file: PackedFile) {
     throw cannotImport('Its row has no ingredients, steps, notes or source');
 
   const [link, ...otherSources] = [...all('link'), ...all('source')];
-  const unknown = cells
-    .filter(
-      ({ column, value }) =>
-        !column || (column === 'created' && !pastDate(value)),
-    )
+  const withoutField = cells
+    .filter(({ column, value }) => {
+      if (!column || column === 'unit') return true;
+      if (column === 'created') return !pastDate(value);
+      return ONE_VALUE.includes(column) && value !== first(column);
+    })
     .map(({ header, value }) => labelled(header || 'Note', value));
   return tidyImport({
     title: first('title'),
     ingredients: all('ingredients').flatMap(ingredientLines),
-    steps: all('steps'),
+    steps: all('steps').flatMap(stepLines),
     servings: first('servings'),
-    yieldText: all('yield'),
+    yieldText: [...all('yield'), ...all('quantity')],
     prepTime: timeIn(cells, 'prepTime'),
     cookTime: timeIn(cells, 'cookTime'),
     totalTime: timeIn(cells, 'totalTime'),
@@ -77,7 +90,7 @@ function readRow(cells: Cell[], file: PackedFile) {
       ...all('description'),
       ...all('tips'),
       labelled('Source', otherSources),
-      unknown.join('\n'),
+      withoutField.join('\n'),
       nutritionNote(all('nutrition')),
     ],
     sourceUrl: link,
@@ -101,5 +114,10 @@ function timeIn(cells: Cell[], wanted: Column) {
 function ingredientLines(cell: string): string[] {
   // Plan to Eat writes a heading as ", Pastry".
   if (/[\r\n]/.test(cell)) return [cell.replace(/^, /gm, '# ')];
-  return cell.split(/[;|]|, (?=\p{N})/u);
+  // Beside amounts, a comma may also open a note: "2 leeks, sliced".
+  return cell.split(/[;|(\p{N}]/u.test(cell) ? /[;|]|, (?=\p{N})/u : ',');
 }
+
+/** Divides "1. Chop. 2. Boil." */
+const stepLines = (cell: string) =>
+  /^1[.)] /.test(cell) ? cell.split(/(?<=[.!?]) (?=\d{1,2}[.)] )/) : [cell];

@@ -28,3 +28,9 @@ export interface RecipeRecord {
   name?: string;
   read: () => ImportedRecipe;
 }
+
+export interface FileContents {
+  /** Undefined for a file in no known format. */
+  records?: RecipeRecord[];
+  categories?: string[];
+}

@@ -60,8 +60,9 @@ const TIMES = { prepMin: 20, cookMin: 200 };
 
 test('Paprika: notes, categories, servings, source, times in words and the best photo all arrive', async () => {
   const recipe = paprikaRecipe('Leek pie', {
-    ingredients: 'Pastry:\n200 g flour\n\nInside:\n3 leeks, sliced',
-    directions: 'Roll out the pastry.\n\nFill and **bake**.',
+    ingredients:
+      '**Pastry**\n200 g [recipe:flour]\n\nInside:\n3 **leeks**, sliced',
+    directions: 'Roll out the pastry.\n[photo:1]\nFill and **bake**.',
     notes: 'Good cold.',
     categories: ['Pies', 'Winter'],
     servings: '8 servings',
@@ -132,6 +133,60 @@ describe('Mealie', () => {
     });
   });
 
+  test('a current export: times in seconds, plurals, a recipe as an ingredient, substitutes and comments', async () => {
+    const archive = zipOf({
+      'pie.json': {
+        name: 'Leek pie',
+        recipe_servings: 8,
+        recipe_yield_quantity: 2,
+        recipe_yield: 'pies',
+        prep_time: 'plus chilling',
+        prep_time_seconds: 1200,
+        perform_time: null,
+        perform_time_seconds: 12_000,
+        recipe_ingredient: [
+          {
+            quantity: 1,
+            food: null,
+            referenced_recipe: { name: 'Shortcrust' },
+          },
+          {
+            quantity: 3,
+            food: { name: 'leek', plural_name: 'leeks' },
+            substitutions: [{ substitute_food: { name: 'onion' }, note: null }],
+          },
+          {
+            quantity: 2,
+            unit: { name: 'cup', plural_name: 'cups' },
+            food: { name: 'milk' },
+          },
+          { quantity: 4, food: null, note: 'eggs' },
+          { quantity: 0, food: null, note: '1 tsp salt' },
+        ],
+        recipe_instructions: [
+          { text: 'Bake.<img src="/api/media/step.jpg" width="100%"/>' },
+        ],
+        comments: [{ text: 'Less salt next time.' }],
+      },
+      'original.webp': large,
+    });
+    expect(await imported(archive)).toMatchObject({
+      ...TIMES,
+      servings: 8,
+      yieldText: '2 pies',
+      ingredients: [
+        { quantity: 1, name: 'Shortcrust' },
+        { quantity: 3, name: 'leeks', note: 'or onion' },
+        { quantity: 2, unit: 'cups', name: 'milk' },
+        { quantity: 4, name: 'eggs' },
+        { quantity: 1, unit: 'tsp', name: 'salt' },
+      ],
+      steps: [{ text: 'Bake.' }],
+      tips: 'Less salt next time.\n\nPrep time: 20 min plus chilling',
+      photoWidth: 120,
+    });
+  });
+
   test('bare JSON from its API', async () => {
     const json = {
       name: 'Leek pie',
@@ -156,10 +211,9 @@ test('Tandoor', async () => {
       servings: 8,
       working_time: 20,
       waiting_time: 200,
-      source_url: SOURCE,
       steps: [
         {
-          instruction: 'Sift {{ ingredients[1] }}.\n\nFill and bake.',
+          instruction: `Sift {{ ingredients[1] }}.\n\nFill and bake.\n\n### Source \nPies.example \n${SOURCE}`,
           ingredients: [
             header('Pastry'),
             { amount: 200, unit: { name: 'g' }, food: { name: 'flour' } },
@@ -203,7 +257,8 @@ describe('schema.org JSON-LD', () => {
         recipeCategory: 'Pies',
         keywords: 'Winter, pies',
         prepTime: 'PT0H20M',
-        cookTime: 'PT3H20M',
+        cookTime: 'PT0H0M0S',
+        totalTime: 'PT3H40M',
         url: SOURCE,
         aggregateRating: { ratingValue: 4.6, ratingCount: 310 },
       },
@@ -232,13 +287,33 @@ describe('schema.org JSON-LD', () => {
       recipeCategory: ['Pies', 'Winter'],
       comment: [{ name: 'Author Notes', text: 'Good cold.' }],
       isBasedOn: SOURCE,
-      aggregateRating: { ratingValue: '3' },
+      creditText: 'Aunt May',
+      aggregateRating: { ratingValue: '3', bestRating: '5' },
       image: [`data:image/jpeg;base64,${large.toString('base64')}`],
     });
     expect(await imported(json)).toMatchObject({
       ...PIE,
       steps: PIE.steps.map(step => ({ ...step, section: 'On the day' })),
+      tips: 'Good cold.\n\nSource: Aunt May',
       rating: { mine: 3 },
+    });
+  });
+
+  test('resting time, a rating out of ten, and a photo whose name a Mac respelled', async () => {
+    const archive = zipOf({
+      'pie.json': {
+        ...recipe,
+        cookTime: 'PT1H',
+        totalTime: 'PT9H',
+        aggregateRating: { ratingValue: 4, bestRating: 10 },
+        image: 'the%20pâté.jpg',
+      },
+      ['the pâté.jpg'.normalize('NFD')]: large,
+    });
+    expect(await imported(archive)).toMatchObject({
+      tips: 'Total time: 9 h',
+      rating: { mine: 2 },
+      photoWidth: 120,
     });
   });
 });

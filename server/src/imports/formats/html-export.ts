@@ -2,8 +2,10 @@ import { selectAll } from 'css-select';
 import type { AnyNode, Element } from 'domhandler';
 import { parseHtml } from '../../links/html/parse-html';
 import { linesOf, textOf } from '../../links/html/text-lines';
+import { cannotImport } from '../import-errors';
+import { checkRecipeLength } from '../import-limits';
 import type { PackedFile } from '../unpacker';
-import type { ImportedRecipe } from './format';
+import type { ImportedRecipe, RecipeRecord } from './format';
 import { heading } from './values';
 
 export interface HtmlFormat {
@@ -12,8 +14,27 @@ export interface HtmlFormat {
   read(recipe: HtmlRecipe, file: PackedFile): ImportedRecipe;
 }
 
+export function htmlRecords(
+  html: string,
+  format: HtmlFormat,
+  file: PackedFile,
+): RecipeRecord[] {
+  const parts = html.split(format.opening).slice(1);
+  return parts.map((part, at) => ({
+    read() {
+      checkRecipeLength(part.length);
+      if (
+        at === parts.length - 1 &&
+        !/<\/(?:body|html)>|<\/div>\s*$/i.test(part)
+      )
+        throw cannotImport('The file is cut short here. Export it again');
+      return format.read(new HtmlRecipe(part), file);
+    },
+  }));
+}
+
 /** One recipe's part of an HTML export. */
-export class HtmlRecipe {
+class HtmlRecipe {
   private readonly root: AnyNode;
 
   constructor(html: string) {

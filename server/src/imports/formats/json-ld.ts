@@ -13,6 +13,7 @@ import {
   objectsIn,
   photoAt,
   photosBeside,
+  sourceNote,
   text,
 } from './values';
 
@@ -21,8 +22,10 @@ export const jsonLd: JsonFormat = {
   recognises: record =>
     hasType(record, 'Recipe') || 'recipeIngredient' in record,
 
-  read: (record, file) =>
-    tidyImport({
+  read(record, file) {
+    const link = text(record.url) || text(record.isBasedOn);
+    const credit = text(record.creditText) || textsOf(record.author).join(', ');
+    return tidyImport({
       ...readSchemaRecipe(record),
       tips: [
         plainLines(text(record.description)).join('\n'),
@@ -30,28 +33,32 @@ export const jsonLd: JsonFormat = {
           .filter(comment => comment.name === 'Author Notes')
           .map(comment => text(comment.text)),
         labelled('Tools', textsOf(record.tool).join(', ')),
+        sourceNote(credit, link),
         nutritionNote(record.nutrition),
       ],
-      sourceUrl:
-        text(record.url) || text(record.isBasedOn) || text(record.creditText),
+      sourceUrl: link || credit,
       categories: [
         textsOf([record.recipeCategory, record.recipeCuisine]),
         textsOf(record.keywords).flatMap(keywords => keywords.split(',')),
       ],
       rating: ownRating(record),
-      created: text(record.dateCreated ?? record.datePublished),
+      // With a `url`, the publication date is the site's and not the cook's.
+      created: text(
+        record.dateCreated ?? (record.url ? '' : record.datePublished),
+      ),
       photos: [
         ...photosBeside(file, 'full'),
         ...imagesOf(record.image).map(address => photoAt(address, file)),
         ...photosBeside(file, 'thumb'),
       ],
-    }),
+    });
+  },
 };
 
 /** The average of a site's readers, saved along with its recipe, is not the cook's rating. */
 function ownRating(record: JsonObject) {
   const [rating] = objectsIn(record.aggregateRating);
   const isOfMany = Number(rating?.ratingCount ?? rating?.reviewCount) > 1;
-  const isRecipeSage = 'identifier' in record && !('url' in record);
-  return isOfMany && !isRecipeSage ? null : rating?.ratingValue;
+  const best = Number(rating?.bestRating) || 5;
+  return isOfMany ? null : (5 * parseFloat(text(rating?.ratingValue))) / best;
 }

@@ -1,6 +1,8 @@
+import { formatMinutes } from '../../../../shared/recipes/durations';
 import type { RawIngredient } from '../../../../shared/recipes/rawRecipe';
 import { joinPresent } from '../../../../shared/text/cleanText';
 import type { JsonObject } from '../../links/data/json-values';
+import { plainLines } from '../../links/html/plain-text';
 import type { JsonFormat } from './format';
 import { tidyImport } from './tidy-import';
 import {
@@ -23,32 +25,29 @@ export const mealie: JsonFormat = {
 
   read(written, file) {
     const record = inSnakeCase(written);
-    const notes = objectsIn(record.notes).map(note =>
+    const rows = objectsIn(record.recipe_ingredient).map(inSnakeCase);
+    const notes = objectsIn([record.notes, record.comments]).map(note =>
       joinPresent([text(note.title), text(note.text)], ': '),
     );
+    const time = (field: string) =>
+      timeOf(record[`${field}_seconds`], record[field]);
     return tidyImport({
       title: text(record.name),
-      ingredients: objectsIn(record.recipe_ingredient).flatMap(row => [
-        heading(row.title),
-        ingredient(inSnakeCase(row)),
-      ]),
+      ingredients: rows.flatMap(row => [heading(row.title), ingredient(row)]),
       steps: objectsIn(record.recipe_instructions).flatMap(step => [
         heading(step.title),
-        joinPresent(
-          [text(step.summary), withoutMarkdown(text(step.text))],
-          ': ',
-        ),
+        joinPresent([text(step.summary), plainWords(text(step.text))], ': '),
       ]),
       servings: Number(record.recipe_servings) || null,
       yieldText: joinPresent(
         [text(record.recipe_yield_quantity || ''), text(record.recipe_yield)],
         ' ',
       ),
-      prepTime: text(record.prep_time),
-      cookTime: text(record.perform_time) || text(record.cook_time),
-      totalTime: text(record.total_time),
+      prepTime: time('prep_time'),
+      cookTime: time('perform_time') || time('cook_time'),
+      totalTime: time('total_time'),
       tips: [
-        ...[text(record.description), ...notes].map(withoutMarkdown),
+        ...[text(record.description), ...notes].map(plainWords),
         labelled('Tools', text(record.tools).replaceAll('\n', ', ')),
         nutritionNote(record.nutrition),
       ],
@@ -67,27 +66,45 @@ export const mealie: JsonFormat = {
 };
 
 /** Mealie's zips have `org_url` where its API has `orgURL`. */
-const inSnakeCase = (record: JsonObject): JsonObject =>
+const inSnakeCase = (record: unknown): JsonObject =>
   Object.fromEntries(
-    Object.entries(record).map(([key, value]) => [
+    Object.entries(record ?? {}).map(([key, value]) => [
       key.replace(/[A-Z]+/g, '_$&').toLowerCase(),
       value,
     ]),
   );
 
-function ingredient({
-  quantity,
-  unit,
-  food,
-  note,
-  disable_amount,
-}: JsonObject): RawIngredient {
+/** Its Markdown may hold HTML, such as a step's pictures. */
+const plainWords = (markdown: string) =>
+  withoutMarkdown(plainLines(markdown).join('\n'));
+
+/** Newer versions keep a time in seconds, and only remarks such as "plus chilling" in words. */
+function timeOf(seconds: unknown, words: unknown) {
+  const minutes = Math.ceil(Number(seconds) / 60);
+  return joinPresent([minutes > 0 && formatMinutes(minutes), text(words)], ' ');
+}
+
+function ingredient(row: JsonObject): RawIngredient {
+  const quantity = Number(row.quantity);
+  const unit = counted(row.unit, quantity);
+  const name =
+    text(row.referenced_recipe) || counted(row.food, unit ? 1 : quantity);
+  const note = joinPresent(
+    [text(row.note), ...objectsIn(row.substitutions).map(substitute)],
+    ', ',
+  );
   // An unparsed row has the whole line as its note, and a quantity that means nothing.
-  if (!text(food) && (!text(unit) || disable_amount)) return text(note);
-  return {
-    quantity: Number(quantity),
-    unit: text(unit),
-    name: text(food),
-    note: text(note),
-  };
+  const isWholeLine =
+    Boolean(row.disable_amount) ||
+    (!unit && (!quantity || quantity === 1 || /^\p{N}/u.test(note)));
+  return !name && isWholeLine ? note : { quantity, unit, name, note };
+}
+
+/** A food's or a unit's name, for so many of it. */
+const counted = (thing: unknown, quantity: number) =>
+  (quantity > 1 && text(inSnakeCase(thing).plural_name)) || text(thing);
+
+function substitute(written: JsonObject) {
+  const { substitute_food: food, note } = inSnakeCase(written);
+  return joinPresent(['or', text(food), text(note)], ' ');
 }

@@ -9,7 +9,10 @@ const EPOCH = Date.UTC(2001, 0, 1);
 export const mela: JsonFormat = {
   recognises: record =>
     'title' in record &&
-    ['ingredients', 'instructions', 'wantToCook'].some(key => key in record),
+    ('wantToCook' in record ||
+      [record.ingredients, record.instructions].some(
+        lines => typeof lines === 'string',
+      )),
 
   read: record =>
     tidyImport({

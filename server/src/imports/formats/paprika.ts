@@ -7,26 +7,28 @@ import {
   nutritionNote,
   objectsIn,
   photoAt,
+  sourceNote,
   text,
   withoutMarkdown,
 } from './values';
 
 export const paprika: JsonFormat = {
   recognises: record =>
-    'directions' in record || ('uid' in record && 'name' in record),
+    typeof record.directions === 'string' ||
+    ('uid' in record && 'name' in record),
 
   read: record =>
     tidyImport({
       title: text(record.name ?? record.title),
-      ingredients: [text(record.ingredients)],
-      steps: [withoutMarkdown(text(record.directions))],
+      ingredients: [plainWords(record.ingredients)],
+      steps: [plainWords(record.directions)],
       servings: text(record.servings),
       prepTime: text(record.prep_time),
       cookTime: text(record.cook_time),
       totalTime: text(record.total_time),
       tips: [
-        text(record.description),
-        text(record.notes),
+        plainWords(record.description),
+        plainWords(record.notes),
         labelled('Difficulty', record.difficulty),
         sourceNote(text(record.source), text(record.source_url)),
         nutritionNote(record.nutritional_info),
@@ -45,11 +47,11 @@ export const paprika: JsonFormat = {
     }),
 };
 
-/** A source such as "Aunt May", unless it only repeats the link's site. */
-const sourceNote = (source: string, link: string) =>
-  link && !link.toLowerCase().includes(source.toLowerCase())
-    ? labelled('Source', source)
-    : '';
+/** Paprika links to another recipe as `[recipe:Name]`, and to a photo as `[photo:1]`. */
+const plainWords = (field: unknown) =>
+  withoutMarkdown(text(field))
+    .replace(/\[photo:[^[\]]*\]/g, '')
+    .replace(/\[recipe:([^[\]]*)\]/g, '$1');
 
 /** The one that the cook chose as the main photo, then the largest. */
 function largePhotos({ photos, photo_large: main }: JsonObject) {

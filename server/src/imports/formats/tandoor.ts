@@ -1,5 +1,4 @@
 import type { RawIngredient } from '../../../../shared/recipes/rawRecipe';
-import { RECIPE_LIMITS } from '../../../../shared/schemas/recipe';
 import { cleanLines, joinPresent } from '../../../../shared/text/cleanText';
 import type { JsonObject } from '../../links/data/json-values';
 import type { JsonFormat } from './format';
@@ -9,21 +8,29 @@ import {
   nutritionNote,
   objectsIn,
   photosBeside,
+  sourceNote,
   text,
   withoutMarkdown,
 } from './values';
+
+/** Recipes that Tandoor itself once imported end with a heading, the source's name and its link. */
+const SOURCE_FOOTER = /#{0,6} ?\bSource\b:?(.{0,200}?)(https?:\S{1,2000})$/s;
 
 export const tandoor: JsonFormat = {
   recognises: record =>
     'working_time' in record ||
     objectsIn(record.steps).some(step => 'instruction' in step),
 
-  read: (record, file) =>
-    tidyImport({
+  read(record, file) {
+    const steps = objectsIn(record.steps);
+    const [, source = '', linkUnderSteps = ''] =
+      SOURCE_FOOTER.exec(text(steps.at(-1)?.instruction)) ?? [];
+    const link = text(record.source_url) || linkUnderSteps;
+    return tidyImport({
       title: text(record.name),
-      ingredients: objectsIn(record.steps).flatMap(ingredientsOf),
-      steps: objectsIn(record.steps).flatMap(step =>
-        cleanLines(instructionOf(step)).map(line => ({
+      ingredients: steps.flatMap(ingredientsOf),
+      steps: steps.flatMap(step =>
+        cleanLines(withoutFooter(instructionOf(step), link)).map(line => ({
           text: line,
           section: text(step.name),
         })),
@@ -31,19 +38,23 @@ export const tandoor: JsonFormat = {
       servings: servingsOf(text(record.servings), text(record.servings_text)),
       prepTime: text(record.working_time),
       cookTime: text(record.waiting_time),
-      tips: [text(record.description), nutritionNote(record.nutrition)],
-      sourceUrl: text(record.source_url) || linkUnderSteps(record),
+      tips: [
+        text(record.description),
+        sourceNote(source.trim(), link),
+        nutritionNote(record.nutrition),
+      ],
+      sourceUrl: link,
       categories: record.keywords,
       rating: record.rating,
       photos: photosBeside(file, 'image'),
-    }),
+    });
+  },
 };
 
-/** Recipes that Tandoor itself once imported end with "Source" and the link. */
-const linkUnderSteps = ({ steps }: JsonObject) =>
-  /\bSource\b.{0,200}?(https?:\S+)$/s.exec(
-    text(objectsIn(steps).at(-1)?.instruction).slice(-RECIPE_LIMITS.sourceUrl),
-  )?.[1];
+const withoutFooter = (instruction: string, link: string) =>
+  instruction.endsWith(`\n${link}`)
+    ? instruction.replace(SOURCE_FOOTER, '')
+    : instruction;
 
 /** The words are a unit ("pieces") or the whole yield ("12 pieces"). */
 const servingsOf = (count: string, words: string) =>

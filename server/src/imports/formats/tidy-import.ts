@@ -1,4 +1,8 @@
 import {
+  formatMinutes,
+  parseMinutes,
+} from '../../../../shared/recipes/durations';
+import {
   type RawRecipe,
   tidyRecipe,
 } from '../../../../shared/recipes/tidyRecipe';
@@ -37,8 +41,13 @@ export function tidyImport({
   const unreadRating = !stars && /[1-9]/.test(text(rating)) ? rating : null;
   const draft = tidyRecipe({
     ...raw,
+    prepTime: unlessZero(raw.prepTime),
+    cookTime: unlessZero(raw.cookTime),
     tips: [
       raw.tips,
+      unreadTime('Prep time', raw.prepTime),
+      unreadTime('Cook time', raw.cookTime),
+      totalTimeNote(raw),
       labelled('Categories', unfitting.join(', ')),
       labelled('Rating', unreadRating),
     ].flat(),
@@ -49,9 +58,6 @@ export function tidyImport({
   return {
     draft: draftSchema.parse({
       ...draft,
-      // Apps write 0 for a time that was left blank.
-      prepMin: draft.prepMin || null,
-      cookMin: draft.cookMin || null,
       sourceType: draft.sourceUrl ? 'link' : 'manual',
     }),
     categories: names
@@ -62,6 +68,23 @@ export function tidyImport({
     createdAt: pastDate(created),
     photos: photos.filter(photo => photo !== undefined),
   };
+}
+
+/** Apps write 0 for a time that was left blank. */
+const unlessZero = (time: RawRecipe['prepTime']) =>
+  parseMinutes(time) === 0 ? null : time;
+
+const unreadTime = (label: string, time: RawRecipe['prepTime']) =>
+  parseMinutes(time) === null && /[1-9]/.test(text(time))
+    ? labelled(label, time)
+    : '';
+
+/** A total above prep and cook time tells of resting, which has no field. */
+function totalTimeNote({ prepTime, cookTime, totalTime }: RawRecipe) {
+  const [prep, cook, total] = [prepTime, cookTime, totalTime].map(parseMinutes);
+  return cook && total && total > cook + (prep ?? 0)
+    ? labelled('Total time', formatMinutes(total))
+    : '';
 }
 
 function starsIn(rating: string): number | null {

@@ -1,3 +1,4 @@
+import { unescape } from 'node:querystring';
 import { cleanLines, joinPresent } from '../../../../shared/text/cleanText';
 import { isObject, listOf } from '../../links/data/json-values';
 import type { PackedFile } from '../unpacker';
@@ -15,6 +16,12 @@ export const objectsIn = (value: unknown) => listOf(value).filter(isObject);
 
 export const labelled = (label: string, value: unknown) =>
   text(value) && `${label}: ${text(value)}`;
+
+/** A source such as "Aunt May" beside a link, unless it only names the link's site. */
+export const sourceNote = (source: string, link: string) =>
+  link && !link.toLowerCase().includes(source.toLowerCase().replaceAll(' ', ''))
+    ? labelled('Source', source)
+    : '';
 
 /** From free text, or from an object such as `{ fatContent: '4 g' }`. */
 export function nutritionNote(value: unknown): string {
@@ -79,7 +86,7 @@ export function photoAt(
 ): PhotoSource | undefined {
   if (!address) return undefined;
   if (address.startsWith('data:')) return base64Photo(address);
-  return file?.beside(address) ?? address;
+  return file?.beside(address) ?? file?.beside(unescape(address)) ?? address;
 }
 
 /** A line that opens a section of that name, or a blank one for no name. */
