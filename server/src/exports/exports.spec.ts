@@ -199,6 +199,25 @@ test('the schema.org part stands by itself, for other apps', async () => {
   expect(ladlebook.draft).toMatchObject(content);
 });
 
+test('an export that is too large for one import opens whole in parts', async () => {
+  const [cook, newcomer] = [await server.signUp(), await server.signUp()];
+  const categoryIds = [await addCategory(cook, 'Winter')];
+  for (const title of ['Pie', 'Soup'])
+    await cook.saveRecipe({
+      title,
+      categoryIds,
+      photoUrl: await photoOfWidth(cook, 30),
+    });
+  const files = Object.entries(await unzip(await exportOf(cook)));
+
+  for (const folder of ['recipes/pie', 'recipes/soup']) {
+    const part = files.filter(([path]) => path.startsWith(folder));
+    await importFile(newcomer, await zipOf(Object.fromEntries(part)));
+  }
+  const whole = { categories: ['Winter'], photoUrl: expect.any(String) };
+  expect(await collectionOf(newcomer)).toMatchObject([whole, whole]);
+});
+
 test("the account's other data is in it, and nothing of a friend's but names", async () => {
   const [cook, friend] = [await server.signUp(), await server.signUp()];
   await server.befriend(cook, friend);

@@ -12,7 +12,7 @@ export const IMPORT_LIMITS = {
   /** JSON values or CSV cells. Parsed, each takes many times its size. */
   valuesInFile: 2_000_000,
   /** Far more than any recipe has. One is read without a pause, so this bounds others' wait. */
-  recipeCharacters: 300_000,
+  recipeCharacters: 150_000,
 } as const;
 
 /** Photos don't shrink and text shrinks about tenfold, so only a bomb unpacks to more. */

@@ -48,7 +48,9 @@ export async function csvRecords(
           'Its row has more cells than the header. A cell that holds the separator needs quotation marks',
         );
       }
-      checkRecipeLength(row.join().length);
+      checkRecipeLength(
+        row.filter((_, at) => columns[at] !== 'photo').join().length,
+      );
       const cells = row
         .map((value, at) => ({
           header: table.headers[at] ?? '',
@@ -106,8 +108,10 @@ function readRow(cells: Cell[], file: PackedFile) {
 function timeIn(cells: Cell[], wanted: Column) {
   const { header = '', value = '' } =
     cells.find(({ column }) => column === wanted) ?? {};
-  if (!/^\d[\d\s.,]*$/.test(value)) return value;
-  const number = value.replace(/^([1-9]\d{0,2})[\s.,](\d{3})$/, '$1$2');
+  if (!/^\p{Nd}[\p{Nd}\s.,]*$/u.test(value)) return value;
+  const number = value
+    .normalize('NFKC')
+    .replace(/^([1-9]\d{0,2})[\s.,](\d{3})$/, '$1$2');
   return /\((?:h|hrs?|hours?)\)/i.test(header) ? `${number} h` : number;
 }
 

@@ -261,6 +261,7 @@ describe('schema.org JSON-LD', () => {
         totalTime: 'PT3H40M',
         url: SOURCE,
         aggregateRating: { ratingValue: 4.6, ratingCount: 310 },
+        review: Array(310).fill({ reviewBody: 'Lovely. '.repeat(100) }),
       },
     });
     expect(await imported(archive)).toMatchObject({
@@ -376,7 +377,7 @@ test('Copy Me That', async () => {
     <span id="starred">Is starred.</span><span id = "ratingValue">4</span><a id="recipeYield">8</a>
     <ul><div class="recipeIngredient_subheader">Pastry</div><li class="recipeIngredient">200 g flour</li>
       <div class="recipeIngredient_subheader">Inside</div><li class="recipeIngredient">3 leeks, sliced</li></ul>
-    <ol><li class = "instruction">Roll out the pastry.</li><li class = "instruction">Fill and bake.</li></ol>
+    <ol><li class = "instruction">Roll out the pastry.</li><li class = "instruction"><div class="instruction_next">Fill and bake.</div></li></ol>
     <ul><li class = "recipeNote">Good cold.</li></ul></div></body></html>`;
   expect(
     await imported(zipOf({ 'recipes.html': html, 'images/pie.jpg': large })),

@@ -1,5 +1,5 @@
-import { selectAll } from 'css-select';
-import type { AnyNode, Element } from 'domhandler';
+import { compile } from 'css-select';
+import { type AnyNode, type Element, isTag, type ParentNode } from 'domhandler';
 import { parseHtml } from '../../links/html/parse-html';
 import { linesOf, textOf } from '../../links/html/text-lines';
 import { cannotImport } from '../import-errors';
@@ -14,6 +14,8 @@ export interface HtmlFormat {
   read(recipe: HtmlRecipe, file: PackedFile): ImportedRecipe;
 }
 
+const EMBEDDED_PHOTO = /src ?= ?"data:[^"]*/g;
+
 export function htmlRecords(
   html: string,
   format: HtmlFormat,
@@ -22,7 +24,7 @@ export function htmlRecords(
   const parts = html.split(format.opening).slice(1);
   return parts.map((part, at) => ({
     read() {
-      checkRecipeLength(part.length);
+      checkRecipeLength(part.replace(EMBEDDED_PHOTO, '').length);
       if (
         at === parts.length - 1 &&
         !/<\/(?:body|html)>|<\/div>\s*$/i.test(part)
@@ -35,15 +37,23 @@ export function htmlRecords(
 
 /** One recipe's part of an HTML export. */
 class HtmlRecipe {
-  private readonly root: AnyNode;
+  private readonly root: ParentNode;
 
   constructor(html: string) {
     this.root = parseHtml(html);
   }
 
   values(selector: string): string[] {
-    return this.find(selector).map(
-      element => element.attribs.content ?? textOf(element),
+    return this.find(selector).map(valueOf);
+  }
+
+  /** Values by the rest of their `itemprop`. */
+  valuesNamed(prefix: string): Record<string, string> {
+    return Object.fromEntries(
+      this.find(`[itemprop^=${prefix}]`).map(element => [
+        element.attribs.itemprop?.slice(prefix.length) ?? '',
+        valueOf(element),
+      ]),
     );
   }
 
@@ -62,7 +72,20 @@ class HtmlRecipe {
       .map(({ text, standsOut }) => (standsOut ? heading(text) : text));
   }
 
+  /** Leaves out a match inside another, whose words would be read twice. */
   private find(selector: string) {
-    return selectAll<AnyNode, Element>(selector, this.root);
+    const matches = compile<AnyNode, Element>(selector);
+    const found: Element[] = [];
+    const search = (parent: ParentNode) => {
+      for (const element of parent.children.filter(isTag)) {
+        if (matches(element)) found.push(element);
+        else search(element);
+      }
+    };
+    search(this.root);
+    return found;
   }
 }
+
+const valueOf = (element: Element) =>
+  element.attribs.content ?? textOf(element);

@@ -14,14 +14,25 @@ import { text } from './values';
 /** The first to recognise a record reads it. */
 const JSON_FORMATS = [ladlebook, mealie, jsonLd, tandoor, paprika, mela];
 
-const PHOTO_FIELDS = new Set(['image', 'images', 'photo_data', 'photos']);
+const LENGTH_OF_A_VALUE = 5;
+
+/** Photos, and what a site says around its recipe. They may be of any size, since they aren't tidied. */
+const BULKY_FIELDS = new Set([
+  'image',
+  'images',
+  'thumbnailUrl',
+  'photo_data',
+  'photos',
+  'review',
+  'video',
+]);
 
 export function jsonContents(json: string, file: PackedFile): FileContents {
   const data = parseJson(json);
   const categories = accountCategories(data);
   if (categories) return { records: [], categories };
 
-  const items = fewEnough(fewEnough(listOf(data)).flatMap(unwrapped));
+  const items = itemsOf(itemsOf(data).flatMap(unwrapped));
   return {
     records: items.some(formatOf)
       ? items.map(item => jsonRecord(item, file))
@@ -29,9 +40,10 @@ export function jsonContents(json: string, file: PackedFile): FileContents {
   };
 }
 
-function fewEnough(items: unknown[]) {
-  if (items.length > IMPORT_LIMITS.recipes) throw tooManyRecipes();
-  return items;
+function itemsOf(value: unknown) {
+  if (Array.isArray(value) && value.length > IMPORT_LIMITS.recipes)
+    throw tooManyRecipes();
+  return listOf(value);
 }
 
 function parseJson(json: string): unknown {
@@ -55,8 +67,8 @@ function unwrapped(item: unknown): unknown[] {
   if (!isObject(item) || formatOf(item)) return [item];
   // Beside its recipes, JSON-LD may describe authors and pages.
   if ('@graph' in item || '@type' in item)
-    return listOf(item['@graph']).filter(formatOf);
-  return listOf(item.recipes ?? item.items ?? item);
+    return itemsOf(item['@graph']).filter(formatOf);
+  return itemsOf(item.recipes ?? item.items ?? item);
 }
 
 function jsonRecord(item: unknown, file: PackedFile): RecipeRecord {
@@ -67,13 +79,21 @@ function jsonRecord(item: unknown, file: PackedFile): RecipeRecord {
       const format = formatOf(record);
       if (!format) throw cannotImport("It isn't a recipe");
       // Our own recipes aren't tidied, and must open at any length.
-      if (format !== ladlebook) checkRecipeLength(lengthWithoutPhotos(record));
+      if (format !== ladlebook) checkRecordLength(record);
       return format.read(record, file);
     },
   };
 }
 
-const lengthWithoutPhotos = (record: object) =>
-  JSON.stringify(
-    Object.entries(record).filter(([key]) => !PHOTO_FIELDS.has(key)),
-  ).length;
+/** Gives up as soon as the record proves too long. */
+function checkRecordLength(record: object) {
+  let length = 0;
+  JSON.stringify(record, (key, value: unknown) => {
+    if (BULKY_FIELDS.has(key))
+      return Array.isArray(value) && value.map(Boolean);
+    length +=
+      LENGTH_OF_A_VALUE + (typeof value === 'string' ? value.length : 0);
+    checkRecipeLength(length + key.length);
+    return value;
+  });
+}

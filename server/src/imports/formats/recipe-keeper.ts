@@ -2,18 +2,11 @@ import type { HtmlFormat } from './html-export';
 import { tidyImport } from './tidy-import';
 import { nutritionNote, photoAt } from './values';
 
-const NUTRIENT = 'recipeNut';
-
 export const recipeKeeper: HtmlFormat = {
   opening: /<div class\s*=\s*["']recipe-details["']\s*>/,
 
   read(recipe, file) {
     const field = (name: string) => recipe.value(`[itemprop=${name}]`);
-    const nutrients = recipe.attributes(`[itemprop^=${NUTRIENT}]`, 'itemprop');
-    const nutrition = nutrients.map(name => [
-      name.replace(NUTRIENT, ''),
-      field(name),
-    ]);
     return tidyImport({
       title: field('name'),
       ingredients: recipe.lines('[itemprop=recipeIngredients]'),
@@ -23,7 +16,7 @@ export const recipeKeeper: HtmlFormat = {
       cookTime: field('cookTime'),
       tips: [
         field('recipeNotes'),
-        nutritionNote(Object.fromEntries(nutrition)),
+        nutritionNote(recipe.valuesNamed('recipeNut')),
       ],
       sourceUrl:
         recipe.attributes('[itemprop=recipeSource] a', 'href')[0] ??
