@@ -5,6 +5,7 @@ import { expect, test } from './support/test';
 const TART = {
   title: 'Leek and Gruyère tart',
   servings: 4,
+  tips: 'Prick the base and bake it blind first, or it turns soggy.',
   ingredients: [
     { quantity: 200, unit: 'g', name: 'plain flour', section: 'Pastry' },
     {
@@ -93,10 +94,14 @@ test('cooking offline with two timers', async ({
   await app.review('cook-two-timers');
   await expect(alarm(app)).toBeHidden();
 
+  await app.tap('Tips');
+  await expect(page.getByRole('dialog')).toContainText(TART.tips);
   await page.clock.fastForward('12:00');
   await expect(alarm(app)).toContainText('Step 2 · 20 min');
   await app.review('cook-time-is-up');
   await app.tap('5 min more');
+  await app.tap('Close');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await expect(timer(app, 'Step 2 · 25 min')).toHaveText(/^[45]:/);
   await expect(alarm(app)).toBeHidden();
 

@@ -1,9 +1,16 @@
 import { clsx } from 'clsx';
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, View } from 'react-native';
+import { useLayoutEffect, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  View,
+} from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { TopLayer } from './TopLayer';
 
 export interface OverlayProps {
   title: string;
@@ -39,12 +46,7 @@ export function Overlay({
     >
       {/* On Android a modal is outside the app's own gesture root. */}
       <GestureHandlerRootView>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          className="absolute inset-0 bg-scrim outline-none"
-          onPress={onClose}
-        />
+        <Scrim onPress={onClose} />
         <KeyboardAvoidingView
           behavior="padding"
           pointerEvents="box-none"
@@ -58,7 +60,21 @@ export function Overlay({
             {children}
           </View>
         </KeyboardAvoidingView>
+        {visible && <TopLayer />}
       </GestureHandlerRootView>
     </Modal>
+  );
+}
+
+function Scrim({ onPress }: { onPress: () => void }) {
+  // The overlay can't avoid a keyboard that was up before it. Its own fields take the focus after this.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+  return (
+    <Pressable
+      aria-hidden
+      tabIndex={-1}
+      className="absolute inset-0 bg-scrim outline-none"
+      onPress={onPress}
+    />
   );
 }

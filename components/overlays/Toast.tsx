@@ -11,6 +11,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { messageOf } from '../../services/AppError';
 import { shadows } from '../../theme/shadows';
 import { Text } from '../base/Text';
+import { OnTop, TopLayerProvider } from './TopLayer';
 
 const SHOWN_MS = 4000;
 const ABOVE_BARS = 92;
@@ -43,24 +44,28 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   return (
     <ToastContext value={show}>
-      {children}
-      {toast && (
-        <View
-          pointerEvents="none"
-          className="absolute inset-x-gutter items-center"
-          style={{ bottom: bottom + ABOVE_BARS }}
-        >
-          <View
-            role="status"
-            className="max-w-full rounded-card bg-strong px-5 py-3"
-            style={shadows.floating}
-          >
-            <Text variant="label" tone="on-fill">
-              {toast.message}
-            </Text>
-          </View>
-        </View>
-      )}
+      <TopLayerProvider>
+        {children}
+        {toast && (
+          <OnTop>
+            <View
+              pointerEvents="none"
+              className="absolute inset-x-gutter items-center"
+              style={{ bottom: bottom + ABOVE_BARS }}
+            >
+              <View
+                role="status"
+                className="max-w-full rounded-card bg-strong px-5 py-3"
+                style={shadows.floating}
+              >
+                <Text variant="label" tone="on-fill">
+                  {toast.message}
+                </Text>
+              </View>
+            </View>
+          </OnTop>
+        )}
+      </TopLayerProvider>
     </ToastContext>
   );
 }

@@ -1,5 +1,6 @@
 import { Modal } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { TopLayer } from '../../components/overlays/TopLayer';
 import { CameraView, type CameraViewProps } from './camera/CameraView';
 
 /** The camera over whatever screen is open. Render it only while it is wanted. */
@@ -13,6 +14,7 @@ export function CameraSheet(props: CameraViewProps) {
       onRequestClose={props.onClose}
     >
       <CameraView {...props} />
+      <TopLayer />
     </Modal>
   );
 }

@@ -27,6 +27,7 @@ import { StepCounter } from './StepCounter';
 import { StepPager } from './StepPager';
 import { StepText } from './StepText';
 import { TimerOffers } from './TimerOffers';
+import { TipsButton } from './TipsButton';
 
 interface Props {
   recipe: Recipe;
@@ -80,6 +81,7 @@ export function Cooking({ recipe, servings, saved }: Props) {
           title={recipe.title}
           subtitle={yieldText ?? `Serves ${progress.servings}`}
         >
+          {recipe.tips ? <TipsButton tips={recipe.tips} /> : null}
           <IconButton
             icon={AlarmClockPlus}
             label="New timer"

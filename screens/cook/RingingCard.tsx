@@ -3,16 +3,17 @@ import { View } from 'react-native';
 import { IconDisc } from '../../components/base/IconDisc';
 import { Text } from '../../components/base/Text';
 import { Button } from '../../components/controls/Button';
-import { useChangeTimer } from '../../hooks/cook/useChangeTimer';
-import { useRinging } from '../../hooks/cook/useRinging';
 import type { Timer } from '../../services/cooking/timer';
 import { formatLength, timerName } from '../../services/cooking/timerWords';
 import { shadows } from '../../theme/shadows';
 
-export function RingingCard({ timer }: { timer: Timer }) {
-  useRinging(`Time’s up for ${timer.recipeTitle}`);
-  const { mutate: change } = useChangeTimer(timer);
+interface Props {
+  timer: Timer;
+  onExtend: () => void;
+  onStop: () => void;
+}
 
+export function RingingCard({ timer, onExtend, onStop }: Props) {
   return (
     <View
       role="alert"
@@ -38,13 +39,13 @@ export function RingingCard({ timer }: { timer: Timer }) {
           label={`${formatLength(timer.extraSeconds)} more`}
           variant="outline"
           className="grow"
-          onPress={() => change('extend')}
+          onPress={onExtend}
         />
         <Button
           label="Stop timer"
           variant="dark"
           className="grow"
-          onPress={() => change('stop')}
+          onPress={onStop}
         />
       </View>
     </View>

@@ -44,11 +44,12 @@ export async function fill(label: string, text: string) {
   await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
+export const openModal = () =>
+  screen.UNSAFE_getAllByType(Modal).find(({ props }) => props.visible);
+
 /** Taps a choice in a sheet. iOS then reports that the sheet has left. */
 export async function choose(name: string) {
-  const { onDismiss } = screen
-    .UNSAFE_getAllByType(Modal)
-    .find(({ props }) => props.visible).props;
+  const { onDismiss } = openModal().props;
   await tap(name);
   if (Platform.OS === 'ios') await act(async () => onDismiss());
 }
