@@ -11,7 +11,8 @@ import type { OneOfProps } from '../controls/Segments';
 import { Sheet } from '../overlays/Sheet';
 import { Field, type FieldProps } from './Field';
 
-const unseenOverlay = [StyleSheet.absoluteFill, { opacity: 0 }];
+// TalkBack skips a view whose opacity is 0.
+const unseenOverlay = [StyleSheet.absoluteFill, { opacity: 0.01 }];
 
 /** One of many options, chosen with the platform's picker. */
 export function SelectField<Value extends string>({
@@ -39,7 +40,9 @@ export function SelectField<Value extends string>({
   );
   const picker = (
     <Picker
-      aria-label={field.label}
+      // On Android the library drops `aria-label`.
+      accessibilityLabel={field.label}
+      prompt={field.label}
       selectedValue={value}
       onValueChange={next => onChange(next)}
       style={isWheel ? undefined : unseenOverlay}

@@ -1,10 +1,18 @@
-import { act, configure, screen, waitFor } from '@testing-library/react-native';
+import {
+  act,
+  configure,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 import { colorScheme } from 'nativewind';
 import { DeviceEventEmitter, Platform, ScrollView } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 import { startServer, type Server } from '../../e2e/support/startServer';
 import { palettes } from '../../theme/palette';
 import { quietDevice } from './quietDevice';
-import { choose, fill, heading, renderApp, tap } from './renderApp';
+import { choose, fill, heading, openModal, renderApp, tap } from './renderApp';
 
 // Babel compiles React Native's modules as a screen first needs them.
 jest.setTimeout(300_000);
@@ -90,10 +98,58 @@ test('the other tabs and their forms open', async () => {
   await tap('Menus', 'tab');
   await tap('New menu');
   await fill('Budget', '40');
+  expect(screen.getByLabelText(/^Currency/)).toBeOnTheScreen();
   await tap('Choose the meals myself');
   expect(
     await screen.findByRole('button', { name: /Day 1 dinner/ }),
   ).toBeOnTheScreen();
+});
+
+test('a sheet closes by a long drag, a flick or the back button, and not by a short drag', async () => {
+  async function drag(translationY: number, velocityY = 0) {
+    const { gesture } = openModal().findByType(GestureDetector).props;
+    await act(async () =>
+      fireGestureHandler(gesture, [{ translationY, velocityY }]),
+    );
+  }
+  await signIn();
+
+  await tap('Add a recipe');
+  await drag(40);
+  expect(openModal()).toBeDefined();
+  await drag(160);
+  expect(openModal()).toBeUndefined();
+
+  await tap('Add a recipe');
+  await drag(40, 1200);
+  expect(openModal()).toBeUndefined();
+
+  // Android gives its back button to the modal, not to BackHandler.
+  await tap('Add a recipe');
+  act(() => openModal().props.onRequestClose());
+  expect(openModal()).toBeUndefined();
+});
+
+test('a timer that is up shows inside an open sheet, and stays when that closes', async () => {
+  const tips = 'Better the next day.';
+  await signIn({
+    recipe: {
+      title: 'Leek soup',
+      tips,
+      steps: [{ text: 'Blend for 2 seconds.' }],
+    },
+  });
+  await tap(/^Leek soup/);
+  await tap('Start cooking');
+  await tap('Start 2 s timer');
+  await tap('Tips');
+  expect(within(openModal()).getByText(tips)).toBeOnTheScreen();
+  await within(openModal()).findByText('Time’s up');
+  expect(screen.getAllByText('Time’s up')).toHaveLength(1);
+
+  act(() => openModal().props.onRequestClose());
+  await tap('Stop timer');
+  await waitFor(() => expect(screen.queryByText('Time’s up')).toBeNull());
 });
 
 test('the comment field stays above the keyboard', async () => {
