@@ -17,7 +17,9 @@ const bytesOf = (content: Content) =>
 export function zipOf(files: Record<string, Content>, ending?: EndOptions) {
   const zip = new ZipFile();
   for (const [path, content] of Object.entries(files))
-    zip.addBuffer(bytesOf(content), path);
+    zip.addBuffer(bytesOf(content), path, {
+      compress: !Buffer.isBuffer(content),
+    });
   zip.end(ending);
   return buffer(zip.outputStream);
 }

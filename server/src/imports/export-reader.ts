@@ -42,7 +42,7 @@ export class ExportReader {
     private readonly signal: AbortSignal,
   ) {}
 
-  async *recipes(): AsyncGenerator<ImportedRecipe> {
+  async *recipes(): AsyncGenerator<ImportedRecipe, void> {
     yield* this.readFiles([this.unpacker.root], 1);
     if (!this.isRecognised) throw this.firstRefusal ?? notAnExport();
   }
@@ -51,7 +51,7 @@ export class ExportReader {
   private async *readFiles(
     files: PackedFile[],
     share: number,
-  ): AsyncGenerator<ImportedRecipe> {
+  ): AsyncGenerator<ImportedRecipe, void> {
     const wanted = files.filter(({ path }) => MAY_HOLD_RECIPES.test(path));
     if (wanted.length > IMPORT_LIMITS.recipes + 1) throw tooManyRecipes();
     for (const { telltale, advice } of MISTAKES) {
@@ -72,7 +72,7 @@ export class ExportReader {
   private async *readFile(
     file: PackedFile,
     share: number,
-  ): AsyncGenerator<ImportedRecipe> {
+  ): AsyncGenerator<ImportedRecipe, void> {
     const opened = await this.unpacker.open(file);
     if (Array.isArray(opened)) return yield* this.readFiles(opened, share);
 

@@ -1,4 +1,3 @@
-import { randomBytes } from 'node:crypto';
 import { gzipSync } from 'node:zlib';
 import {
   collectionOf,
@@ -82,7 +81,7 @@ describe('archives as people hand them over', () => {
         zipOf({
           'Export/My.paprikarecipes': await zipOf({
             ...soups(2),
-            'film.mov': randomBytes(IMPORT_LIMITS.fileBytes),
+            'film.mov': Buffer.alloc(IMPORT_LIMITS.fileBytes),
           }),
         }),
     ],
@@ -299,7 +298,7 @@ describe('refusals', () => {
 
   test('a file too large to hold', () =>
     expectRefusal(
-      zipOf({ 'all.json': Buffer.alloc(IMPORT_LIMITS.fileBytes + 1) }),
+      zipOf({ 'all.json': ' '.repeat(IMPORT_LIMITS.fileBytes + 1) }),
       413,
       /32 MB/,
     ));
