@@ -12,7 +12,10 @@ import { Sheet } from '../overlays/Sheet';
 import { Field, type FieldProps } from './Field';
 
 // TalkBack skips a view whose opacity is 0.
-const unseenOverlay = [StyleSheet.absoluteFill, { opacity: 0.01 }];
+const unseenOverlay = [
+  StyleSheet.absoluteFill,
+  { opacity: Platform.OS === 'android' ? 0.01 : 0 },
+];
 
 /** One of many options, chosen with the platform's picker. */
 export function SelectField<Value extends string>({
