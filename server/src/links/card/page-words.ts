@@ -13,16 +13,23 @@ const PAGE_HEADINGS = {
     ingredients needed, list of ingredients,
     zutatenliste, du brauchst, ingrediëntenlijst, dit heb je nodig, wat heb je nodig,
     ingredienser, ingredience, ingrediente, składniki, hozzávalók, suroviny, sastojci, sestavine,
-    ainekset, malzemeler, υλικά, ингредиенты, інгредієнти, 材料, 食材, 用料, 재료`),
+    ainekset, malzemeler, υλικά, ингредиенты, продукты, інгредієнти, 材料, 食材, 用料, 재료`),
   steps: list(`
     instruction, direction, methods, preparation steps, step-by-step, step-by-step instructions,
-    how to cook, how to prepare, réalisation, so wird's gemacht, zo maak je het, bereiden, fremgangsmåde,
+    here's how to make it,
+    how to cook, how to prepare, réalisation, comment c'est fait, passo a passo, paso a paso, instruktioner,
+    so wird's gemacht, zo maak je het, bereiden, fremgangsmåde,
     fremgangsmåte, framgangsmåte, sådan gør du, slik gjør du, gör så här, tillagning, przygotowanie,
     elkészítés, elkészítése, postup, priprema, priprava, mod de preparare, valmistus, yapılışı,
     hazırlanışı, εκτέλεση, приготовление, приготування, 作り方, 做法, 步骤, 만드는 법`),
   other: list(`
-    equipment, tools, share, reader interactions, utensils, utensilien, ustensiles, matériel, partager`),
+    equipment, special equipment, tools, allergens, allergene, allergènes,
+    share, reader interactions, utensils, utensilien, ustensiles, matériel, partager`),
 };
+
+const HOW_TO = list(`
+  how to make, how to cook, how to prepare, comment faire, comment préparer,
+  cómo hacer, cómo preparar, come fare, come preparare, como fazer`);
 
 /** A heading may go on a little: "Ingredients (serves 4)", "Zutaten für 12 Stück". */
 const heading = (words: string[]) =>
@@ -37,7 +44,7 @@ const HEADINGS: [Part, RegExp][] = [
     heading([...PART_HEADINGS.ingredients, ...PAGE_HEADINGS.ingredients]),
   ],
   ['steps', heading([...PART_HEADINGS.steps, ...PAGE_HEADINGS.steps])],
-  ['steps', /^how to (?:make|cook|prepare) [^.?]+$/i],
+  ['steps', new RegExp(String.raw`^\P{L}*${anyOf(HOW_TO)} [^.?]+$`, 'iu')],
   ['tips', heading(PART_HEADINGS.tips)],
   [
     'other',
@@ -47,11 +54,27 @@ const HEADINGS: [Part, RegExp][] = [
 
 const LONGEST_HEADING = 60;
 
-/** The part of a recipe that a line such as "Method" opens. */
-export const partHeadedBy = (text: string): Part | undefined =>
+const partAmong = (headings: [Part, RegExp][], text: string) =>
   text.length <= LONGEST_HEADING
-    ? HEADINGS.find(([, words]) => words.test(text))?.[0]
+    ? headings.find(([, words]) => words.test(text))?.[0]
     : undefined;
+
+/** The part of a recipe that a line such as "Method" opens. */
+export const partHeadedBy = (text: string) => partAmong(HEADINGS, text);
+
+const MENTIONS: [Part, RegExp][] = [
+  [
+    'ingredients',
+    /^\P{L}*(?:ingr[eé]di[eë]n|zutaten)|^(?:dry|wet|main) ingredients/iu,
+  ],
+  [
+    'steps',
+    pattern`^${anyOf(STEP_WORDS)} 1\b|^(?:method|instructions|directions) for `,
+  ],
+];
+
+/** The part that a freer heading is about: "Ingredients for the filling", "Step 1: the dough". */
+export const partMentionedBy = (text: string) => partAmong(MENTIONS, text);
 
 const CONTROL_LABELS = list(`
   recipe, 1/2x, 0.5x, 1x, 2x, 3x, 4x, us, customary, imperial, metric, units, scale, original, print,

@@ -1,29 +1,22 @@
+import { partHeadedBy } from '../card/page-words';
 import type { Line } from '../html/text-lines';
-import { EntryLocator } from './locate-entries';
 import type { Entry, PageRecipe } from '../page/page-recipe';
-import { hasAmount } from '../card/pick-lists';
-import { asShown } from './shown-rows';
+import { EntryLocator } from './locate-entries';
 import { withSections } from './sections';
-import { shareAmong, wordsOf } from '../page/words';
+import { asShown } from './shown-rows';
 
 const MAX_ENTRIES = 300;
 
-const allWords = (entries: Entry[]) =>
-  wordsOf(entries.map(({ text }) => text).join(' '));
-
-/**
- * A page's data is written for search engines, and is often poorer than what its
- * readers see: cut short, without amounts, or without groups. This fills it in.
- */
+/** Adds the groups, sections and remarks that the page shows around the entries. */
 export function completeLists(
-  data: PageRecipe,
-  shown: PageRecipe,
+  { ingredients: listed, steps }: PageRecipe,
   lines: Line[],
-) {
-  if (data.ingredients.length + data.steps.length > MAX_ENTRIES) return {};
+): PageRecipe {
+  const ingredients = withoutOwnHeading(listed);
+  if (ingredients.length + steps.length > MAX_ENTRIES)
+    return { ingredients, steps };
+
   const locator = new EntryLocator(lines);
-  const ingredients = fullerIngredients(data.ingredients, shown.ingredients);
-  const steps = fullerSteps(data.steps, shown.steps);
   const places = locator.locate(ingredients);
   return {
     ingredients: withSections(
@@ -37,25 +30,10 @@ export function completeLists(
   };
 }
 
-/** How much of the data's wording is in the list as shown, from 0 to 1. */
-const overlap = (data: Entry[], shown: Entry[]) =>
-  shareAmong(allWords(data), allWords(shown));
-
-function fullerIngredients(data: Entry[], shown: Entry[]) {
-  const lacksAmounts =
-    shown.filter(hasAmount).length > 1.5 * data.filter(hasAmount).length + 1;
-  return data.length === 0 || (lacksAmounts && overlap(data, shown) >= 0.75)
-    ? shown
-    : data;
-}
-
-function fullerSteps(data: Entry[], shown: Entry[]) {
-  const held = overlap(data, shown);
-  const isCutShort =
-    held >= 0.75 && allWords(shown).size > 1.6 * allWords(data).size;
-  const isRunTogether = held >= 0.95 && data.length === 1;
-  return data.length === 0 || isCutShort || isRunTogether ? shown : data;
-}
+const withoutOwnHeading = (ingredients: Entry[]) =>
+  ingredients.filter(
+    ({ text }) => /\p{N}/u.test(text) || partHeadedBy(text) !== 'ingredients',
+  );
 
 /** One heading over all of the steps divides nothing: it is the title again, or a placeholder. */
 const withoutLoneSection = (steps: Entry[]) =>

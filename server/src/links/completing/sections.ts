@@ -1,5 +1,10 @@
 import type { Line } from '../html/text-lines';
-import { canNameSection, isFurniture, looksLikeHeading } from '../card/entries';
+import {
+  boldFoodsAmong,
+  canNameSection,
+  isFurniture,
+  looksLikeHeading,
+} from '../card/entries';
 import type { Place } from './locate-entries';
 import type { Entry } from '../page/page-recipe';
 
@@ -76,17 +81,15 @@ function headingAbove(top: number, lines: Line[], others: Line[]) {
 
 /** Some data lists a group's heading as if it were an ingredient. */
 function headingsListedAsEntries(places: Place[], lines: Line[]) {
+  const boldFoods = boldFoodsAmong(
+    places.flatMap(({ line }) => lines[line] ?? []),
+  );
   const standingOut = places.filter(({ line }) => lines[line]?.standsOut);
-  // A row that is only bold may be a food without an amount, on a page that sets foods in bold.
-  const lastRow = lines[places.at(-1)?.line ?? 0]?.block;
-  const isOddRow = ({ block, text }: Line) =>
-    block?.attribs.class !== lastRow?.attribs.class ||
-    /^\p{Lu}\P{Ll}+$/u.test(text);
   const headings = standingOut.filter(place => {
     const line = lines[place.line];
     return (
       line &&
-      (!line.isListItem || isOddRow(line)) &&
+      !boldFoods.has(line) &&
       canNameSection(line) &&
       place !== places.at(-1)
     );

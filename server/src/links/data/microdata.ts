@@ -1,6 +1,7 @@
 import type { Element } from 'domhandler';
 import { plainLines } from '../html/plain-text';
-import { linesOf, parentOf, textOf } from '../html/text-lines';
+import { linesOf, textOf } from '../html/text-lines';
+import { closest, parentOf } from '../html/tree';
 import { entriesOf } from '../card/entries';
 import type { Page } from '../page/page';
 import type { Entry, PageRecipe } from '../page/page-recipe';
@@ -29,8 +30,12 @@ export function readMicrodata({ elements }: Page): PageRecipe {
   const recipeYield = first(named(/\b(?:recipe)?yield\b/i));
   return {
     title: first(own(/\bname\b/)),
-    ingredients: ingredientsIn(named(/\b(?:recipe)?ingredients?\b/i)),
-    steps: named(/\b(?:recipe)?instructions?\b/i).flatMap(entriesIn),
+    ingredients: withoutSecondCard(
+      ingredientsIn(named(/\b(?:recipe)?ingredients?\b/i)),
+    ),
+    steps: withoutSecondCard(
+      named(/\b(?:recipe)?instructions?\b/i).flatMap(entriesIn),
+    ),
     yieldText: recipeYield ? [recipeYield] : undefined,
     prepTime: first(named(/\bprepTime\b/i)),
     cookTime: first(named(/\bcookTime\b/i)),
@@ -44,17 +49,23 @@ export function readMicrodata({ elements }: Page): PageRecipe {
 /** Where both a list and its items are marked, the items would be read twice. */
 function outermost(marked: Element[]): Element[] {
   const all = new Set(marked);
-  const isInsideAnother = (element: Element): boolean => {
-    const parent = parentOf(element);
-    return parent !== null && (all.has(parent) || isInsideAnother(parent));
-  };
-  return marked.filter(element => !isInsideAnother(element));
+  return marked.filter(
+    element => !closest(parentOf(element), outer => all.has(outer)),
+  );
+}
+
+/** A page may hold its card twice, for print or for another screen size. */
+function withoutSecondCard(entries: Entry[]): Entry[] {
+  const half = entries.length / 2;
+  const first = entries.slice(0, Math.ceil(half));
+  return first.every(({ text }, at) => text === entries[half + at]?.text)
+    ? first
+    : entries;
 }
 
 function belongsToRecipe(element: Element): boolean {
-  const parent = parentOf(element);
-  if (!parent) return false;
-  return typeOf(parent) ? isRecipe(parent) : belongsToRecipe(parent);
+  const owner = closest(parentOf(element), typeOf);
+  return owner !== null && isRecipe(owner);
 }
 
 const valueOf = (element: Element) =>
@@ -65,7 +76,9 @@ const valueOf = (element: Element) =>
 function entriesIn(element: Element): Entry[] {
   const { content } = element.attribs;
   return content
-    ? plainLines(content).map(text => ({ text, section: null }))
+    ? plainLines(content)
+        .filter(text => /\p{L}/u.test(text))
+        .map(text => ({ text, section: null }))
     : entriesOf(linesOf(element));
 }
 

@@ -11,6 +11,8 @@ import type { Entry, PageRecipe } from '../page/page-recipe';
 const MAX_NESTING = 20;
 const MAX_VALUES = 10;
 const LONGEST_STEP_NAME = 100;
+/** How a site's database prints an amount that was left empty. */
+const NO_AMOUNT = /^(?:0(?:[.,]0+)?|null|undefined|NaN) (?=\p{L}{2})/u;
 
 export const hasType = (node: JsonObject, type: string) =>
   listOf(node['@type']).some(
@@ -63,7 +65,9 @@ function ingredientsOf(field: unknown): Entry[] {
   // A line break divides a lone string, but is only layout inside a list's item.
   const lines =
     items.length === 1 ? items.flatMap(plainLines) : items.map(plainText);
-  return lines.filter(Boolean).map(text => ({ text, section: null }));
+  return lines
+    .filter(Boolean)
+    .map(line => ({ text: line.replace(NO_AMOUNT, ''), section: null }));
 }
 
 function stepsOf(

@@ -7,6 +7,7 @@ import {
 } from 'domhandler';
 import { cleanLine } from '../../../../shared/text/cleanText';
 import { list } from '../../../../shared/text/patterns';
+import { parentOf } from './tree';
 
 /** One line of a page, as a reader sees it. */
 export interface Line {
@@ -17,6 +18,8 @@ export interface Line {
   block: Element | null;
   /** Set off as headings are: by its tag, its class or bold type. */
   standsOut: boolean;
+  /** Some of its words are set off. */
+  hasEmphasis: boolean;
   isListItem: boolean;
 }
 
@@ -38,7 +41,7 @@ const EMPHASIS = new Set(
 const HEADING_CLASS =
   /head(?:ing|line)|sub-?head|title|group[-_]*(?:name|header)/i;
 const UNSEEN_CLASS = /sr-only|screen-reader|visually-?hidden/i;
-const BARE_AMOUNT = /^\p{N}[\p{N} .,/⁄–-]{0,12}[\p{L}.()]{0,12}$/u;
+const BARE_AMOUNT = /^\p{N}[\p{N} .,/⁄–-]{0,12}[\p{L}.()]{0,14}$/u;
 
 /** A list item or table row in more pieces than this is layout, not one line. */
 const MAX_ROW_PIECES = 5;
@@ -52,9 +55,6 @@ export const textOf = (node: AnyNode | null): string =>
         .map(line => line.text)
         .join('\n')
     : '';
-
-export const parentOf = ({ parent }: AnyNode) =>
-  parent && isTag(parent) ? parent : null;
 
 interface Setting {
   block: Element | null;
@@ -114,9 +114,11 @@ class LineReader {
       element,
       block,
       standsOut: true,
+      hasEmphasis: false,
       isListItem: block?.name === 'li',
     };
     this.open.text += text;
+    this.open.hasEmphasis ||= standsOut;
     this.open.standsOut &&= standsOut || !/[\p{L}\p{N}]/u.test(text);
   }
 
@@ -138,6 +140,7 @@ class LineReader {
       element: first.element,
       block,
       standsOut: pieces.every(piece => piece.standsOut),
+      hasEmphasis: pieces.some(piece => piece.hasEmphasis),
       isListItem: true,
     });
   }

@@ -2,15 +2,14 @@ import { findRecipeInText } from '../../../../shared/recipes/findRecipeInText';
 import { tidyRecipe } from '../../../../shared/recipes/tidyRecipe';
 import type { CapturedDraft } from '../../../../shared/schemas/recipe';
 import { cardNotes } from '../card/card-notes';
+import { namedRuns } from '../card/named-runs';
 import { completeLists } from '../completing/complete-lists';
-import { headedRuns } from '../card/headed-lists';
+import { fullerLists } from '../completing/fuller-lists';
+import { completeFacts } from '../completing/page-facts';
 import { readJsonLd } from '../data/json-ld';
 import { readMicrodata } from '../data/microdata';
 import type { Page } from './page';
-import { completeFacts } from '../completing/page-facts';
 import { isWhole, mergeRecipes, type PageRecipe } from './page-recipe';
-import { pickLists } from '../card/pick-lists';
-import { namedRuns } from '../card/recipe-card';
 
 const MAX_TEXT_LENGTH = 1_000_000;
 
@@ -26,18 +25,15 @@ export function readPage(page: Page): Reading {
   const { lines } = page;
   const data = mergeRecipes(readJsonLd(page), readMicrodata(page));
   const named = namedRuns(lines);
-  const card = pickLists(named);
-  const shown = isWhole(card)
-    ? card
-    : mergeRecipes(card, pickLists(headedRuns(lines)));
+  const { isMarkedUp, ...lists } = fullerLists(data, lines, named);
   const recipe = {
     ...completeFacts(data, page),
-    ...completeLists(data, shown, lines),
+    ...completeLists(lists, lines),
     tips: cardNotes(named.tips[0]),
   };
   return {
     recipe,
-    isMarkedUp: isWhole(mergeRecipes(data, card)),
+    isMarkedUp,
     text: [recipe.title, ...lines.map(line => line.text)]
       .join('\n')
       .slice(0, MAX_TEXT_LENGTH),

@@ -1,6 +1,7 @@
 import type { Element } from 'domhandler';
-import { type Line, parentOf } from '../html/text-lines';
-import type { Part } from './page-words';
+import type { Line } from '../html/text-lines';
+import { parentOf } from '../html/tree';
+import { type Part, STEP_NUMBER } from './page-words';
 
 /** The words that recipe plugins and themes use in their classes and ids. */
 const PART_NAMES: [Part, RegExp][] = [
@@ -9,7 +10,7 @@ const PART_NAMES: [Part, RegExp][] = [
     /nutri|comment|related|share|social|newsletter|advert|equipment|utensil|tooltip|caption|breadcrumb/i,
   ],
   ['tips', /(?:recipes?|create|card)[-_]*(?:notes|tips)/i],
-  ['ingredients', /ingredi|zutaten/i],
+  ['ingredients', /ingredi|(?<![a-z])ingr(?![a-z])|zutaten/i],
   [
     'steps',
     /instruction|direction|method|preparation|procedure|(?<![a-z])steps?(?![a-z])|zubereitung|bereiding/i,
@@ -18,8 +19,6 @@ const PART_NAMES: [Part, RegExp][] = [
 
 /** For each part of a recipe, the stretches of the page that may be it. */
 export type Runs = Record<Part, Line[][]>;
-
-export const MAX_RUNS = 20;
 
 /** The runs of lines that the page's markup names as a part of a recipe. */
 export function namedRuns(lines: Line[]): Runs {
@@ -36,8 +35,13 @@ export function namedRuns(lines: Line[]): Runs {
   const runs: Runs = { ingredients: [], steps: [], tips: [], other: [] };
   let open: Part | undefined;
   let between: Line[] = [];
+  let followsStepNumber = false;
   for (const line of lines) {
-    const part = partOf(line.block) ?? partOf(line.element);
+    const part: Part | undefined =
+      partOf(line.block) ??
+      partOf(line.element) ??
+      (followsStepNumber ? 'steps' : undefined);
+    followsStepNumber = part === 'steps' && STEP_NUMBER.test(line.text);
     if (part === 'other') continue;
     if (!part) {
       between.push(line);

@@ -1,0 +1,83 @@
+import { readAmount } from '../../../../shared/ingredients/readAmount';
+import {
+  hasStepNumber,
+  sectionOpenedBy,
+} from '../../../../shared/recipes/lineMarks';
+import { countWords } from '../../../../shared/text/cleanText';
+import type { Line } from '../html/text-lines';
+import { closest } from '../html/tree';
+import { type Part, partHeadedBy, partMentionedBy } from './page-words';
+
+const MAX_RUNS = 20;
+const LONGEST_LIST = 150;
+const FEWEST_MEASURES = 3;
+
+/** The runs of lines under headings such as "Ingredients" and "Method". */
+export function headedRuns(lines: Line[], part: Part): Line[][] {
+  const runs: Line[][] = [];
+  lines.forEach((line, at) => {
+    const opensRun =
+      runs.length < MAX_RUNS &&
+      partOpenedBy(line) === part &&
+      !runs.at(-1)?.includes(line);
+    if (opensRun) runs.push(runFrom(at, lines));
+  });
+  return runs;
+}
+
+function partOpenedBy({ text, element, standsOut, isListItem }: Line) {
+  // A table of contents has the headings' words too.
+  if (isListItem && element?.name === 'a') return undefined;
+  return partHeadedBy(text) ?? (standsOut ? partMentionedBy(text) : undefined);
+}
+
+/** The line at `start` and those that belong under it. */
+export function runFrom(start: number, lines: Line[]): Line[] {
+  const [heading, ...below] = lines.slice(start, start + LONGEST_LIST);
+  if (!heading) return [];
+  const holds = (box: unknown, line = heading) =>
+    closest(line.element, each => each === box);
+  const box = closest(heading.element, each => holds(each, below[1]));
+  const end = below.findIndex(
+    line =>
+      partHeadedBy(line.text) ||
+      opensNextTopic(line, heading) ||
+      (box && !holds(box, line)),
+  );
+  return [heading, ...(end < 0 ? below : below.slice(0, end))];
+}
+
+/** A heading of the same rank ends a list, unless it is one like "For the sauce". */
+function opensNextTopic({ block, text }: Line, heading: Line) {
+  const isPeer =
+    /^h\d$/.test(block?.name ?? '') && block?.name === heading.block?.name;
+  return (
+    isPeer &&
+    countWords(text) > 2 &&
+    !sectionOpenedBy(text) &&
+    !hasStepNumber(text) &&
+    !partMentionedBy(text)
+  );
+}
+
+/** Lists that nothing names or heads, but whose rows begin with measures. */
+export function measuredRuns(lines: Line[]): Line[][] {
+  const runs: Line[][] = [[]];
+  lines.forEach((line, at) => {
+    const isListed =
+      line.isListItem || (line.standsOut && lines[at + 1]?.isListItem);
+    if (isListed && !line.text.endsWith('.') && !hasStepNumber(line.text))
+      runs.at(-1)?.push(line);
+    else runs.push([]);
+  });
+  const counted = (run: Line[]) =>
+    run.slice(0, LONGEST_LIST).filter(({ text }) => /^\p{N}/u.test(text));
+  return runs
+    .filter(run => counted(run).length >= FEWEST_MEASURES)
+    .slice(0, MAX_RUNS)
+    .filter(
+      run =>
+        counted(run).filter(({ text }) => readAmount(text)?.unit).length >=
+        FEWEST_MEASURES,
+    );
+}

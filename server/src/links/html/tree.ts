@@ -1,0 +1,18 @@
+import { type AnyNode, type Element, isTag } from 'domhandler';
+
+export const parentOf = (node?: AnyNode | null) =>
+  node?.parent && isTag(node.parent) ? node.parent : null;
+
+/** The element itself or its nearest ancestor that passes the test. */
+export function closest(
+  element: Element | null,
+  test: (element: Element) => unknown,
+): Element | null {
+  let found = element;
+  while (found && !test(found)) found = parentOf(found);
+  return found;
+}
+
+/** Equal for elements that a page's template makes alike. Later classes are mostly states. */
+export const kindOf = (element?: Element | null) =>
+  `${element?.name}.${element?.attribs.class?.split(' ', 1)[0] ?? ''}`;
