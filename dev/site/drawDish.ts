@@ -33,7 +33,7 @@ export function drawDish({
         <circle r="340" fill="#faf5ea"/>
         <circle r="280" fill="${food}" stroke="#000" stroke-opacity=".1" stroke-width="26"/>
         ${scatter(9, 205, 52, pieces)}
-        ${scatter(9, 205, 22, '#e9a63a')}
+        <g opacity=".12">${scatter(9, 205, 34, '#000')}</g>
         ${scatter(70, 255, 4, garnish)}
       </g>
     </svg>`;

@@ -8,6 +8,7 @@ import {
 } from '../text/cleanText';
 import { cutText } from '../text/cutText';
 import {
+  markedHeading,
   partOpenedBy,
   sectionOpenedBy,
   withoutStepMark,
@@ -38,6 +39,11 @@ function underHeadings<Row extends { text?: string; section?: string | null }>(
     const line = cleanLine(text);
     return partOpenedBy(line) === part ? line : sectionOpenedBy(line);
   });
+  // "# Preparation" is one stage of the work if "# Cooking" follows.
+  const isStage = (heading: string, at: number) =>
+    /^#+ ?preparation$/i.test(heading) &&
+    headings[at + 1] === null &&
+    headings.slice(at + 1).some(Boolean);
   let given: string | null | undefined;
   let section: string | null = null;
 
@@ -46,7 +52,10 @@ function underHeadings<Row extends { text?: string; section?: string | null }>(
       section = sectionTitle(row.section, part);
     given = row.section ?? null;
     const heading = headings[at];
-    const title = sectionTitle(heading, part);
+    const title =
+      heading && isStage(heading, at)
+        ? markedHeading(heading)
+        : sectionTitle(heading, part);
     // A heading with nothing under it stays a row, so that its words are kept.
     const headsRows = headings[at + 1] === null;
     if (!heading || (title && !headsRows)) return { ...row, section };

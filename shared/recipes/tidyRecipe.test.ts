@@ -191,3 +191,30 @@ test('makes a valid draft of any text', () => {
     { seed: 11, numRuns: 200 },
   );
 });
+
+describe('headings among the steps', () => {
+  const stepsOf = (...steps) =>
+    tidyRecipe({ steps }).steps.map(({ section, text }) => [section, text]);
+
+  test.each(['Directions:', 'Directions —', '# Preparation'])(
+    '%s is no step and no section',
+    heading => {
+      expect(stepsOf(heading, 'Stir.')).toEqual([[null, 'Stir.']]);
+    },
+  );
+
+  test('"Preparation" is a section when another follows', () => {
+    expect(stepsOf('# Preparation', 'Chop.', '# Cooking', 'Fry.')).toEqual([
+      ['Preparation', 'Chop.'],
+      ['Cooking', 'Fry.'],
+    ]);
+  });
+
+  test('a citation in brackets is no section', () => {
+    const citation = '["Some Book"; An Author; ISBN 0-394-55798-0]';
+    expect(stepsOf(citation, 'Stir.')).toEqual([
+      [null, citation],
+      [null, 'Stir.'],
+    ]);
+  });
+});

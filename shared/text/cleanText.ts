@@ -8,12 +8,18 @@ const BULLET =
 const EMOJI_BULLET =
   /^(?:[\u231a-\u23ff\u2600-\u27bf\u2b50]|\ufe0f|\u200d|[\ud83c-\ud83e][\udc00-\udfff]){1,8} ?(?!$|\ufe0f|\u200d|[\ud83c-\ud83e])/;
 
+const BEYOND_ASCII = /[^ -~\n\t]/;
+
 const storable = (text: string) =>
-  text.replace(INVISIBLE, '').replace(LONE_SURROGATE, '').normalize('NFC');
+  BEYOND_ASCII.test(text)
+    ? text.replace(INVISIBLE, '').replace(LONE_SURROGATE, '').normalize('NFC')
+    : text;
 
 /** The text on one line, with single spaces and nothing invisible. */
 export const cleanLine = (text: string) =>
-  storable(text).replace(/\s+/g, ' ').trim();
+  storable(text)
+    .replace(/\s{2,}|[^\S ]/g, ' ')
+    .trim();
 
 /** Each line cleaned. Blank lines stay, as empty strings. */
 export const cleanLines = (text: string) =>

@@ -88,6 +88,7 @@ describe('fetching', () => {
   });
 
   test.each([
+    [202, 'site_refused'],
     [401, 'site_refused'],
     [403, 'site_refused'],
     [429, 'site_refused'],

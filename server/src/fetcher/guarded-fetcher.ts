@@ -82,6 +82,8 @@ export class GuardedFetcher extends Fetcher {
       res: IncomingMessage & { responseUrl: string };
     };
     try {
+      // Firewalls send their "prove you're human" page as 202 Accepted.
+      if (response.status === 202) throw siteRefused();
       if (response.status >= 300) throw errorFor(response.status);
       const bytes = await readPastLimit(response.data);
       // The start of a long page may hold the recipe; half a picture is useless.

@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { RecipeTooLongError } from '../../../shared/recipes/tidyRecipe';
 import {
   type CapturedDraft,
   RECIPE_LIMITS,
@@ -8,8 +7,8 @@ import { type ModelCall, ModelService } from '../ai/model/model.service';
 import { PageReader } from '../ai/reading/page-reader.service';
 import { ApiError } from '../common/api-error';
 import { Fetcher } from '../fetcher/fetcher';
-import { openPage } from './page/page';
-import { draftWithoutModel, type Reading, readPage } from './page/read-page';
+import { PageThread } from './thread/page-thread';
+import type { PageOutcome } from './thread/page-worker';
 
 const NOT_TEXT = /^(?:image|audio|video|font)\/|pdf|zip/i;
 
@@ -17,6 +16,7 @@ const NOT_TEXT = /^(?:image|audio|video|font)\/|pdf|zip/i;
 export class LinksService {
   constructor(
     private readonly fetcher: Fetcher,
+    private readonly thread: PageThread,
     private readonly model: ModelService,
     private readonly pageReader: PageReader,
   ) {}
@@ -29,7 +29,7 @@ export class LinksService {
     });
     if (NOT_TEXT.test(fetched.contentType)) return null;
 
-    const reading = readPage(openPage(fetched));
+    const reading = await this.thread.read(fetched, call.signal);
     const needsModel =
       !reading.isMarkedUp && reading.text !== '' && this.model.available;
     const draft = needsModel
@@ -40,14 +40,15 @@ export class LinksService {
         ...draft,
         sourceType: 'link',
         // Where a shortened link led, so that the page is known again by any link to it.
-        sourceUrl:
+        sourceUrl: withoutPassword(
           fetched.url.length <= RECIPE_LIMITS.sourceUrl ? fetched.url : url,
+        ),
         imageUrl: reading.recipe.imageUrl ?? null,
       }
     );
   }
 
-  private async askModel(reading: Reading, call: ModelCall) {
+  private async askModel(reading: PageOutcome, call: ModelCall) {
     try {
       return await this.pageReader.readRecipeFromText(reading.text, call);
     } catch (error) {
@@ -59,11 +60,11 @@ export class LinksService {
   }
 }
 
-function readByRules(reading: Reading) {
-  try {
-    return draftWithoutModel(reading);
-  } catch (error) {
-    if (!(error instanceof RecipeTooLongError)) throw error;
-    throw new ApiError(422, 'recipe_too_long', error.message);
-  }
+/** Friends see the link of a public recipe. */
+const withoutPassword = (url: string) =>
+  url.replace(/(?<=^\w+:\/\/)[^/?#]*@/, '');
+
+function readByRules({ draft, refusal }: PageOutcome) {
+  if (refusal) throw new ApiError(422, 'recipe_too_long', refusal);
+  return draft;
 }

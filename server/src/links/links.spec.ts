@@ -11,6 +11,11 @@ const BLOG_POST = `
 const NEWS = `
   <h1>Bridge reopens</h1><p>The bridge reopened on Monday after 3 months of repairs.</p>
   <ul><li>2 lanes</li><li>40 lamps</li><li>1 cycle path</li></ul>`;
+const ENDLESS = `<script type="application/ld+json">${JSON.stringify({
+  '@type': 'Recipe',
+  recipeIngredient: Array(6000).fill('2 leeks'),
+  recipeInstructions: ['Simmer.'],
+})}</script>`;
 
 let server, withoutModel, cook, cookWithoutModel, site, sampleSite;
 beforeAll(async () => {
@@ -21,6 +26,7 @@ beforeAll(async () => {
   sampleSite = await startSampleSite();
   site = await startSite((request, response) => {
     if (request.url === '/dropped') return response.destroy();
+    if (request.url === '/endless') return response.end(ENDLESS);
     if (request.url === '/refused') response.statusCode = 403;
     response.end(request.url === '/news' ? NEWS : BLOG_POST);
   });
@@ -78,6 +84,12 @@ describe('a page with recipe markup', () => {
     expect(body.ingredients).toHaveLength(ingredients);
     expect(body.steps).toHaveLength(steps);
     expect(asked()).toEqual([]);
+  });
+
+  test('keeps no password that its link held', async () => {
+    const [url] = sampleSite.links;
+    const { body } = await read(url.replace('//', '//may:secret@')).expect(200);
+    expect(body.sourceUrl).toBe(url);
   });
 
   test('is found by a link inside shared text', async () => {
@@ -145,6 +157,11 @@ describe('failures', () => {
     const { body } = await read(`${site.url}/refused`).expect(422);
     expect(body.code).toBe('site_refused');
     expect(asked()).toEqual([]);
+  });
+
+  test('a recipe past the limits is refused with the reason', async () => {
+    const { body } = await read(`${site.url}/endless`).expect(422);
+    expect(body.code).toBe('recipe_too_long');
   });
 
   test('a site that hangs up is unreachable', async () => {

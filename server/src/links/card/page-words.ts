@@ -23,7 +23,7 @@ const PAGE_HEADINGS = {
     elkészítés, elkészítése, postup, priprema, priprava, mod de preparare, valmistus, yapılışı,
     hazırlanışı, εκτέλεση, приготовление, приготування, 作り方, 做法, 步骤, 만드는 법`),
   other: list(`
-    equipment, special equipment, tools, allergens, allergene, allergènes,
+    equipment, tools, allergens, allergene, allergènes,
     share, reader interactions, utensils, utensilien, ustensiles, matériel, partager`),
 };
 

@@ -39,7 +39,7 @@ function withoutNumbers(run: Line[]): Line[] {
     count = number;
   }
   const sentences = run.filter(({ text }) => text.endsWith('.'));
-  if (numbered.size < Math.max(2, sentences.length / 2)) return run;
+  if (count < 2 || numbered.size <= sentences.length / 2) return run;
   return run
     .map(line =>
       numbered.has(line)

@@ -16,7 +16,7 @@ export function completeLists(
   if (ingredients.length + steps.length > MAX_ENTRIES)
     return { ingredients, steps };
 
-  const locator = new EntryLocator(lines);
+  const locator = new EntryLocator(lines, [...ingredients, ...steps]);
   const places = locator.locate(ingredients);
   return {
     ingredients: withSections(

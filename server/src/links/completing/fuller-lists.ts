@@ -2,7 +2,7 @@ import type { Runs } from '../card/named-runs';
 import { shownIngredients, shownSteps } from '../card/shown-lists';
 import type { Line } from '../html/text-lines';
 import type { Entry, PageRecipe } from '../page/page-recipe';
-import { shareAmong, wordsOf } from '../page/words';
+import { shareAmong, wordsIn } from '../page/words';
 
 /**
  * A page's data is written for search engines, and may be cut short or lack
@@ -25,21 +25,18 @@ export function fullerLists(data: PageRecipe, lines: Line[], named: Runs) {
 const mayBeCutShort = (steps: Entry[]) =>
   steps.length <= 3 || steps.some(({ text }) => /(?:…|\.{3})$/.test(text));
 
-const allWords = (entries: Entry[]) =>
-  wordsOf(entries.map(({ text }) => text).join(' '));
-
 const countAmounts = (entries: Entry[]) =>
   entries.filter(({ text }) => /\p{N}/u.test(text)).length;
 
 function fullerIngredients(data: Entry[], shown: Entry[]) {
   const isFuller =
     countAmounts(shown) > 1.5 * countAmounts(data) + 1 &&
-    shareAmong(allWords(data), allWords(shown)) >= 0.75;
+    shareAmong(wordsIn(data), wordsIn(shown)) >= 0.75;
   return data.length === 0 || isFuller ? shown : data;
 }
 
 function fullerSteps(data: Entry[], shown: Entry[]) {
-  const [dataWords, shownWords] = [allWords(data), allWords(shown)];
+  const [dataWords, shownWords] = [wordsIn(data), wordsIn(shown)];
   const held = shareAmong(dataWords, shownWords);
   const isCutShort = held >= 0.75 && shownWords.size > 1.6 * dataWords.size;
   const isRunTogether = held >= 0.95 && data.length === 1;

@@ -1,6 +1,6 @@
 import type { Line } from '../html/text-lines';
 import type { Entry } from '../page/page-recipe';
-import { wordsOf } from '../page/words';
+import { wordsIn, wordsOf } from '../page/words';
 
 export interface Place {
   entry: number;
@@ -27,13 +27,14 @@ export class EntryLocator {
   private readonly wordCounts: number[];
   private readonly linesWithWord = new Map<string, number[]>();
 
-  constructor(lines: Line[]) {
+  /** `entries` are all that it will be asked to find. */
+  constructor(lines: Line[], entries: Entry[]) {
+    for (const word of wordsIn(entries)) this.linesWithWord.set(word, []);
     this.wordCounts = lines.map(({ text }, line) => {
       const words = wordsOf(text);
       for (const word of words) {
         const known = this.linesWithWord.get(word);
-        if (!known) this.linesWithWord.set(word, [line]);
-        else if (known.length < MAX_LINES_PER_WORD) known.push(line);
+        if (known && known.length < MAX_LINES_PER_WORD) known.push(line);
       }
       return words.size;
     });

@@ -1,6 +1,7 @@
 import { type Facts, readFacts } from '../../../../shared/recipes/pasted/facts';
 import { plainText } from '../html/plain-text';
 import { type Line, textOf } from '../html/text-lines';
+import { closest, parentOf } from '../html/tree';
 import type { Page } from '../page/page';
 import type { PageRecipe } from '../page/page-recipe';
 import { shareAmong, wordsOf } from '../page/words';
@@ -51,6 +52,7 @@ const headlinesOf = ({ elements }: Page, tag: string) =>
   elements
     .filter(({ name }) => name === tag)
     .slice(0, MAX_HEADLINES)
+    .filter(each => !closest(parentOf(each), ({ name }) => name === tag))
     .map(element => plainText(textOf(element)))
     .filter(Boolean);
 
@@ -71,13 +73,15 @@ function titleOf(page: Page): string {
   const repeated = [...headlines, ...headlinesOf(page, 'h2')].find(headline =>
     sayTheSame(headline, named),
   );
-  return repeated ?? headlines.at(-1) ?? named;
+  return repeated ?? headlines.at(-1) ?? (named || (page.lines[0]?.text ?? ''));
 }
 
 /** "Plum tart | The Back Burner" is "Plum tart", if that is the page's headline. */
 function withoutSiteName(title: string, page: Page): string {
   const [start = title] = title.split(' | ');
-  return headlinesOf(page, 'h1').includes(start) ? start : title;
+  return start !== title && headlinesOf(page, 'h1').includes(start)
+    ? start
+    : title;
 }
 
 const pictureOf = (title: string, { elements }: Page) =>

@@ -14,6 +14,10 @@ const LINES_ABOVE = 3;
 const styleOf = (line?: Line) =>
   `${line?.block?.name}.${line?.block?.attribs.class}.${line?.standsOut}`;
 
+/** What the card itself calls a group's name is one, even "Equipment". */
+const namesGroup = ({ block, isListItem }: Line) =>
+  !isListItem && /group[-_]*name/i.test(block?.attribs.class ?? '');
+
 /**
  * Recipe data has no place for ingredient groups, and often leaves step sections
  * out. This takes them from the headings that the page shows between the entries.
@@ -57,7 +61,11 @@ function headingsBetween(places: Place[], lines: Line[]) {
         isAlone &&
         !entryStyles.has(styleOf(line)) &&
         lines[place.line]?.isListItem;
-      if (looksLikeHeading(line) || (isOddOneOut && canNameSection(line))) {
+      if (
+        namesGroup(line) ||
+        looksLikeHeading(line) ||
+        (isOddOneOut && canNameSection(line))
+      ) {
         // Entries that weren't found are shared out by their position.
         headings.set(Math.min(place.entry, before.entry + offset + 1), line);
       }
@@ -74,6 +82,7 @@ function headingAbove(top: number, lines: Line[], others: Line[]) {
     /group/.test(styleOf(line)) || above.slice(0, at).some(isFurniture);
   return above.findLast(
     (line, at) =>
+      namesGroup(line) ||
       (canNameSection(line) && styles.has(styleOf(line))) ||
       (looksLikeHeading(line) && at === above.length - 1 && isInList(line, at)),
   );

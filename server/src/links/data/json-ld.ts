@@ -27,10 +27,13 @@ const contentOf = (script: Element) =>
   textContent(script) || (script.attribs.children ?? '');
 
 function recipeIn(blocks: string[]): PageRecipe | undefined {
+  let length = 0;
   const nodes = blocks
     .filter(block => /recipe/i.test(block))
     .slice(0, MAX_BLOCKS)
-    .flatMap(block => nodesIn(parseForgivingly(block.slice(0, LONGEST_BLOCK))));
+    .map(block => block.slice(0, LONGEST_BLOCK))
+    .filter(block => (length += block.length) <= 2 * LONGEST_BLOCK)
+    .flatMap(block => nodesIn(parseForgivingly(block)));
   const recipes = nodes
     .filter(node => hasType(node, 'Recipe'))
     .slice(0, MAX_RECIPES)

@@ -10,7 +10,7 @@ const NEVER_INLINE = /^(?:div|li|ul|p|script|style|meta|link|path|option)$/;
 /** Keeps what came before a limit, so that no page costs unbounded time or memory. */
 export function parseHtml(html: string): Document {
   const handler = new BoundedHandler(() => parser.pause());
-  const parser: Parser = new Parser(handler);
+  const parser: Parser = new Parser(handler, { detachStrings: false });
   parser.end(html);
   return handler.root;
 }

@@ -4,6 +4,7 @@ import {
   hasChildren,
   isTag,
   isText,
+  type Text,
 } from 'domhandler';
 import { cleanLine } from '../../../../shared/text/cleanText';
 import { list } from '../../../../shared/text/patterns';
@@ -46,6 +47,8 @@ const BARE_AMOUNT = /^\p{N}[\p{N} .,/⁄–-]{0,12}[\p{L}.()]{0,14}$/u;
 /** A list item or table row in more pieces than this is layout, not one line. */
 const MAX_ROW_PIECES = 5;
 const MAX_LINES = 30_000;
+/** More than a whole recipe may hold. */
+const LONGEST_LINE = 200_000;
 
 export const linesOf = (node: AnyNode): Line[] => new LineReader().read(node);
 
@@ -75,12 +78,23 @@ class LineReader {
   private visit(node: AnyNode, setting: Setting) {
     if (this.lines.length >= MAX_LINES) return;
     if (isText(node)) {
-      this.addText(node.data, parentOf(node), setting);
+      this.visitText(node, setting);
     } else if (isTag(node)) {
       if (isRead(node)) this.visitElement(node, setting);
     } else if (hasChildren(node)) {
       for (const child of node.children) this.visit(child, setting);
     }
+  }
+
+  private visitText(node: Text, setting: Setting) {
+    const pieces =
+      setting.block?.name === 'pre'
+        ? node.data.split('\n', MAX_LINES)
+        : [node.data];
+    pieces.forEach((piece, at) => {
+      if (at > 0) this.endLine();
+      this.addText(piece, parentOf(node), setting);
+    });
   }
 
   private visitElement(element: Element, outer: Setting) {
@@ -123,8 +137,9 @@ class LineReader {
   }
 
   private endLine() {
-    const text = this.open && cleanLine(this.open.text);
-    if (this.open && text) this.lines.push({ ...this.open, text });
+    if (!this.open) return;
+    this.open.text = cleanLine(this.open.text.slice(0, LONGEST_LINE));
+    if (this.open.text) this.lines.push(this.open);
     this.open = null;
   }
 

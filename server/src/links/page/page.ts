@@ -1,9 +1,13 @@
 import type { Element } from 'domhandler';
 import { findAll } from 'domutils';
 import { decodeBuffer } from 'encoding-sniffer';
+import { escapeText } from 'entities';
 import type { Fetched } from '../../fetcher/fetcher';
 import { parseHtml } from '../html/parse-html';
 import { type Line, linesOf } from '../html/text-lines';
+
+/** The standard says 1,024, but browsers honour a later declaration, so pages have them. */
+const CHARSET_WITHIN_BYTES = 16_384;
 
 export interface Page {
   url: string;
@@ -13,11 +17,15 @@ export interface Page {
 }
 
 export function openPage({ url, contentType, bytes }: Fetched): Page {
+  const source = decodeBuffer(bytes, {
+    transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType)?.[1],
+    defaultEncoding: 'utf-8',
+    maxBytes: CHARSET_WITHIN_BYTES,
+  });
   const document = parseHtml(
-    decodeBuffer(bytes, {
-      transportLayerEncodingLabel: /charset="?([\w-]+)/i.exec(contentType)?.[1],
-      defaultEncoding: 'utf-8',
-    }),
+    contentType.startsWith('text/plain')
+      ? `<pre>${escapeText(source)}</pre>`
+      : source,
   );
   return {
     url,

@@ -1,0 +1,129 @@
+import {
+  expectTart,
+  items,
+  LINES,
+  linesOf,
+  read,
+  script,
+  sectionsOf,
+  STEPS,
+  TART,
+  tartWith,
+} from '../../../test/tart-page';
+
+describe('what the page shows completes its data', () => {
+  const card = (lines = LINES, steps = STEPS) =>
+    `<ul class="ingredients">${items(lines)}</ul><ol class="instructions">${items(steps)}</ol>`;
+
+  test.each([
+    '<h4>$</h4>',
+    '<p><strong>$</strong></p>',
+    '<p>$</p>',
+    '<div class="group-title">$:</div>',
+  ])(
+    'groups come from headings such as %s, and not from the story above them',
+    heading => {
+      const { ingredients } = expectTart(`${script(TART)}
+        <h2>Why butter</h2><p>100 g butter</p><p>Because my aunt said so.</p>
+        <h3>Ingredients</h3>
+        ${heading.replace('$', 'Pastry')}<ul>${items(LINES.slice(0, 2))}</ul>
+        ${heading.replace('$', 'Custard')}<ul>${items(LINES.slice(2))}</ul>`);
+      expect(sectionsOf(ingredients)).toEqual([
+        'Pastry',
+        'Pastry',
+        'Custard',
+        'Custard',
+      ]);
+    },
+  );
+
+  test('a plain list gets no group', () => {
+    const { ingredients } = expectTart(
+      `${script(TART)}<h1>Tart</h1><h3>Ingredients for 4</h3>${card()}`,
+    );
+    expect(sectionsOf(ingredients)).toEqual([null, null, null, null]);
+  });
+
+  test.each([
+    [
+      'has no amounts',
+      { recipeIngredient: ['flour', 'butter', 'eggs', 'cream'] },
+    ],
+    ['has no steps', { recipeInstructions: [] }],
+    ['stops after the first step', { recipeInstructions: STEPS[0] }],
+    ['runs its steps together', { recipeInstructions: STEPS.join('') }],
+  ])('where the data %s', (_fault, fields) => {
+    expectTart(tartWith(fields) + card());
+  });
+
+  test("another recipe's card changes nothing", () => {
+    const foods = [
+      'leeks',
+      'onions',
+      'carrots',
+      'beets',
+      'turnips',
+      'limes',
+      'figs',
+      'dates',
+    ];
+    expectTart(
+      script(TART) +
+        card(
+          foods.map(food => `2 ${food}`),
+          ['Simmer everything for an hour.'],
+        ),
+    );
+  });
+
+  test('a unit that only the page has is kept', () => {
+    expectTart(
+      tartWith({ recipeIngredient: LINES.with(0, '200 flour') }) + card(),
+    );
+  });
+
+  test('a remark that only the page has is kept', () => {
+    const draft = read(
+      script(TART) + card(LINES.with(2, '3 eggs <em>beaten</em>')),
+    );
+    expect(draft.ingredients[2]).toMatchObject({
+      name: 'eggs',
+      note: 'beaten',
+    });
+  });
+
+  test('a heading that the data lists as an ingredient names a group', () => {
+    const { ingredients } = expectTart(
+      tartWith({ recipeIngredient: ['Suroviny', 'Base', ...LINES] }) +
+        card(['<b>Base</b>', ...LINES]),
+    );
+    expect(sectionsOf(ingredients)).toEqual(Array(4).fill('Base'));
+  });
+
+  test('tools stay under their own heading', () => {
+    const { ingredients } =
+      read(`${tartWith({ recipeIngredient: [...LINES, 'Tart tin'] })}
+      <ul>${items(LINES)}</ul><h4 class="group-name">Equipment</h4><ul><li>Tart tin</li></ul>`);
+    expect(sectionsOf(ingredients)).toEqual([
+      null,
+      null,
+      null,
+      null,
+      'Equipment',
+    ]);
+  });
+
+  test("the story's longer method doesn't replace the card's", () => {
+    expectTart(`${script(TART)}<h2>How to make a tart</h2>
+      ${`<p>${STEPS.join(' ')} My aunt always sang while she did so, quite loudly, every single Sunday.</p>`.repeat(6)}
+      ${card()}`);
+  });
+
+  test.each(['0', '0.00', 'null'])(
+    'an empty amount printed as %s is none',
+    amount => {
+      const draft = read(tartWith({ recipeIngredient: [`${amount} salt`] }));
+      expect(linesOf(draft)).toEqual(['salt']);
+    },
+  );
+});
