@@ -291,7 +291,7 @@ describe('refusals', () => {
   });
 
   test('an archive that unpacks to too much', async () => {
-    const archive = await zipOf(soups(1));
+    const archive = await zipOf({ 'all.json': [] });
     archive.writeUInt32LE(2 ** 31, archive.lastIndexOf('PK\x01\x02') + 24);
     await expectRefusal(archive, 413, /unpacks to more/);
   });
