@@ -4,34 +4,29 @@ import {
   keepLocalCopy,
   pick,
 } from '@react-native-documents/picker';
-import type { Device, PickedDocument } from '../services/device/Device';
-import { move, pathOf, scratchPath, uriOf } from './fileSystem';
+import type { Device } from '../services/device/Device';
+import { pathOf, removeIfPresent } from './fileSystem';
+import { uploadForm } from './uploadForm';
 
-async function pickAndCopy(): Promise<PickedDocument> {
-  // No filter: the phone knows no type for most recipe apps' exports.
-  const [{ uri, name: pickedName, size }] = await pick();
-  const name = pickedName ?? 'export';
-
-  // A cloud drive hands over a stream of unknown length, which can't be uploaded.
+async function prepare(uri: string, name: string) {
+  // A cloud drive hands over a stream, not a file.
   const [copy] = await keepLocalCopy({
     files: [{ uri, fileName: 'import' }],
     destination: 'cachesDirectory',
   });
   if (copy.status === 'error') throw new Error(copy.copyError);
-  const path = await scratchPath('import');
-  await move(pathOf(copy.localUri), path);
 
-  return {
-    name,
-    size,
-    part: { uri: uriOf(path), name, type: 'application/octet-stream' },
-  };
+  const path = pathOf(copy.localUri);
+  return uploadForm(path, name).finally(() => removeIfPresent(path));
 }
 
 export const documents: Device['documents'] = {
   async pick() {
     try {
-      return await pickAndCopy();
+      // No filter: the phone knows no type for most recipe apps' exports.
+      const [{ uri, name: pickedName, size }] = await pick();
+      const name = pickedName ?? 'export';
+      return { name, size, prepare: () => prepare(uri, name) };
     } catch (error) {
       if (
         isErrorWithCode(error) &&

@@ -1,42 +1,19 @@
-import BlobUtil from 'react-native-blob-util';
 import type { Files } from '../services/device/Device';
 import { newId } from '../services/newId';
+import { fetchToFile } from './fetchToFile';
 import { inDocuments, move, removeIfPresent, scratchPath } from './fileSystem';
-
-const LOOK_EVERY_MS = 2000;
-
-/** The library reports no progress for a reply of unknown length, such as an export. */
-function watchGrowth(path: string, onGrowth: () => void) {
-  let lastSize = 0;
-  async function look() {
-    const { size } = await BlobUtil.fs.stat(path).catch(() => ({ size: 0 }));
-    if (size > lastSize) onGrowth();
-    lastSize = size;
-  }
-  const interval = setInterval(() => void look(), LOOK_EVERY_MS);
-  return () => clearInterval(interval);
-}
 
 export const download: Files['download'] = async (
   url,
   path,
-  { headers, signal, onProgress },
+  { onProgress: onGrowth, ...options },
 ) => {
-  // The library also writes error replies and half files, so it writes elsewhere first.
-  const partial = await scratchPath(newId());
-  const request = BlobUtil.config({ path: partial }).fetch('GET', url, headers);
-  const cancel = () => void request.cancel();
-  const stopWatching = watchGrowth(partial, onProgress);
-  signal.addEventListener('abort', cancel);
-  if (signal.aborted) cancel();
-
+  const reply = await scratchPath(newId());
   try {
-    const { status } = (await request).info();
-    if (status === 200) await move(partial, inDocuments(path));
+    const status = await fetchToFile(reply, { ...options, url, onGrowth });
+    if (status === 200) await move(reply, inDocuments(path));
     return status;
   } finally {
-    stopWatching();
-    signal.removeEventListener('abort', cancel);
-    await removeIfPresent(partial);
+    await removeIfPresent(reply);
   }
 };

@@ -27,18 +27,14 @@ export function useImport() {
   const advance = (change: Partial<ImportStatus>) =>
     setStatus(before => before && { ...before, ...change });
 
-  async function send(
-    { name, size, part }: PickedDocument,
-    signal: AbortSignal,
-  ) {
+  async function send(file: PickedDocument, signal: AbortSignal) {
+    const { name, size } = file;
     if (size && size > MAX_IMPORT_BYTES)
       throw new AppError('import_too_large', IMPORT_TOO_LARGE);
     setStatus({ fileName: name, stage: 'sending', fraction: 0, read: 0 });
-    const form = new FormData();
-    form.append('file', part);
-    const report = await api.stream<ImportReport, ImportProgress>(
+    const report = await api.streamDocument<ImportReport, ImportProgress>(
       paths.imports,
-      form,
+      file,
       {
         signal,
         onUpload: fraction => advance({ fraction }),

@@ -1,5 +1,5 @@
 import { hasStatus, offlineError } from '../AppError';
-import type { Device, UploadPart } from '../device/Device';
+import type { Device, PickedDocument, UploadPart } from '../device/Device';
 import { eventReader } from './eventReader';
 import { errorOfReply, send, type ApiRequest } from './send';
 import type { Tokens } from './Tokens';
@@ -11,7 +11,20 @@ interface StreamOptions<Progress> {
   method?: 'POST' | 'DELETE';
   signal?: AbortSignal;
   onProgress?: (progress: Progress) => void;
-  onUpload?: (fraction: number) => void;
+}
+
+interface DocumentOptions<Progress> {
+  signal: AbortSignal;
+  onUpload: (fraction: number) => void;
+  onProgress: (progress: Progress) => void;
+}
+
+function jsonIn(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
 }
 
 // Without it axios labels a form as URL-encoded, which Android refuses to send.
@@ -67,12 +80,7 @@ export class ApiClient {
   async stream<Result, Progress = unknown>(
     url: string,
     data: unknown,
-    {
-      method = 'POST',
-      signal,
-      onProgress,
-      onUpload,
-    }: StreamOptions<Progress> = {},
+    { method = 'POST', signal, onProgress }: StreamOptions<Progress> = {},
   ): Promise<Result> {
     const reader = eventReader<Result, Progress>(onProgress);
     const text = await this.request<string>({
@@ -81,10 +89,38 @@ export class ApiClient {
       data,
       signal,
       headers: { Accept: 'text/event-stream' },
-      onUploadProgress: ({ progress }) => onUpload?.(progress ?? 0),
       onDownloadProgress: reader.onDownloadProgress,
     });
     return reader.finish(text);
+  }
+
+  /** A long call whose body is a file of any size. */
+  async streamDocument<Result, Progress>(
+    url: string,
+    file: PickedDocument,
+    options: DocumentOptions<Progress>,
+  ): Promise<Result> {
+    const post = await file.prepare();
+    return this.authorized(bearer =>
+      untilSilent([options.signal, this.closed], async (signal, heard) => {
+        const progress = eventReader(options.onProgress);
+        const { status, text } = await post(this.device.apiUrl + url, {
+          signal,
+          headers: { ...bearer, Accept: 'text/event-stream' },
+          onSent(fraction) {
+            heard();
+            options.onUpload(fraction);
+          },
+          onReply(textSoFar) {
+            heard();
+            progress.readTo(textSoFar);
+          },
+        }).catch(() => Promise.reject(offlineError()));
+        if (status >= 300) throw errorOfReply(status, jsonIn(text));
+        // Read afresh, since only the whole text is sure not to be garbled.
+        return eventReader<Result, Progress>().finish(text);
+      }),
+    );
   }
 
   download(url: string, path: string, options?: Pick<Options, 'signal'>) {

@@ -27,6 +27,8 @@ export function eventReader<Result, Progress>(
   }
 
   return {
+    readTo,
+
     onDownloadProgress: ({ event }: AxiosProgressEvent) => {
       // axios delays all events but the first, and by then they may have lost their target.
       request ??= (event as { target?: XMLHttpRequest }).target;

@@ -77,10 +77,25 @@ export interface Files {
   remove(path: string): Promise<void>;
 }
 
+interface PostOptions {
+  headers: Record<string, string>;
+  signal: AbortSignal;
+  onSent: (fraction: number) => void;
+  /** Called as the reply grows. Text that was cut within a character may be garbled. */
+  onReply: (textSoFar: string) => void;
+}
+
+/** Sends a document as a form's `file`, without holding it in memory. Resolves to the reply, whatever its status. */
+export type PostDocument = (
+  url: string,
+  options: PostOptions,
+) => Promise<{ status: number; text: string }>;
+
 export interface PickedDocument {
   name: string;
   size: number | null;
-  part: UploadPart;
+  /** May take minutes for a file on a cloud drive. */
+  prepare(): Promise<PostDocument>;
 }
 
 export interface Shutter {

@@ -1,4 +1,5 @@
 import type { Device } from '../../../services/device/Device';
+import { postFile } from './postFile';
 import { toJpegUri } from './toJpegUri';
 
 function chooseFile(accept = '') {
@@ -23,6 +24,12 @@ export const gallery: Device['gallery'] = {
 export const documents: Device['documents'] = {
   async pick() {
     const file = await chooseFile();
-    return file && { name: file.name, size: file.size, part: file };
+    return (
+      file && {
+        name: file.name,
+        size: file.size,
+        prepare: async () => postFile(file),
+      }
+    );
   },
 };
