@@ -37,7 +37,8 @@ function underHeadings<Row extends { text?: string; section?: string | null }>(
 ) {
   const headings = fewEnoughLines(rows).map(({ text = '' }) => {
     const line = cleanLine(text);
-    return partOpenedBy(line) === part ? line : sectionOpenedBy(line);
+    const words = part === 'steps' ? withoutStepMark(line) : line;
+    return partOpenedBy(words) === part ? words : sectionOpenedBy(line);
   });
   // "# Preparation" is one stage of the work if "# Cooking" follows.
   const isStage = (heading: string, at: number) =>

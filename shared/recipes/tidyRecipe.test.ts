@@ -196,7 +196,7 @@ describe('headings among the steps', () => {
   const stepsOf = (...steps) =>
     tidyRecipe({ steps }).steps.map(({ section, text }) => [section, text]);
 
-  test.each(['Directions:', 'Directions —', '# Preparation'])(
+  test.each(['Directions:', '1. Directions —', '# Preparation'])(
     '%s is no step and no section',
     heading => {
       expect(stepsOf(heading, 'Stir.')).toEqual([[null, 'Stir.']]);

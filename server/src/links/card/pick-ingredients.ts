@@ -14,7 +14,7 @@ const INGREDIENTS: ListKind = {
 /** Of the runs that may be the recipe's ingredients, the lines that read most like them. */
 export function pickIngredients(runs: Line[][]): Line[] | undefined {
   const rows = bestLists(
-    contentOf(runs.map(beforeOtherTopics)).map(joinLoneAmounts),
+    contentOf(runs.map(withoutOtherTopics)).map(joinLoneAmounts),
     INGREDIENTS,
   )
     .flatMap(list => untilTheListEnds(list.rows, list.below))
@@ -31,14 +31,15 @@ export function pickIngredients(runs: Line[][]): Line[] | undefined {
 }
 
 /** Tools, allergens and nutrients are often listed in the ingredients' box. */
-function beforeOtherTopics(run: Line[]): Line[] {
-  const end = run.findIndex(
-    ({ text, isListItem }, at) =>
-      !isListItem &&
-      run[at - 2]?.block?.name === 'li' &&
-      partHeadedBy(text) === 'other',
-  );
-  return end < 0 ? run : run.slice(0, end);
+function withoutOtherTopics(run: Line[]): Line[] {
+  let isOther = false;
+  return run.filter(({ text, isListItem }, at) => {
+    const isRow = (offset: number) => run[at + offset]?.block?.name === 'li';
+    if (!isListItem && isRow(-2) && partHeadedBy(text) === 'other')
+      isOther = true;
+    else if (!isListItem && isRow(-1) && isRow(1)) isOther = false;
+    return !isOther;
+  });
 }
 
 /** In a grid, "40 g" and "bacon" are neighbours with no row around them. */
@@ -50,7 +51,7 @@ function joinLoneAmounts(run: Line[]): Line[] {
       block?.name !== 'li' &&
       /^\p{N}.{0,20}$/u.test(text) &&
       readAmount(`${text} food`)?.rest === 'food' &&
-      !beginsWithAmount(next.text)
+      !/^\p{N}/u.test(next.text)
     );
   });
   return run.flatMap((line, at) => {

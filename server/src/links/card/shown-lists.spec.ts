@@ -102,6 +102,11 @@ const card = (ingredients, steps = `<ol>${items(STEPS)}</ol>`) =>
 describe('no ingredient is lost', () => {
   test.each([
     ['one that is also a unit', ul([...LINES, '1 clove']), ['1 clove']],
+    [
+      'a group below the tools',
+      `${ul(LINES)}<h4>Equipment</h4>${ul(['1 tart tin'])}<h4>Top</h4>${ul(['2 figs'])}`,
+      ['2 figs'],
+    ],
     ['a second column', ul(LINES) + ul(['salt', 'mace']), ['salt', 'mace']],
     [
       'a group without amounts',

@@ -49,6 +49,7 @@ describe('what the page shows completes its data', () => {
       'has no amounts',
       { recipeIngredient: ['flour', 'butter', 'eggs', 'cream'] },
     ],
+    ['is in another order', { recipeIngredient: LINES.toReversed() }],
     ['has no steps', { recipeInstructions: [] }],
     ['stops after the first step', { recipeInstructions: STEPS[0] }],
     ['runs its steps together', { recipeInstructions: STEPS.join('') }],

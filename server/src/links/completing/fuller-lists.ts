@@ -2,7 +2,7 @@ import type { Runs } from '../card/named-runs';
 import { shownIngredients, shownSteps } from '../card/shown-lists';
 import type { Line } from '../html/text-lines';
 import type { Entry, PageRecipe } from '../page/page-recipe';
-import { shareAmong, wordsIn } from '../page/words';
+import { shareAmong, wordsIn, wordsOf } from '../page/words';
 
 /**
  * A page's data is written for search engines, and may be cut short or lack
@@ -29,10 +29,22 @@ const countAmounts = (entries: Entry[]) =>
   entries.filter(({ text }) => /\p{N}/u.test(text)).length;
 
 function fullerIngredients(data: Entry[], shown: Entry[]) {
-  const isFuller =
-    countAmounts(shown) > 1.5 * countAmounts(data) + 1 &&
-    shareAmong(wordsIn(data), wordsIn(shown)) >= 0.75;
-  return data.length === 0 || isFuller ? shown : data;
+  if (data.length === 0) return shown;
+  const isSameRecipe = shareAmong(wordsIn(data), wordsIn(shown)) >= 0.75;
+  const isFuller = countAmounts(shown) > 1.5 * countAmounts(data) + 1;
+  return isSameRecipe && (isFuller || isShuffled(data, shown)) ? shown : data;
+}
+
+/** Data in another order than the page would put foods under the wrong headings. */
+function isShuffled(data: Entry[], shown: Entry[]) {
+  if (data.length !== shown.length) return false;
+  const rows = shown.map(({ text }) => wordsOf(text));
+  const moved = data.filter(({ text }, at) => {
+    const words = wordsOf(text);
+    const isRow = rows.map(row => shareAmong(words, row) > 0.5);
+    return !isRow[at] && isRow.includes(true);
+  });
+  return moved.length > data.length / 3;
 }
 
 function fullerSteps(data: Entry[], shown: Entry[]) {
