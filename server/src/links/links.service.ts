@@ -43,7 +43,7 @@ export class LinksService {
         sourceUrl: withoutPassword(
           fetched.url.length <= RECIPE_LIMITS.sourceUrl ? fetched.url : url,
         ),
-        imageUrl: reading.recipe.imageUrl ?? null,
+        imageUrl: reading.imageUrl,
       }
     );
   }
