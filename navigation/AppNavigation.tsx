@@ -7,18 +7,7 @@ import { CrashState } from '../components/states/CrashState';
 import { useDevice } from '../contexts/DeviceContext';
 import { useSessionState } from '../hooks/auth/useSessionState';
 import { usePalette } from '../theme/usePalette';
-import { authScreens } from './groups/auth';
-import { captureScreens } from './groups/capture';
-import { cookScreens } from './groups/cook';
-import { editorScreens } from './groups/editor';
-import { friendsScreens } from './groups/friends';
-import { menusScreens } from './groups/menus';
-import { profileScreens } from './groups/profile';
-import { recipesScreens } from './groups/recipes';
-import { syncScreens } from './groups/sync';
-import { transferScreens } from './groups/transfer';
-import { Stack } from './stack';
-import { Tabs } from './Tabs';
+import { signedInScreens, signedOutScreens, Stack } from './stack';
 
 function CrashedScreen(props: FallbackProps) {
   return (
@@ -48,22 +37,7 @@ export function AppNavigation() {
         screenOptions={{ headerShown: false }}
         screenLayout={guarded}
       >
-        {account ? (
-          <>
-            <Stack.Screen name="Tabs" component={Tabs} />
-            {recipesScreens}
-            {editorScreens}
-            {captureScreens}
-            {cookScreens}
-            {menusScreens}
-            {friendsScreens}
-            {profileScreens}
-            {transferScreens}
-            {syncScreens}
-          </>
-        ) : (
-          authScreens
-        )}
+        {account ? signedInScreens : signedOutScreens}
       </Stack.Navigator>
     </NavigationContainer>
   );

@@ -1,3 +1,0 @@
-export type CookParams = {
-  CookMode: { recipeId: string; servings: number };
-};

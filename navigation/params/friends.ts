@@ -1,4 +1,0 @@
-export type FriendsParams = {
-  FriendCollection: { username: string };
-  FriendList: undefined;
-};

@@ -1,4 +1,0 @@
-export type SyncParams = {
-  SyncStatus: undefined;
-  LostVersion: { recipeId: string; versionId: string };
-};

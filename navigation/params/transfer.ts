@@ -1,4 +1,0 @@
-export type TransferParams = {
-  Import: undefined;
-  Export: undefined;
-};
