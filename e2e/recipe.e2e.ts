@@ -87,3 +87,16 @@ test('deleting a recipe asks first', async ({ app, cook }) => {
   await expect(app.heading('No recipes yet')).toBeVisible();
   await expect.poll(async () => (await cook.get(path)).status).toBe(404);
 });
+
+test('the comment field stays in view when a keyboard shortens the page', async ({
+  app,
+  cook,
+}) => {
+  await cook.saveRecipe({ visibility: 'public' });
+  await app.signIn(cook);
+  await app.openRecipe('Leek soup');
+  await app.field('Comment').fill('Needs more salt');
+
+  await app.page.setViewportSize({ width: 390, height: 420 });
+  await expect(app.button('Post comment')).toBeInViewport({ ratio: 1 });
+});

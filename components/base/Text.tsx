@@ -11,6 +11,8 @@ const VARIANTS = {
   cardTitle: ['font-serif text-md', 'strong'],
   reading: ['font-sans text-2xl', 'strong'],
   action: ['font-action text-base', 'strong'],
+  // The face's own space is so narrow that "1 l" would read as "11".
+  amount: ['font-action text-base tracking-[0.8px]', 'accent'],
   label: ['font-label text-base', 'strong'],
   body: ['font-sans text-base', 'body'],
   smallLabel: ['font-label text-sm', 'body'],

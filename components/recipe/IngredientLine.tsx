@@ -10,10 +10,7 @@ export function IngredientLine({ ingredient: { amount, name, text } }: Props) {
   const nameEnd = nameStart + name.length;
   return (
     <Text>
-      {/* The face's own space is so narrow that "1 l" would read as "11". */}
-      <Text variant="action" tone="accent" className="tracking-[0.8px]">
-        {text.slice(0, nameStart)}
-      </Text>
+      <Text variant="amount">{text.slice(0, nameStart)}</Text>
       {name}
       <Text tone="muted">{text.slice(nameEnd)}</Text>
     </Text>

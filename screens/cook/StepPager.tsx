@@ -1,5 +1,5 @@
 import { useLayoutEffect, useRef, type ReactNode } from 'react';
-import { View, type ScrollView } from 'react-native';
+import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
@@ -8,6 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { PageScroller } from '../../components/layout/PageScroller';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 
 const TURNING_DRAG = 64;
@@ -28,7 +29,7 @@ interface Props extends PagingProps {
 
 /** A page that scrolls down, and turns when it is swiped sideways. */
 export function StepPager({ at, count, onGoTo, header, children }: Props) {
-  const scroller = useRef<ScrollView>(null);
+  const scroller = useRef<PageScroller>(null);
   const shown = useRef(at);
   const shift = useSharedValue(0);
   const slide = useAnimatedStyle(() => ({
@@ -39,7 +40,7 @@ export function StepPager({ at, count, onGoTo, header, children }: Props) {
   useLayoutEffect(() => {
     const entry = Math.sign(at - shown.current) * TURNING_DRAG;
     shown.current = at;
-    scroller.current?.scrollTo({ y: 0, animated: false });
+    scroller.current?.scrollTo(0);
     shift.set(
       withSequence(withTiming(entry, { duration: 0 }), withTiming(0, SETTLE)),
     );

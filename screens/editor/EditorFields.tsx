@@ -3,6 +3,7 @@ import { Controller } from 'react-hook-form';
 import { FormField } from '../../components/fields/FormField';
 import { Card } from '../../components/layout/Card';
 import { Section } from '../../components/layout/Section';
+import { ScrollBody } from '../../components/layout/ScrollBody';
 import { VisibilitySwitch } from '../../components/recipe/VisibilitySwitch';
 import type { EditorStart } from '../../hooks/editor/useEditorStart';
 import type { RecipeForm } from '../../hooks/editor/useRecipeForm';
@@ -12,7 +13,6 @@ import { CategoriesField } from './fields/CategoriesField';
 import { PhotoField } from './fields/PhotoField';
 import { ServingsAndTimes } from './fields/ServingsAndTimes';
 import { TitleField } from './fields/TitleField';
-import { Page } from './page/Page';
 import { PasteRecipe } from './PasteRecipe';
 import { RowList } from './rows/RowList';
 
@@ -33,7 +33,7 @@ export const EditorFields = memo(function EditorFields({
   paste,
 }: Props) {
   return (
-    <Page>
+    <ScrollBody>
       <EditorNotices
         form={form}
         notice={notice}
@@ -76,6 +76,6 @@ export const EditorFields = memo(function EditorFields({
           )}
         />
       </Card>
-    </Page>
+    </ScrollBody>
   );
 });

@@ -1,10 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Avatar } from '../../components/pictures/Avatar';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
-import { useAccount } from '../../contexts/AccountContext';
-import { useDevice } from '../../contexts/DeviceContext';
+import { useGalleryPhoto } from '../../hooks/photos/useGalleryPhoto';
 import type { PublicProfile } from '../../shared/schemas/profile';
 
 interface Props {
@@ -13,14 +11,7 @@ interface Props {
 }
 
 export function AvatarField({ profile, onChange }: Props) {
-  const { gallery } = useDevice();
-  const { photos } = useAccount();
-  const pick = useMutation({
-    async mutationFn() {
-      const uri = await gallery.pickPhoto();
-      if (uri) onChange(await photos.keep(uri));
-    },
-  });
+  const pick = useGalleryPhoto(onChange);
 
   return (
     <View className="gap-1">

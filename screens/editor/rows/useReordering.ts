@@ -9,7 +9,7 @@ import {
 import { useDevice } from '../../../contexts/DeviceContext';
 import type { RowActions } from '../../../hooks/editor/useRows';
 import { edgeSpeed, passing } from '../../../services/editor/dragging';
-import { usePageScroller } from '../page/Page';
+import { usePageScroller } from '../../../components/layout/ScrollBody';
 
 const MAKE_ROOM = { duration: 150 };
 

@@ -72,7 +72,7 @@ function LineText({ line }: { line: ShoppingLine }) {
     <>
       <Text tone={tone} className={checked ? 'line-through' : 'no-underline'}>
         {amount ? (
-          <Text variant="action" tone={tone}>
+          <Text variant="amount" tone={tone}>
             {amount}{' '}
           </Text>
         ) : null}

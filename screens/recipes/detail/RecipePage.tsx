@@ -15,7 +15,7 @@ import { Comments } from '../../friends/comments/Comments';
 import { CopyOrigin } from './CopyOrigin';
 import { RatingCard } from './RatingCard';
 import { Sources } from './Sources';
-import { useEndAboveKeyboard } from './useEndAboveKeyboard';
+import { useTyping } from './useTyping';
 
 interface Props {
   recipe: Recipe;
@@ -39,7 +39,7 @@ const isLong = (title: string) => title.length > 45 || /\S{16}/.test(title);
 /** What the owner and a friend both see of a recipe. */
 export function RecipePage({ recipe, servings, overline, ...props }: Props) {
   const { favorite, copiedFromId } = recipe;
-  const { typing, scrollProps } = useEndAboveKeyboard();
+  const typing = useTyping();
   const refresh = usePullToRefresh();
   // What lies below the fold needn't hold up the first frame.
   const opened = useDeferredValue(true, false);
@@ -62,7 +62,7 @@ export function RecipePage({ recipe, servings, overline, ...props }: Props) {
         </BackHeader>
       }
     >
-      <ScrollBody {...scrollProps} onRefresh={refresh}>
+      <ScrollBody onRefresh={refresh}>
         {props.notices}
         <RecipeCover recipe={recipe} />
         <View className="gap-1">

@@ -11,14 +11,14 @@ import type {
 const ROOM_BELOW = 48;
 
 /**
- * Scrolls the Editor's page for the cursor and for a dragged row. The keyboard
+ * Scrolls a page for the cursor and for a dragged row. The keyboard
  * only makes the page shorter, and on iOS nothing then follows a multiline input.
  */
 export class PageScroller {
   offset = 0;
   height = 0;
-  private contentHeight = 0;
   private view: ScrollView | null = null;
+  private contentHeight = 0;
   private content: HostInstance | null = null;
   private input: HostInstance | null = null;
 
@@ -68,7 +68,7 @@ export class PageScroller {
     this.scrollTo(Math.max(0, Math.min(this.offset + distance, end)));
   }
 
-  private scrollTo(y: number) {
+  scrollTo(y: number) {
     this.offset = y;
     this.view?.scrollTo({ y, animated: false });
   }
