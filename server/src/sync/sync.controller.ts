@@ -1,5 +1,5 @@
-import { Controller, Get, Header, Query } from '@nestjs/common';
-import { ApiOkResponse } from '@nestjs/swagger';
+import { Controller, Get, Query } from '@nestjs/common';
+import { ZodResponse } from 'nestjs-zod';
 import { CurrentUserId } from '../common/caller.decorator';
 import { SyncPageDto, SyncQueryDto } from './dto/sync.dto';
 import { SyncService } from './sync.service';
@@ -9,8 +9,7 @@ export class SyncController {
   constructor(private readonly sync: SyncService) {}
 
   @Get()
-  @Header('Content-Type', 'application/json')
-  @ApiOkResponse({ type: SyncPageDto.Output })
+  @ZodResponse({ status: 200, type: SyncPageDto })
   pull(@CurrentUserId() userId: string, @Query() query: SyncQueryDto) {
     return this.sync.page(userId, query);
   }

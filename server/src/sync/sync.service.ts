@@ -40,11 +40,10 @@ export class SyncService {
     private readonly menus: MenusService,
   ) {}
 
-  /** Resolves to a SyncPage as JSON text. */
   async page(
     ownerId: string,
     { cursor, limit }: SyncQueryDto,
-  ): Promise<string> {
+  ): Promise<SyncPage> {
     const [seenVersion = 0, seenCheckpointId] =
       decodeCursor(cursor, cursorSchema) ?? [];
     const head = await this.head(ownerId, seenCheckpointId);
@@ -59,18 +58,19 @@ export class SyncService {
     const checkpointId =
       head.checkpointId ?? (await this.addCheckpoint(ownerId, head.version));
 
-    const changed = (kind: SyncKind) =>
-      changes
+    const load = <Row>(
+      kind: SyncKind,
+      source: { own(ownerId: string, ids: string[]): Promise<Row[]> },
+    ) => {
+      const ids = changes
         .filter(change => change.kind === kind && !change.deleted)
         .map(({ id }) => id);
-    const [categoryIds, menuIds] = [changed('category'), changed('menu')];
-    const recipes = await this.recipes.ownAsJson(ownerId, changed('recipe'));
-    const rest: Omit<SyncPage, 'recipes'> = {
-      categories:
-        categoryIds.length > 0
-          ? await this.categories.own(ownerId, categoryIds)
-          : [],
-      menus: menuIds.length > 0 ? await this.menus.own(ownerId, menuIds) : [],
+      return ids.length > 0 ? source.own(ownerId, ids) : [];
+    };
+    return {
+      recipes: await load('recipe', this.recipes),
+      categories: await load('category', this.categories),
+      menus: await load('menu', this.menus),
       deleted: changes
         .filter(({ deleted }) => deleted)
         .map(({ kind, id }) => ({ kind, id })),
@@ -80,8 +80,6 @@ export class SyncService {
       restarted: seenCheckpointId !== undefined && !head.knowsCursor,
       now: new Date().toISOString(),
     };
-    // Parsing the recipes only to write them out again would double the cost of a first sync.
-    return `{"recipes":${recipes},${JSON.stringify(rest).slice(1)}`;
   }
 
   private async head(

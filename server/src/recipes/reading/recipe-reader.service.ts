@@ -32,20 +32,14 @@ export class RecipeReader {
   }
 
   /** The owner's recipes of these ids, in the same order. */
-  async own(ownerId: string, ids: string[]) {
-    return JSON.parse(await this.ownAsJson(ownerId, ids)) as Recipe[];
-  }
-
-  async ownAsJson(ownerId: string, ids: string[]): Promise<string> {
-    if (ids.length === 0) return '[]';
+  own(ownerId: string, ids: string[]): Promise<Recipe[]> {
     // LIMIT keeps this a look-up for each id: a join would read the whole collection.
-    const rows = await this.db.prepared<{ json: string }>(
-      `SELECT to_json(recipe)::text AS json FROM unnest($2::uuid[]) wanted, LATERAL (
+    return this.db.prepared<Recipe>(
+      `SELECT recipe.* FROM unnest($2::uuid[]) wanted, LATERAL (
          SELECT ${RECIPE_COLUMNS} FROM recipes r
          WHERE r.id = wanted AND r.owner_id = $1 LIMIT 1) recipe`,
       [ownerId, ids],
     );
-    return `[${rows.map(({ json }) => json).join()}]`;
   }
 
   /** A whole collection, oldest first. Outside a transaction, each batch opens a short one. */
