@@ -127,6 +127,35 @@ test('a replayed write changes nothing', async () => {
   expect(await edit('First', 11, inFuture)).toEqual(second);
 });
 
+describe('a replay without a writeId', () => {
+  test.each([at(11), '2999-01-01T00:00:00Z'])(
+    'of an edit dated %s changes nothing',
+    async updatedAt => {
+      await edit('First', 11, { updatedAt });
+      const second = await edit('Second', 12, { baseRevision: 2 });
+
+      expect(await edit('First', 11, { updatedAt })).toEqual(second);
+    },
+  );
+
+  test("of the first save doesn't undo a slow clock's edit", async () => {
+    await edit('Slow', 1);
+    await edit('Original', 10, { baseRevision: undefined });
+    expect((await stored()).title).toBe('Slow');
+  });
+
+  test("doesn't publish a recipe that came back from deletion", async () => {
+    await cook
+      .delete(path)
+      .query({ deletedAt: at(11) })
+      .expect(204);
+    const fields = { visibility: 'public', baseRevision: undefined };
+    const back = await edit('Back', 12, fields);
+
+    expect(await edit('Back', 12, fields)).toEqual(back);
+  });
+});
+
 test('one write sent many times at once is applied once', async () => {
   const writeId = randomUUID();
   await Promise.all([1, 2, 3, 4].map(() => edit('Once', 11, { writeId })));

@@ -1,3 +1,4 @@
+import { v5 as uuidFromText } from 'uuid';
 import type {
   RecipeWrite,
   Visibility,
@@ -21,6 +22,15 @@ export const clampToNow = (time?: string) =>
   new Date(Math.min(time ? Date.parse(time) : Infinity, Date.now()));
 
 export const latest = (a: Date, b: Date) => (a > b ? a : b);
+
+export const justAfter = (time: Date) => new Date(time.getTime() + 1);
+
+/** Without an id of its own, the same save of the same revision is the same write. */
+export const writeIdOf = (recipeId: string, write: RecipeWrite) =>
+  write.writeId ??
+  (write.baseRevision == null
+    ? undefined
+    : uuidFromText(JSON.stringify([recipeId, write]), uuidFromText.URL));
 
 /** A write on the current version always wins. Otherwise the later one does. */
 export function judge(stored: RecipeEntity, write: Base, time: Date): Verdict {

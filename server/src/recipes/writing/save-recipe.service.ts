@@ -9,7 +9,14 @@ import { photoMissing } from '../../media/media-url';
 import { SyncLog } from '../../sync/sync-log.service';
 import { RecipeEntity } from '../entities/recipe.entity';
 import { RecipeReader } from '../reading/recipe-reader.service';
-import { clampToNow, judge, latest, switchBySave } from './conflicts';
+import {
+  clampToNow,
+  judge,
+  justAfter,
+  latest,
+  switchBySave,
+  writeIdOf,
+} from './conflicts';
 import { isSameDraft, LostVersionsService } from './lost-versions.service';
 import { RecipeStore } from './recipe-store.service';
 
@@ -26,7 +33,7 @@ export class SaveRecipeService {
 
   /** Resolves to the stored recipe, which is another version if this write lost. */
   async save(ownerId: string, id: string, write: RecipeWrite): Promise<Recipe> {
-    const isReplay = await this.log.isReplay(ownerId, write.writeId);
+    const isReplay = await this.log.isReplay(ownerId, writeIdOf(id, write));
     const stored = await this.db
       .repository(RecipeEntity)
       .findOneBy({ id, ownerId });
@@ -56,7 +63,8 @@ export class SaveRecipeService {
         draft: write,
         categoryIds: write.categoryIds,
         visibility: tombstone ? 'private' : write.visibility,
-        hiddenAt: tombstone?.deletedAt,
+        // So that this very save, sent again, can't publish it.
+        hiddenAt: tombstone && justAfter(updatedAt),
         revision: (tombstone?.lastRevision ?? 0) + 1,
         lastWriteId: write.writeId,
         createdAt: clampToNow(write.createdAt),
@@ -68,8 +76,11 @@ export class SaveRecipeService {
   private async update(stored: RecipeEntity, write: RecipeWrite) {
     const time = clampToNow(write.updatedAt);
     const { wins, base } = judge(stored, write, time);
-    if (base === 'current')
-      return this.apply(stored, write, time, { withContent: true });
+    if (base === 'current') {
+      // With the old version's time, a late copy of that version's save would win.
+      const later = { ...stored, updatedAt: justAfter(stored.updatedAt) };
+      return this.apply(later, write, time, { withContent: true });
+    }
 
     const rival = await this.reader.get(stored.ownerId, stored.id);
     const differs = !isSameDraft(rival, write);
