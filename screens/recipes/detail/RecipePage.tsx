@@ -36,13 +36,16 @@ interface Props {
 /** In the largest type, such a title would fill a small phone or break inside a word. */
 const isLong = (title: string) => title.length > 45 || /\S{16}/.test(title);
 
+/** Follows the first frame, which then comes sooner. */
+function BelowTheFold({ children }: { children: ReactNode }) {
+  return useDeferredValue(true, false) && children;
+}
+
 /** What the owner and a friend both see of a recipe. */
 export function RecipePage({ recipe, servings, overline, ...props }: Props) {
   const { favorite, copiedFromId } = recipe;
   const typing = useTyping();
   const refresh = usePullToRefresh();
-  // What lies below the fold needn't hold up the first frame.
-  const opened = useDeferredValue(true, false);
   return (
     <Screen
       // Above the keyboard it would crowd the comment, and pass for its button.
@@ -87,15 +90,13 @@ export function RecipePage({ recipe, servings, overline, ...props }: Props) {
           servings={servings}
           onScale={props.onScale}
         />
-        {opened && (
-          <>
-            <Sources recipe={recipe} />
-            {copiedFromId && <CopyOrigin originId={copiedFromId} />}
-            <RatingCard rating={recipe.rating} onRate={props.onRate} />
-            {props.children}
-            <Comments recipe={recipe} />
-          </>
-        )}
+        <BelowTheFold>
+          <Sources recipe={recipe} />
+          {copiedFromId && <CopyOrigin originId={copiedFromId} />}
+          <RatingCard rating={recipe.rating} onRate={props.onRate} />
+          {props.children}
+          <Comments recipe={recipe} />
+        </BelowTheFold>
       </ScrollBody>
     </Screen>
   );
