@@ -118,6 +118,13 @@ describe('a chosen sign-out', () => {
     expect(a.device.contents()).toBe('');
   });
 
+  test('wipes a phone whose keychain takes no more', async () => {
+    const { a } = await phoneFullOfData();
+    a.device.keychain.write = () => Promise.reject(new Error('Full'));
+    await a.session.signOut();
+    expect(a.device.contents()).toBe('');
+  });
+
   test('is finished at the next start if the app dies during it', async () => {
     const { a } = await phoneFullOfData();
     a.device.writesLeft = 1;

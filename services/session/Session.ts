@@ -161,7 +161,10 @@ export class Session {
   }
 
   private async wipe(accountId: string) {
-    await this.remember({ wiping: accountId });
+    // A full phone may refuse the note, and the tokens must go all the same.
+    await this.remember({ wiping: accountId }).catch(() =>
+      this.device.keychain.clear(),
+    );
     await wipeAccount(this.device, accountId);
     await this.device.keychain.clear();
   }

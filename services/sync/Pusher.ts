@@ -8,10 +8,12 @@ import { isSave, subjectOf, type Write } from '../queue/writes';
 /** These say nothing against the write itself. */
 const TRY_LATER = [401, 408, 429, 502, 503, 504];
 const SERVER_FAULTS_TO_GIVE_UP = 3;
+const FAILURES_TO_BE_STUCK = 3;
 
 /** Sends queued writes, and sorts out the server's answers. */
 export class Pusher {
   private readonly serverFaults = new WeakMap<QueuedWrite, number>();
+  private readonly failures = new WeakMap<QueuedWrite, number>();
 
   constructor(
     private readonly queue: WriteQueue,
@@ -19,14 +21,16 @@ export class Pusher {
     private readonly photos: Photos,
   ) {}
 
-  /** Sends the oldest waiting writes in order, and returns those that the server has dealt with. */
-  async push(count: number, signal: AbortSignal) {
+  /** Sends writes in order, and returns those that the server has dealt with. */
+  async push(entries: QueuedWrite[], signal: AbortSignal) {
     const dealtWith: QueuedWrite[] = [];
-    for (const entry of this.queue.waiting().slice(0, count)) {
+    for (const entry of entries) {
       try {
         await this.send(entry.write, signal);
         dealtWith.push(entry);
+        this.failures.delete(entry);
       } catch (error) {
+        this.failures.set(entry, (this.failures.get(entry) ?? 0) + 1);
         if (!this.isFinal(error, entry)) throw error;
         if (this.isMoot(error, entry.write)) dealtWith.push(entry);
         else await this.queue.refuse(entry, error.message);
@@ -37,6 +41,10 @@ export class Pusher {
     );
     return dealtWith;
   }
+
+  /** Whether a write keeps failing without being refused, as when a proxy cuts off its photo. */
+  readonly isStuck = (entry: QueuedWrite) =>
+    (this.failures.get(entry) ?? 0) >= FAILURES_TO_BE_STUCK;
 
   private async send(write: Write, signal: AbortSignal) {
     const attempt = async (verify: boolean) => {

@@ -115,3 +115,45 @@ test('a write that keeps crashing the server is set aside after three tries', as
   expect(a.unsent).toMatchObject([{ refusal: 'Oops' }]);
   expect(await b.titles()).toEqual(['Behind it', 'Old']);
 });
+
+test.each([
+  ['cut off', 'dropRequest'],
+  ['blocked by a proxy', { status: 403, body: 'Forbidden' }],
+  ['without a media store', serverSays(503, 'unavailable')],
+])('an upload that is always %s holds up only its recipe', async (_, fate) => {
+  const { a, b, id } = await fixture.twoPhones({
+    title: 'Old',
+    visibility: 'public',
+  });
+  const stuck = await a.add({ title: 'Stuck', photoUrl: await a.takePhoto() });
+  await a.account.recipes.setFavorite(stuck, true);
+  await a.account.recipes.setVisibility(id, 'private');
+  await b.add({ title: 'From B' });
+  a.network.treat('POST /media', fate);
+  await syncInTurn(b, a, a, a, b);
+
+  expect((await b.recipe(id)).visibility).toBe('private');
+  expect(await a.titles()).toEqual(['From B', 'Old', 'Stuck']);
+  expect(a.account.sync.state.get()).toMatchObject({
+    online: true,
+    problem: expect.any(String),
+  });
+
+  a.network.heal();
+  await syncInTurn(a, b);
+  expect(await b.recipe(stuck)).toMatchObject({
+    favorite: true,
+    photoUrl: expect.stringMatching('/media/'),
+  });
+});
+
+test('a recipe waits for its category, if that is stuck', async () => {
+  const { a, b } = await fixture.twoPhones();
+  const cakes = await a.account.categories.save({ name: 'Cakes' });
+  const id = await a.add({ categoryIds: [cakes.id] });
+  a.network.treat('PUT /categories', 'dropRequest');
+  await syncInTurn(a, a, a);
+  a.network.heal();
+  await syncInTurn(a, b);
+  expect((await b.recipe(id)).categoryIds).toEqual([cakes.id]);
+});
