@@ -2,7 +2,8 @@ import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
 import { Avatar } from '../../components/pictures/Avatar';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
-import { useGalleryPhoto } from '../../hooks/photos/useGalleryPhoto';
+import { useDevice } from '../../contexts/DeviceContext';
+import { useKeepPhoto } from '../../hooks/photos/useKeepPhoto';
 import type { PublicProfile } from '../../shared/schemas/profile';
 
 interface Props {
@@ -11,7 +12,8 @@ interface Props {
 }
 
 export function AvatarField({ profile, onChange }: Props) {
-  const pick = useGalleryPhoto(onChange);
+  const { gallery } = useDevice();
+  const keepPhoto = useKeepPhoto(onChange);
 
   return (
     <View className="gap-1">
@@ -22,7 +24,7 @@ export function AvatarField({ profile, onChange }: Props) {
         <Button
           label="Choose a photo"
           variant="link"
-          onPress={() => pick.mutate()}
+          onPress={() => keepPhoto.mutate(() => gallery.pickPhoto())}
         />
         {profile.avatarUrl && (
           <Button
@@ -32,7 +34,7 @@ export function AvatarField({ profile, onChange }: Props) {
           />
         )}
       </View>
-      <ErrorBanner error={pick.error} />
+      <ErrorBanner error={keepPhoto.error} />
     </View>
   );
 }

@@ -68,7 +68,8 @@ export class PhotoCache {
     );
     const fetchOne = (photo: string) =>
       this.download(photo, 'thumb').catch((error: unknown) => {
-        if (!hasStatus(error, 404)) throw error;
+        // These concern one photo, so the others are still worth fetching.
+        if (!hasStatus(error, 404) && !hasStatus(error, 500)) throw error;
       });
     await inSlices(missing, DOWNLOADS_AT_ONCE, async photos => {
       await Promise.all(photos.map(fetchOne));

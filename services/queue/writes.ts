@@ -42,6 +42,9 @@ export function topicOf(write: Write): Topic {
 export const isSave = ({ kind }: Write) =>
   kind === 'saveRecipe' || kind === 'saveCategory' || kind === 'saveMenu';
 
+export const isHiding = (write: Write) =>
+  write.kind === 'setVisibility' && write.change.visibility === 'private';
+
 const isDeletion = ({ kind }: Write) =>
   kind === 'deleteRecipe' || kind === 'deleteCategory' || kind === 'deleteMenu';
 

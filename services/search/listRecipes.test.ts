@@ -30,6 +30,7 @@ describe('search', () => {
     ['солянка', ['Солянка']],
     ['豆腐', ['麻婆豆腐']],
     ['lee', ['Leek soup', 'Quiche']],
+    ['leeks', ['Leek soup', 'Quiche']],
     ['  soup   leek ', ['Leek soup']],
     ['soup potato', ['Leek soup']],
     ['qiuche', ['Quiche']],

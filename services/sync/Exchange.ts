@@ -1,6 +1,7 @@
 import { AppError, hasCode } from '../AppError';
 import { freeToOvertake } from '../queue/freeToOvertake';
 import type { QueuedWrite, WriteQueue } from '../queue/WriteQueue';
+import { isHiding } from '../queue/writes';
 import type { Puller } from './Puller';
 import type { Pusher } from './Pusher';
 
@@ -36,9 +37,18 @@ export class Exchange {
       if (!waiting().some(isStuck)) throw error;
       await this.puller.recoverIfRestored(signal);
       await this.sendAll(() => freeToOvertake(waiting(), isStuck), signal);
+      await this.hideAhead(signal);
       // The server has just answered, so the phone isn't offline.
       throw hasCode(error, 'offline') ? stuckError() : error;
     }
+  }
+
+  /** Friends mustn't go on seeing a recipe whose save is stuck. The hiding keeps its place in the queue too. */
+  private hideAhead(signal: AbortSignal) {
+    const hidings = this.queue
+      .waiting()
+      .filter(entry => isHiding(entry.write) && !this.pusher.isStuck(entry));
+    return this.pusher.push(hidings, signal);
   }
 
   private async sendAll(unsent: () => QueuedWrite[], signal: AbortSignal) {

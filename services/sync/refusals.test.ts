@@ -147,6 +147,29 @@ test.each([
   });
 });
 
+test('a hiding doesn’t wait for its recipe’s stuck save, nor is it undone by it', async () => {
+  const { a, b, id } = await fixture.twoPhones({ visibility: 'public' });
+  await a.edit(id, { title: 'Edited', photoUrl: await a.takePhoto() });
+  const added = await a.add({
+    visibility: 'public',
+    photoUrl: await a.takePhoto(),
+  });
+  await a.account.recipes.setVisibility(id, 'private');
+  await a.account.recipes.setVisibility(added, 'private');
+  a.network.treat('POST /media', 'dropRequest');
+  await syncInTurn(a, a, a, a, a, a, b);
+  expect((await b.recipe(id)).visibility).toBe('private');
+
+  a.network.heal();
+  await syncInTurn(a, b);
+  expect(await b.recipe(id)).toMatchObject({
+    title: 'Edited',
+    visibility: 'private',
+    lostVersions: [],
+  });
+  expect((await b.recipe(added)).visibility).toBe('private');
+});
+
 test('a recipe waits for its category, if that is stuck', async () => {
   const { a, b } = await fixture.twoPhones();
   const cakes = await a.account.categories.save({ name: 'Cakes' });

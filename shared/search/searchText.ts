@@ -1,3 +1,4 @@
+import pluralize from 'pluralize';
 import { foldText } from './foldText';
 
 /** Thai, Lao, Burmese, Khmer, kana, Chinese and Korean, whose words may begin anywhere. */
@@ -17,9 +18,18 @@ export function searchText(text: string): string {
   return ['', ...new Set(searchWords(text))].join(' ');
 }
 
+// Shorter, and "peas" would find peaches.
+const MIN_STEM = 4;
+
+/** "tomato" for "tomatoes", which as a word's beginning finds both. */
+function withoutPluralEnding(word: string) {
+  const stem = pluralize.singular(word);
+  return stem.length >= MIN_STEM && word.startsWith(stem) ? stem : word;
+}
+
 /** A stored `searchText` matches a query when it contains every one of these. */
 export function searchNeedles(query: string): string[] {
-  return [...new Set(searchWords(query))].map(word =>
+  return [...new Set(searchWords(query).map(withoutPluralEnding))].map(word =>
     STARTS_UNSPACED.test(word) ? word : ` ${word}`,
   );
 }

@@ -12,10 +12,10 @@ import {
 } from '../../../components/overlays/ChoiceSheet';
 import { Banner } from '../../../components/states/Banner';
 import { LoadingState } from '../../../components/states/LoadingState';
-import { useAccount } from '../../../contexts/AccountContext';
 import { useDevice } from '../../../contexts/DeviceContext';
 import { usePagePhoto } from '../../../hooks/editor/usePagePhoto';
 import type { RecipeForm } from '../../../hooks/editor/useRecipeForm';
+import { useKeepPhoto } from '../../../hooks/photos/useKeepPhoto';
 import { usePhotoUri } from '../../../hooks/photos/usePhotoUri';
 import { messageOf } from '../../../services/AppError';
 import { CameraSheet } from '../../capture/CameraSheet';
@@ -29,9 +29,7 @@ interface Props {
 
 export function PhotoField({ form, recipeId, children }: Props) {
   const { gallery } = useDevice();
-  const { photos } = useAccount();
   const [open, setOpen] = useState<'choices' | 'camera' | null>(null);
-  const [failure, setFailure] = useState<unknown>(null);
   const [photo, imageUrl] = useWatch({
     control: form.control,
     name: ['photoUrl', 'imageUrl'],
@@ -52,24 +50,14 @@ export function PhotoField({ form, recipeId, children }: Props) {
     if (pagePhoto.data) setPhoto(pagePhoto.data);
   }, [pagePhoto.data, setPhoto]);
 
-  async function take(source: string | Promise<string | null>) {
-    setOpen(null);
-    setFailure(null);
-    try {
-      const taken = await source;
-      if (taken) setPhoto(await photos.keep(taken));
-    } catch (error) {
-      setFailure(error);
-    }
-  }
-
+  const keepPhoto = useKeepPhoto(setPhoto);
   const hasPhoto = Boolean(photo) || pagePhoto.isFetching;
   const choices: Choice[] = [
     { icon: Camera, title: 'Take a photo', onChoose: () => setOpen('camera') },
     {
       icon: Images,
       title: 'Choose from gallery',
-      onChoose: () => take(gallery.pickPhoto()),
+      onChoose: () => keepPhoto.mutate(() => gallery.pickPhoto()),
     },
   ];
   if (hasPhoto)
@@ -112,8 +100,11 @@ export function PhotoField({ form, recipeId, children }: Props) {
           />
         </Banner>
       )}
-      {failure ? (
-        <Banner title="Couldn’t use that photo" message={messageOf(failure)} />
+      {keepPhoto.error ? (
+        <Banner
+          title="Couldn’t use that photo"
+          message={messageOf(keepPhoto.error)}
+        />
       ) : null}
       <View className="flex-row flex-wrap gap-x-2">
         <Chip
@@ -132,7 +123,10 @@ export function PhotoField({ form, recipeId, children }: Props) {
       {open === 'camera' && (
         <CameraSheet
           title="Recipe photo"
-          onPhoto={take}
+          onPhoto={taken => {
+            setOpen(null);
+            keepPhoto.mutate(() => taken);
+          }}
           onClose={() => setOpen(null)}
         />
       )}
