@@ -6,7 +6,7 @@ import {
   menusOf,
   openSavedMenu,
   RECIPES,
-} from './menuSteps';
+} from './support/menuSteps';
 import { expect, test } from './support/test';
 
 test('a locked meal stays, and a budget out of reach is called so', async ({

@@ -7,7 +7,7 @@ import {
   openNewMenu,
   planFor26,
   RECIPES,
-} from './menuSteps';
+} from './support/menuSteps';
 import { expect, test } from './support/test';
 
 test('acceptance 7: menu over budget', async ({ app, cook, server }) => {

@@ -1,7 +1,6 @@
 import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import './typescript-threads';
 
 /** A throwaway website on loopback that remembers which paths were asked for. */
 export async function startSite(answer: RequestListener, host = '127.0.0.1') {

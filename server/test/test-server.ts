@@ -11,6 +11,7 @@ import { LoopbackFetcher } from './loopback-fetcher';
 import { MemoryMailer } from './memory-mailer';
 import { createThrowawayDatabase, type ThrowawayDatabase } from './postgres';
 import { ScriptedModel } from './scripted-model';
+import './typescript-threads';
 
 interface Options extends Partial<Omit<ServerParts, 'settings'>> {
   /** As environment variables. Rate limits are out of the way unless `RATE_LIMIT_SCALE` is given. */

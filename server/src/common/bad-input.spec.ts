@@ -178,7 +178,9 @@ test(
             );
         }
       }
-      const { body } = await send(cook, operation, request);
+      const { status, body } = await send(cook, operation, request);
+      if (status >= 500)
+        faults.push(`${route}: ${status} for the good request`);
       if (request.body && body.code === 'invalid_input')
         faults.push(`${route}: the good request needs a known ${body.field}`);
     }

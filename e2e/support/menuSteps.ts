@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { plans, WEEK, writes } from '../test/menuFixtures';
+import { plans, WEEK, writes } from '../../test/menuFixtures';
 
 export const RECIPES = [
   writes('Steak and chips', '800 g rump steak', '1 kg potatoes'),
