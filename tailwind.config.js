@@ -43,6 +43,7 @@ module.exports = {
       base: type(15, 22),
       md: type(16, 22),
       lg: type(18, 24),
+      bar: largeType(18, 24),
       xl: largeType(22, 28),
       '2xl': largeType(24, 36),
       '3xl': largeType(28, 34),

@@ -8,6 +8,7 @@ const VARIANTS = {
   title: ['font-display text-3xl tracking-[-0.4px]', 'strong'],
   headline: ['font-serif text-xl', 'strong'],
   heading: ['font-serif text-lg', 'strong'],
+  barTitle: ['font-serif text-bar', 'strong'],
   cardTitle: ['font-serif text-md', 'strong'],
   reading: ['font-sans text-2xl', 'strong'],
   action: ['font-action text-base', 'strong'],
@@ -21,7 +22,7 @@ const VARIANTS = {
   overline: ['font-action text-xs uppercase tracking-[0.8px]', 'muted'],
 } satisfies Record<string, [string, Tone]>;
 
-const LARGE = new Set(['hero', 'title', 'headline', 'reading']);
+const LARGE = new Set(['hero', 'title', 'headline', 'barTitle', 'reading']);
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;

@@ -44,7 +44,11 @@ export function BackHeader({
       />
       <View className="flex-1">
         {title ? (
-          <Text role="heading" variant="heading" numberOfLines={1}>
+          <Text
+            role="heading"
+            variant="barTitle"
+            numberOfLines={subtitle ? 1 : 2}
+          >
             {title}
           </Text>
         ) : null}
