@@ -75,8 +75,8 @@ export class Database implements OnModuleInit {
   }
 
   /**
-   * Like `rows`, but each connection plans the statement once. For fixed SQL that goes by key,
-   * where planning the policies costs more than running it. A list's best plan depends on the cook.
+   * Like `rows`, but each connection plans the statement once. For fixed SQL whose best plan is
+   * the same for every cook, where planning the policies costs as much as running it.
    */
   async prepared<Row>(sql: string, values: unknown[]): Promise<Row[]> {
     const client = (await this.runner.connect()) as Client;

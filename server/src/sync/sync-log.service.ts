@@ -17,12 +17,12 @@ export class SyncLog {
     kind: SyncKind,
     id: string,
   ): Promise<Tombstone | null> {
-    const change = await this.db
-      .repository(SyncChangeEntity)
-      .findOneBy({ ownerId, kind, id });
-    return change?.deletedAt
-      ? { deletedAt: change.deletedAt, lastRevision: change.lastRevision }
-      : null;
+    const [tombstone] = await this.db.prepared<Tombstone>(
+      `SELECT deleted_at AS "deletedAt", last_revision AS "lastRevision" FROM sync_changes
+       WHERE owner_id = $1 AND kind = $2 AND id = $3 AND deleted_at IS NOT NULL`,
+      [ownerId, kind, id],
+    );
+    return tombstone ?? null;
   }
 
   /** Deleting a row leaves a tombstone dated now, and inserting it removes that. This sets another. */

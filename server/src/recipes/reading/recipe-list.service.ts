@@ -21,7 +21,8 @@ export class RecipeList {
     { q, limit, cursor }: RecipeQueryDto,
   ): Promise<Page<RecipeSummary>> {
     if (q) return this.search.page(ownerId, q, { limit, cursor });
-    const rows = await this.db.rows<RecipeSummary>(
+    // One plan suits every cook here: reading `recipes_newest` in order.
+    const rows = await this.db.prepared<RecipeSummary>(
       `SELECT ${SUMMARY_COLUMNS} FROM recipes r
        WHERE r.owner_id = $1 AND (r.created_at, r.id) < ($2, $3)
        ORDER BY r.created_at DESC, r.id DESC LIMIT $4`,

@@ -3,7 +3,7 @@ import type {
   RecipeWrite,
   Visibility,
 } from '../../../../shared/schemas/recipe';
-import type { RecipeEntity } from '../entities/recipe.entity';
+import type { StoredRecipe } from './recipe-store.service';
 
 /** The version that a write says it builds on. */
 interface Base {
@@ -33,13 +33,13 @@ export const writeIdOf = (recipeId: string, write: RecipeWrite) =>
     : uuidFromText(JSON.stringify([recipeId, write]), uuidFromText.URL));
 
 /** A write on the current version always wins. Otherwise the later one does. */
-export function judge(stored: RecipeEntity, write: Base, time: Date): Verdict {
+export function judge(stored: StoredRecipe, write: Base, time: Date): Verdict {
   const base = baseOf(stored, write);
   return { base, wins: base === 'current' || time >= stored.updatedAt };
 }
 
 function baseOf(
-  stored: RecipeEntity,
+  stored: StoredRecipe,
   { baseRevision, baseWriteId }: Base,
 ): Verdict['base'] {
   if (baseWriteId)
@@ -53,7 +53,7 @@ function baseOf(
 
 /** Publishing must not undo a hiding that came later and that its sender hadn't seen. */
 export const mayPublish = (
-  stored: RecipeEntity,
+  stored: StoredRecipe,
   { baseRevision }: Base,
   time: Date,
 ) =>
@@ -64,7 +64,7 @@ export const mayPublish = (
 /** The columns that a switch of visibility writes. */
 export const switchTo = (
   visibility: Visibility,
-  stored: RecipeEntity,
+  stored: StoredRecipe,
   time: Date,
 ) => ({
   visibility,
@@ -75,7 +75,7 @@ export const switchTo = (
 
 /** The switch that a winning save makes, if it asks for one and may have it. */
 export function switchBySave(
-  stored: RecipeEntity,
+  stored: StoredRecipe,
   write: RecipeWrite,
   time: Date,
 ) {

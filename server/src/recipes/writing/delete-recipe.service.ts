@@ -7,12 +7,14 @@ import { SyncLog } from '../../sync/sync-log.service';
 import { LostVersionEntity } from '../entities/lost-version.entity';
 import { RecipeEntity } from '../entities/recipe.entity';
 import { clampToNow, judge, latest } from './conflicts';
+import { RecipeStore } from './recipe-store.service';
 
 @Injectable()
 export class DeleteRecipeService {
   constructor(
     private readonly db: Database,
     private readonly log: SyncLog,
+    private readonly store: RecipeStore,
     private readonly media: MediaService,
   ) {}
 
@@ -33,9 +35,7 @@ export class DeleteRecipeService {
   ) {
     if (await this.log.isReplay(ownerId, deletion.writeId)) return;
     const time = clampToNow(deletion.deletedAt);
-    const stored = await this.db
-      .repository(RecipeEntity)
-      .findOneBy({ id, ownerId });
+    const stored = await this.store.find(ownerId, id);
     if (!stored) return this.deleteAgain(ownerId, id, time);
     if (!judge(stored, deletion, time).wins) return;
 

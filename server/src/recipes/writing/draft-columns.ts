@@ -18,7 +18,10 @@ export function draftColumns(draft: Draft) {
   return {
     ...plain,
     ...mediaColumns(draft),
-    searchTitle: searchText(draft.title).slice(0, MAX_INDEXED_LENGTH),
+    // The cut may halve a character, which PostgreSQL refuses in JSON.
+    searchTitle: searchText(draft.title)
+      .slice(0, MAX_INDEXED_LENGTH)
+      .toWellFormed(),
     searchText: searchText(
       [draft.title, ...ingredients.map(({ name }) => name)].join(' '),
     ),

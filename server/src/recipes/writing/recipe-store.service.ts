@@ -28,6 +28,21 @@ export interface NewRecipe extends Partial<ChosenColumns> {
   stars?: number | null;
 }
 
+/** What a write needs to know of the recipe that it would change. */
+export type StoredRecipe = Pick<
+  RecipeEntity,
+  | 'id'
+  | 'ownerId'
+  | 'revision'
+  | 'contentRevision'
+  | 'lastWriteId'
+  | 'visibility'
+  | 'hiddenAt'
+  | 'updatedAt'
+  | 'photoId'
+  | 'sourceImageId'
+>;
+
 /** Writes the rows of recipes. Whether a write should win is its caller's business. */
 @Injectable()
 export class RecipeStore {
@@ -36,29 +51,25 @@ export class RecipeStore {
     private readonly categories: CategoriesService,
   ) {}
 
+  async find(ownerId: string, id: string): Promise<StoredRecipe | undefined> {
+    const [stored] = await this.db.prepared<StoredRecipe>(
+      `SELECT id, owner_id AS "ownerId", revision, content_revision AS "contentRevision",
+         last_write_id AS "lastWriteId", visibility, hidden_at AS "hiddenAt",
+         updated_at AS "updatedAt", photo_id AS "photoId", source_image_id AS "sourceImageId"
+       FROM recipes WHERE owner_id = $1 AND id = $2`,
+      [ownerId, id],
+    );
+    return stored;
+  }
+
   /** Adds up to a thousand recipes with a fixed number of queries, and resolves to their ids. */
   async create(ownerId: string, newRecipes: NewRecipe[]): Promise<string[]> {
-    const now = new Date();
     const recipes = newRecipes.map(recipe => ({
       ...recipe,
       id: recipe.id ?? randomUUID(),
     }));
 
-    await this.db.repository(RecipeEntity).insert(
-      recipes.map(({ id, draft, revision = 1, ...chosen }) => ({
-        ...draftColumns(draft),
-        id,
-        ownerId,
-        revision,
-        contentRevision: revision,
-        lastWriteId: chosen.lastWriteId ?? randomUUID(),
-        visibility: chosen.visibility ?? 'private',
-        hiddenAt: chosen.hiddenAt ?? null,
-        copiedFromId: chosen.copiedFromId ?? null,
-        createdAt: chosen.createdAt ?? now,
-        updatedAt: chosen.updatedAt ?? now,
-      })),
-    );
+    await this.insert(ownerId, recipes);
     await this.writeParts(ownerId, recipes);
     await this.categories.file(ownerId, recipes);
 
@@ -78,7 +89,7 @@ export class RecipeStore {
   }
 
   async replace(
-    { id, ownerId }: RecipeEntity,
+    { id, ownerId }: StoredRecipe,
     draft: Draft,
     changes: Partial<RecipeEntity>,
   ) {
@@ -93,6 +104,36 @@ export class RecipeStore {
     await this.writeParts(ownerId, [{ id, draft }]);
   }
 
+  private async insert(ownerId: string, recipes: NewRecipe[]) {
+    const now = new Date();
+    const rows = recipes.map(({ id, draft, revision = 1, ...chosen }) => ({
+      id,
+      revision,
+      lastWriteId: chosen.lastWriteId ?? randomUUID(),
+      visibility: chosen.visibility ?? 'private',
+      hiddenAt: chosen.hiddenAt,
+      copiedFromId: chosen.copiedFromId,
+      createdAt: chosen.createdAt ?? now,
+      updatedAt: chosen.updatedAt ?? now,
+      ...draftColumns(draft),
+    }));
+    await this.db.prepared(
+      `INSERT INTO recipes (owner_id, content_revision,
+         id, revision, last_write_id, visibility, hidden_at,
+         copied_from_id, created_at, updated_at,
+         title, servings, yield_text, prep_min, cook_min,
+         tips, source_type, source_url, photo_id, source_image_id,
+         search_title, search_text)
+       SELECT $1, revision, * FROM json_to_recordset($2) AS (
+         id uuid, revision integer, "lastWriteId" uuid, visibility text, "hiddenAt" timestamptz,
+         "copiedFromId" uuid, "createdAt" timestamptz, "updatedAt" timestamptz,
+         title text, servings integer, "yieldText" text, "prepMin" integer, "cookMin" integer,
+         tips text, "sourceType" text, "sourceUrl" text, "photoId" uuid, "sourceImageId" uuid,
+         "searchTitle" text, "searchText" text)`,
+      [ownerId, JSON.stringify(rows)],
+    );
+  }
+
   private async writeParts(
     ownerId: string,
     recipes: { id: string; draft: Draft }[],
@@ -101,9 +142,9 @@ export class RecipeStore {
       JSON.stringify(
         recipes.flatMap(({ id, draft }) =>
           draft[part].map((row, index) => ({
-            ...row,
             recipe: id,
             position: index + 1,
+            ...row,
           })),
         ),
       );

@@ -18,7 +18,7 @@ import {
   writeIdOf,
 } from './conflicts';
 import { isSameDraft, LostVersionsService } from './lost-versions.service';
-import { RecipeStore } from './recipe-store.service';
+import { RecipeStore, type StoredRecipe } from './recipe-store.service';
 
 @Injectable()
 export class SaveRecipeService {
@@ -34,9 +34,7 @@ export class SaveRecipeService {
   /** Resolves to the stored recipe, which is another version if this write lost. */
   async save(ownerId: string, id: string, write: RecipeWrite): Promise<Recipe> {
     const isReplay = await this.log.isReplay(ownerId, writeIdOf(id, write));
-    const stored = await this.db
-      .repository(RecipeEntity)
-      .findOneBy({ id, ownerId });
+    const stored = await this.store.find(ownerId, id);
     try {
       if (!stored) await this.create(ownerId, id, write, isReplay);
       else if (!isReplay) await this.update(stored, write);
@@ -73,7 +71,7 @@ export class SaveRecipeService {
     ]);
   }
 
-  private async update(stored: RecipeEntity, write: RecipeWrite) {
+  private async update(stored: StoredRecipe, write: RecipeWrite) {
     const time = clampToNow(write.updatedAt);
     const { wins, base } = judge(stored, write, time);
     if (base === 'current') {
@@ -91,7 +89,7 @@ export class SaveRecipeService {
   }
 
   private async apply(
-    stored: RecipeEntity,
+    stored: StoredRecipe,
     write: RecipeWrite,
     time: Date,
     { withContent }: { withContent: boolean },

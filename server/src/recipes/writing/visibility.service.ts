@@ -9,12 +9,14 @@ import { SyncLog } from '../../sync/sync-log.service';
 import { RecipeEntity } from '../entities/recipe.entity';
 import { RecipeReader } from '../reading/recipe-reader.service';
 import { clampToNow, mayPublish, switchTo } from './conflicts';
+import { RecipeStore } from './recipe-store.service';
 
 @Injectable()
 export class VisibilityService {
   constructor(
     private readonly db: Database,
     private readonly log: SyncLog,
+    private readonly store: RecipeStore,
     private readonly reader: RecipeReader,
   ) {}
 
@@ -23,8 +25,7 @@ export class VisibilityService {
     id: string,
     write: VisibilityWrite,
   ): Promise<Recipe> {
-    const recipes = this.db.repository(RecipeEntity);
-    const stored = await recipes.findOneBy({ id, ownerId });
+    const stored = await this.store.find(ownerId, id);
     if (!stored) throw ApiError.notFound('Recipe');
 
     const time = clampToNow(write.updatedAt);
@@ -34,7 +35,9 @@ export class VisibilityService {
       write.visibility === 'private' ||
       (stored.visibility === 'private' && mayPublish(stored, write, time));
     if (counts && !isReplay) {
-      await recipes.update({ id }, switchTo(write.visibility, stored, time));
+      await this.db
+        .repository(RecipeEntity)
+        .update({ id }, switchTo(write.visibility, stored, time));
     }
     return this.reader.get(ownerId, id);
   }
