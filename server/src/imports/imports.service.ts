@@ -21,6 +21,11 @@ import { PhotoImporter, type ReadyRecipe } from './photo-importer';
 const RECIPES_PER_TRANSACTION = 100;
 const PHOTOS_AT_ONCE = 3;
 const RECIPES_PER_PROGRESS_EVENT = 5;
+/** The next batch is read while PostgreSQL saves this one. */
+const READING_AHEAD = {
+  concurrency: PHOTOS_AT_ONCE,
+  highWaterMark: RECIPES_PER_TRANSACTION,
+};
 
 @Injectable()
 export class ImportsService {
@@ -80,7 +85,7 @@ export class ImportsService {
           known.has(fingerprint(recipe.draft))
             ? 'duplicate'
             : photos.attach(recipe),
-        { concurrency: PHOTOS_AT_ONCE, signal },
+        { ...READING_AHEAD, signal },
       );
 
     const batch: ReadyRecipe[] = [];
