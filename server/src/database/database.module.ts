@@ -33,7 +33,12 @@ async function poolOptions(
     applicationName: 'ladlebook',
     poolSize: config.get('DATABASE_POOL_SIZE', { infer: true }),
     connectTimeoutMS: 10_000,
-    extra: { keepAlive: true, query_timeout: 65_000 },
+    extra: {
+      keepAlive: true,
+      query_timeout: 65_000,
+      // A new connection must plan every statement again, so a lull shouldn't close them.
+      idleTimeoutMillis: 300_000,
+    },
     installExtensions: false,
     namingStrategy: new SnakeNamingStrategy(),
     autoLoadEntities: true,
