@@ -179,3 +179,9 @@ test('the OpenAPI document describes the save', async () => {
     'updatedAt',
   ]);
 });
+
+test('a title is saved although its index entry ends in the middle of a character', async () => {
+  const title = `${'㌖'.repeat(99)}a𠮷𠮷`;
+
+  expect(await cook.saveRecipe({ title })).toMatchObject({ title });
+});
