@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useDeferredValue } from 'react';
+import { memo, useDeferredValue } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
 import type { Draft } from '../../shared/schemas/recipe';
@@ -12,17 +12,20 @@ const DRAWING_HEIGHT = 144;
 
 type Pictured = Pick<Draft, 'title' | 'photoUrl'>;
 
-/** The drawing costs more than the rest of a row, so it follows the words, as a photo does. */
-function LateDish({ title, height }: { title: string; height: number }) {
-  const drawn = useDeferredValue(title, '');
-  return (
-    <View className={clsx('flex-1', drawn !== title && 'opacity-0')}>
-      {drawn !== '' && <DrawnDish title={drawn} height={height} />}
-    </View>
+const PhotoOrDish = memo(function PhotoOrDish({
+  title,
+  photoUrl,
+  size,
+}: Pictured & { size: number }) {
+  const uri = usePhotoUri(photoUrl, 'thumb');
+  return uri ? (
+    <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+  ) : (
+    <DrawnDish title={title} height={size} />
   );
-}
+});
 
-/** A square thumbnail. */
+/** A square thumbnail. It costs more than the rest of a row, so it follows the words. */
 export function RecipePicture({
   recipe,
   size = 68,
@@ -30,7 +33,9 @@ export function RecipePicture({
   recipe: Pictured;
   size?: number;
 }) {
-  const uri = usePhotoUri(recipe.photoUrl, 'thumb');
+  const title = useDeferredValue(recipe.title, '');
+  const photoUrl = useDeferredValue(recipe.photoUrl);
+  const outdated = title !== recipe.title || photoUrl !== recipe.photoUrl;
   return (
     <View
       aria-hidden
@@ -40,11 +45,9 @@ export function RecipePicture({
       )}
       style={{ width: size, height: size }}
     >
-      {uri ? (
-        <Image source={{ uri }} style={StyleSheet.absoluteFill} />
-      ) : (
-        <LateDish title={recipe.title} height={size} />
-      )}
+      <View className={clsx('flex-1', outdated && 'opacity-0')}>
+        {title !== '' && <PhotoOrDish {...{ title, photoUrl, size }} />}
+      </View>
     </View>
   );
 }

@@ -1,11 +1,18 @@
+import { memo } from 'react';
 import { Text } from '../base/Text';
 
 interface Props {
-  ingredient: { amount: string; name: string; text: string };
+  amount: string;
+  name: string;
+  text: string;
 }
 
 /** The line as it reads, with the amount in bold and the note set back. */
-export function IngredientLine({ ingredient: { amount, name, text } }: Props) {
+export const IngredientLine = memo(function IngredientLine({
+  amount,
+  name,
+  text,
+}: Props) {
   const nameStart = text.indexOf(name, amount.length);
   const nameEnd = nameStart + name.length;
   return (
@@ -15,4 +22,4 @@ export function IngredientLine({ ingredient: { amount, name, text } }: Props) {
       <Text tone="muted">{text.slice(nameEnd)}</Text>
     </Text>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Lightbulb from 'lucide-react-native/icons/lightbulb';
-import { Fragment, useMemo, type ReactNode } from 'react';
+import { Fragment, memo, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { displayRecipe } from '../../shared/recipes/displayRecipe';
@@ -7,6 +7,7 @@ import { RECIPE_LIMITS, type Draft } from '../../shared/schemas/recipe';
 import { Icon } from '../base/Icon';
 import { Text } from '../base/Text';
 import { Stepper } from '../controls/Stepper';
+import { BelowTheFold } from '../layout/BelowTheFold';
 import { Card, RowsCard } from '../layout/Card';
 import { Section } from '../layout/Section';
 import { IngredientLine } from './IngredientLine';
@@ -50,18 +51,22 @@ export function RecipeBody({
           <RowsCard>
             {items.map(item => (
               <View key={item.index} className="py-3">
-                <IngredientLine ingredient={item} />
+                <IngredientLine {...item} />
               </View>
             ))}
           </RowsCard>
         )}
       </Groups>
-      <Groups title="Steps" groups={steps}>
-        {items =>
-          items.map(step => <NumberedStep key={step.index} {...step} />)
-        }
-      </Groups>
-      {recipe.tips ? <Tips text={recipe.tips} /> : null}
+      <BelowTheFold>
+        <Groups title="Steps" groups={steps}>
+          {items =>
+            items.map(({ index, text }) => (
+              <NumberedStep key={index} index={index} text={text} />
+            ))
+          }
+        </Groups>
+        {recipe.tips ? <Tips text={recipe.tips} /> : null}
+      </BelowTheFold>
     </>
   );
 }
@@ -95,7 +100,13 @@ function Groups<Item>({ title, groups, children }: GroupsProps<Item>) {
   );
 }
 
-function NumberedStep({ index, text }: { index: number; text: string }) {
+const NumberedStep = memo(function NumberedStep({
+  index,
+  text,
+}: {
+  index: number;
+  text: string;
+}) {
   return (
     <View className="flex-row items-start gap-3 pb-1">
       <View className="min-w-7 items-center rounded-full bg-accent px-1.5 py-[5px]">
@@ -108,7 +119,7 @@ function NumberedStep({ index, text }: { index: number; text: string }) {
       </Text>
     </View>
   );
-}
+});
 
 function Tips({ text }: { text: string }) {
   return (

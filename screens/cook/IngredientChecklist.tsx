@@ -52,7 +52,7 @@ export function IngredientChecklist({
                   {line.text}
                 </Text>
               ) : (
-                <IngredientLine ingredient={line} />
+                <IngredientLine {...line} />
               )}
               {mixesSections && section ? (
                 <Text variant="small">{section}</Text>

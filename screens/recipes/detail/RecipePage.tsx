@@ -1,8 +1,9 @@
 import Heart from 'lucide-react-native/icons/heart';
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/base/Text';
 import { IconButton } from '../../../components/controls/IconButton';
+import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import { BackHeader } from '../../../components/layout/Headers';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
@@ -35,11 +36,6 @@ interface Props {
 
 /** In the largest type, such a title would fill a small phone or break inside a word. */
 const isLong = (title: string) => title.length > 45 || /\S{16}/.test(title);
-
-/** Follows the first frame, which then comes sooner. */
-function BelowTheFold({ children }: { children: ReactNode }) {
-  return useDeferredValue(true, false) && children;
-}
 
 /** What the owner and a friend both see of a recipe. */
 export function RecipePage({ recipe, servings, overline, ...props }: Props) {

@@ -32,19 +32,31 @@ interface Props {
   empty: ReactElement;
 }
 
-export function RecipeList({ filter, search, empty }: Props) {
-  const list = useRef<FlashListRef<RecipeSummary>>(null);
-  const refresh = usePullToRefresh();
+export function RecipeList(props: Props) {
+  const { filter, search } = props;
   const own = useRecipeList({ ...filter, search });
   const recipes = useWithFriendFavorites(own.data, filter, search);
+
+  if (own.error)
+    return <ErrorState message={messageOf(own.error)} onRetry={own.refetch} />;
+  return <Rows recipes={recipes} {...props} />;
+}
+
+/** Apart from the queries, which follow the focus, so that opening a recipe measures no row. */
+const Rows = memo(function Rows({
+  recipes,
+  filter,
+  search,
+  empty,
+}: Props & { recipes?: RecipeSummary[] }) {
+  const list = useRef<FlashListRef<RecipeSummary>>(null);
+  const refresh = usePullToRefresh();
 
   useScrollToTop(list);
   useEffect(() => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filter, search]);
 
-  if (own.error)
-    return <ErrorState message={messageOf(own.error)} onRetry={own.refetch} />;
   return (
     <ListBody
       ref={list}
@@ -58,4 +70,4 @@ export function RecipeList({ filter, search, empty }: Props) {
       onRefresh={refresh}
     />
   );
-}
+});
