@@ -17,6 +17,8 @@ import { contains, type Term } from './search-term';
 
 /** Compiling a pattern is slow, and more slips than this are no longer a typo. */
 const MAX_TYPOS = 3;
+/** Each number of words is another statement, and a connection keeps all that it prepares. */
+const MAX_PREPARED_WORDS = 2;
 
 /** Whether the last recipe matched by its title, then its time and id. */
 const placeSchema = z.tuple([z.boolean(), timestampSchema, idSchema]);
@@ -100,13 +102,13 @@ export class RecipeSearch {
       ORDER BY created_at DESC, id DESC LIMIT ${bind(limit + 1)})`;
     const groupsLeft = after?.[0] === false ? [false] : [true, false];
 
-    return this.db.rows<Match>(
-      `SELECT ${SUMMARY_COLUMNS}, in_title AS "inTitle"
+    const sql = `SELECT ${SUMMARY_COLUMNS}, in_title AS "inTitle"
        FROM (SELECT * FROM (${groupsLeft.map(group).join(' UNION ALL ')}) found
              LIMIT ${bind(limit + 1)}) page
        JOIN recipes r ON r.id = page.id
-       ORDER BY in_title DESC, r.created_at DESC, r.id DESC`,
-      values,
-    );
+       ORDER BY in_title DESC, r.created_at DESC, r.id DESC`;
+    return terms.length <= MAX_PREPARED_WORDS
+      ? this.db.prepared<Match>(sql, values)
+      : this.db.rows<Match>(sql, values);
   }
 }
