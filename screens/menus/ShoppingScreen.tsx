@@ -1,6 +1,6 @@
 import Share2 from 'lucide-react-native/icons/share-2';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { Text } from '../../components/base/Text';
 import { IconButton } from '../../components/controls/IconButton';
 import { BackHeader } from '../../components/layout/Headers';
@@ -13,10 +13,7 @@ import { useDevice } from '../../contexts/DeviceContext';
 import { useShoppingList } from '../../hooks/menus/useShoppingList';
 import type { ScreenProps } from '../../navigation/types';
 import type { Menu } from '../../shared/schemas/menu';
-import {
-  shoppingListAsText,
-  type ShoppingLine,
-} from '../../shared/shopping/shoppingList';
+import { shoppingListAsText } from '../../shared/shopping/shoppingList';
 import { AddItemField } from './shopping/AddItemField';
 import { LineSheet } from './shopping/LineSheet';
 import { ShoppingProgress } from './shopping/ShoppingProgress';
@@ -44,10 +41,10 @@ function Shopping({ menu }: { menu: Menu }) {
   const [sheetOpen, setSheetOpen] = useState(false);
   const opened = lines.find(({ id }) => id === openedId);
 
-  function open({ id }: ShoppingLine) {
-    setOpenedId(id);
+  const open = useCallback((lineId: string) => {
+    setOpenedId(lineId);
     setSheetOpen(true);
-  }
+  }, []);
 
   const shareList = () =>
     share
@@ -74,11 +71,7 @@ function Shopping({ menu }: { menu: Menu }) {
         getItemType={row => ('line' in row ? 'line' : 'heading')}
         renderItem={({ item: { key, ...row } }) =>
           'line' in row ? (
-            <ShoppingRow
-              menuId={menu.id}
-              {...row}
-              onOpen={() => open(row.line)}
-            />
+            <ShoppingRow menuId={menu.id} {...row} onOpen={open} />
           ) : (
             <Text role="heading" variant="heading" className="pb-2.5 pt-5">
               {row.heading}

@@ -54,7 +54,8 @@ function withRemark(name: string, remark: string) {
   if (!remark) return name;
   if (/^\(|^\+ /.test(remark)) return `${name} ${remark}`;
   // After a comma, "whole or skimmed" would read as more foods to choose from.
-  return MORE_CHOICES.test(`, ${remark}`)
+  // The large pattern is slow to compile, so a small one spares most remarks it.
+  return / (?:or|and|&) /i.test(remark) && MORE_CHOICES.test(`, ${remark}`)
     ? `${name} (${remark})`
     : `${name}, ${remark}`;
 }

@@ -1,7 +1,9 @@
 import clsx from 'clsx';
+import isEqual from 'fast-deep-equal';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import X from 'lucide-react-native/icons/x';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/base/Text';
 import { CheckRow } from '../../../components/controls/CheckRow';
@@ -14,11 +16,13 @@ import type { LineRow } from './toRows';
 
 interface Props extends LineRow {
   menuId: string;
-  onOpen: () => void;
+  onOpen: (lineId: string) => void;
 }
 
-/** One slice of its aisle's card. */
-export function ShoppingRow({ menuId, line, isFirst, isLast, onOpen }: Props) {
+/** One slice of its aisle's card. A tick builds every line anew, so they are compared by value. */
+export const ShoppingRow = memo(Row, isEqual);
+
+function Row({ menuId, line, isFirst, isLast, onOpen }: Props) {
   const { haptics } = useDevice();
   const edit = useMenuEditor(menuId);
   const change = (fields: ShoppingChange) =>
@@ -58,7 +62,7 @@ export function ShoppingRow({ menuId, line, isFirst, isLast, onOpen }: Props) {
           icon={Ellipsis}
           label={`More on ${line.name}`}
           tone="control"
-          onPress={onOpen}
+          onPress={() => onOpen(line.id)}
         />
       )}
     </View>
