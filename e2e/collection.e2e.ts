@@ -52,6 +52,14 @@ test('search finds titles first, then ingredients, through accents and a typo', 
   await expectFirst(app, STEW);
 });
 
+test('a row shows a lock if its recipe is private, and a heart if it is a favorite', async ({
+  app,
+}) => {
+  await expect(app.recipeRow(BUNS).locator('svg.lucide-lock')).toBeVisible();
+  await expect(app.recipeRow(STEW).locator('svg.lucide-heart')).toBeVisible();
+  await expect(app.recipeRow(STEW).locator('svg.lucide-lock')).toBeHidden();
+});
+
 test('chips filter the list, and it sorts three ways', async ({ app }) => {
   await app.role('checkbox', 'Favorites').click();
   await expectListed(app, [STEW, BUNS]);

@@ -53,6 +53,10 @@ export function RecipeRow({ recipe, detail, onPress }: Props) {
             </Text>
           )}
           {facts.length > 0 && <Text variant="small">{facts.join(' · ')}</Text>}
+          <View className="grow flex-row justify-end gap-2.5">
+            {favorite && <Icon glyph={Heart} size={16} tone="accent" filled />}
+            {isPrivate && <Icon glyph={Lock} size={16} tone="muted" />}
+          </View>
         </View>
         {detail ? (
           <Text variant="small" tone="success">

@@ -41,10 +41,13 @@ function Shopping({ menu }: { menu: Menu }) {
   const [sheetOpen, setSheetOpen] = useState(false);
   const opened = lines.find(({ id }) => id === openedId);
 
-  const open = useCallback((lineId: string) => {
-    setOpenedId(lineId);
-    setSheetOpen(true);
-  }, []);
+  const open = useCallback(
+    (lineId: string) => {
+      setOpenedId(lineId);
+      setSheetOpen(true);
+    },
+    [setOpenedId, setSheetOpen],
+  );
 
   const shareList = () =>
     share
