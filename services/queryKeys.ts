@@ -4,7 +4,6 @@ const OWN = 'own';
 const SOCIAL = 'social';
 
 export const queryKeys = {
-  own: [OWN],
   profile: [OWN, 'profile'],
   recipes: [OWN, 'recipes'],
   allRecipes: [OWN, 'recipes', 'all'],

@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/base/Text';
 import { IconButton } from '../../components/controls/IconButton';
+import { OnlineButton } from '../../components/controls/OnlineButton';
 import { Card } from '../../components/layout/Card';
 import { ConfirmDialog } from '../../components/overlays/ConfirmDialog';
 import { Banner } from '../../components/states/Banner';
@@ -12,7 +13,6 @@ import { useAiJob } from '../../hooks/capture/useAiJob';
 import { useFridge } from '../../hooks/capture/useFridge';
 import type { Draft } from '../../shared/schemas/recipe';
 import { AiProgressView } from './AiProgressView';
-import { OnlineButton } from './OnlineButton';
 
 interface Props {
   /** The idea that the Editor opened with. */

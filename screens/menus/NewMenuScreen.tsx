@@ -1,11 +1,11 @@
 import dayjs from 'dayjs';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import Sparkles from 'lucide-react-native/icons/sparkles';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { Button } from '../../components/controls/Button';
+import { OnlineButton } from '../../components/controls/OnlineButton';
 import { CurrencyField } from '../../components/fields/CurrencyField';
 import { BackHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
@@ -15,7 +15,6 @@ import { ErrorBanner } from '../../components/states/ErrorBanner';
 import { useMenus } from '../../hooks/menus/useMenus';
 import { useStartMenu } from '../../hooks/menus/useStartMenu';
 import { useProfile } from '../../hooks/profile/useProfile';
-import { useOnline } from '../../hooks/sync/useOnline';
 import type { ScreenProps } from '../../navigation/types';
 import { BudgetField } from './form/BudgetField';
 import { GridFields } from './form/GridFields';
@@ -23,7 +22,6 @@ import { useMenuForm } from './form/useMenuForm';
 import { WishFields } from './form/WishFields';
 
 export function NewMenuScreen({ navigation }: ScreenProps<'NewMenu'>) {
-  const online = useOnline();
   const start = useStartMenu();
   // Households change little from one week to the next.
   const last = useMenus().data?.[0]?.menu;
@@ -51,10 +49,10 @@ export function NewMenuScreen({ navigation }: ScreenProps<'NewMenu'>) {
     <Screen
       header={<BackHeader title="New menu" />}
       footer={
-        <Button
-          label={online ? 'Plan my menu' : 'Needs connection'}
-          icon={online ? Sparkles : WifiOff}
-          disabled={!online || started}
+        <OnlineButton
+          label="Plan my menu"
+          icon={Sparkles}
+          disabled={started}
           onPress={() => submit(true)}
         />
       }

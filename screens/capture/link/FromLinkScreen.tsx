@@ -1,6 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import X from 'lucide-react-native/icons/x';
 import { IconButton } from '../../../components/controls/IconButton';
+import { OnlineButton } from '../../../components/controls/OnlineButton';
 import { TextField } from '../../../components/fields/TextField';
 import { Card } from '../../../components/layout/Card';
 import { BackHeader } from '../../../components/layout/Headers';
@@ -10,7 +11,6 @@ import { useLinkImport } from '../../../hooks/capture/useLinkImport';
 import { type ScreenProps, useStack } from '../../../navigation/types';
 import { AiProgressView } from '../AiProgressView';
 import { FreeToLeave } from '../FreeToLeave';
-import { OnlineButton } from '../OnlineButton';
 import { AlreadySaved } from './AlreadySaved';
 import { LinkFailure } from './LinkFailure';
 import { LinkIntro } from './LinkIntro';

@@ -1,5 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { Button, type ButtonProps } from '../../components/controls/Button';
+import { Button, type ButtonProps } from './Button';
 import { useOnline } from '../../hooks/sync/useOnline';
 
 const OFFLINE = {
