@@ -64,6 +64,17 @@ test('a job whose connection is always cut fails in the end', async () => {
   expect(phone.network.count('POST /ai')).toBe(4);
 });
 
+test('a lost call shows the phone as offline, though no change of network was reported', async () => {
+  phone.device.connected.set(false);
+  await phone.account.sync.now();
+  phone.network.fateOf = () => 'dropRequest';
+  await startFridge();
+
+  await until(() => !phone.account.sync.state.get().online);
+  expect(job().state).toBe('pending');
+  expect(phone.network.count('POST /ai')).toBe(1);
+});
+
 test('a job that the server refused is not sent again', async () => {
   model.script({ fail: 'no_model' });
   await startFridge();

@@ -106,7 +106,7 @@ export class AiJobs {
       this.running.delete(job.id);
       this.drops.set(job.id, drops);
       this.show(job);
-      this.sync.ifConnected();
+      void this.sync.now();
     } else {
       const errorCode = error instanceof AppError ? error.code : undefined;
       this.settle({

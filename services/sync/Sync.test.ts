@@ -61,3 +61,13 @@ test('calls made during a try share one further try', async () => {
   await jest.advanceTimersByTimeAsync(1000);
   expect(exchange).toHaveBeenCalledTimes(2);
 });
+
+test('a try that ends well after the network has gone leaves the phone offline', async () => {
+  // Its last reply has come, so only storing is left, which no abort stops.
+  const sync = new Sync(() => new Promise(done => setTimeout(done, 100)));
+  sync.setConnected(true);
+  await jest.advanceTimersByTimeAsync(50);
+  sync.setConnected(false);
+  await jest.advanceTimersByTimeAsync(1000);
+  expect(sync.state.get()).toMatchObject({ online: false, syncing: false });
+});

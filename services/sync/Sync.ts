@@ -66,6 +66,8 @@ export class Sync {
     this.update({ syncing: true });
     try {
       await this.exchange(signal);
+      // The network may have gone since the last reply.
+      if (signal.aborted) return this.update({ syncing: false });
       this.failures = 0;
       this.update({ syncing: false, online: true, problem: null });
     } catch (error) {
