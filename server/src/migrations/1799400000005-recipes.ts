@@ -36,6 +36,7 @@ export class Recipes1799400000005 extends SqlMigration {
       photo_id uuid,
       source_image_id uuid,
       copied_from_id uuid REFERENCES recipes ON DELETE SET NULL,
+      baseless_session_id uuid,
       UNIQUE (id, owner_id),
       CONSTRAINT recipes_photo_fkey
         FOREIGN KEY (owner_id, photo_id) REFERENCES media (owner_id, id),

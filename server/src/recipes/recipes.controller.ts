@@ -8,7 +8,11 @@ import {
   Query,
 } from '@nestjs/common';
 import { ZodResponse } from 'nestjs-zod';
-import { CurrentUserId } from '../common/caller.decorator';
+import {
+  type Caller,
+  CurrentCaller,
+  CurrentUserId,
+} from '../common/caller.decorator';
 import { IdParam } from '../common/id-param.decorator';
 import { OwnTransactions } from '../database/own-transactions.decorator';
 import {
@@ -52,11 +56,11 @@ export class RecipesController {
   @Put(':id')
   @ZodResponse({ status: 200, type: RecipeDto })
   save(
-    @CurrentUserId() userId: string,
+    @CurrentCaller() caller: Caller,
     @IdParam() id: string,
     @Body() write: RecipeWriteDto,
   ) {
-    return this.saving.save(userId, id, write);
+    return this.saving.save(caller, id, write);
   }
 
   @Delete(':id')

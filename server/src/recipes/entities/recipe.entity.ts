@@ -60,6 +60,10 @@ export class RecipeEntity {
   @Column('uuid')
   lastWriteId!: string;
 
+  /** The sign-in that saved this version, if it named no base. */
+  @Column('uuid', { nullable: true })
+  baselessSessionId!: string | null;
+
   /** The title's words, folded for search. */
   @Column('text', { select: false })
   searchTitle!: string;

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { recipeWrite } from '../../../test/cooks';
+import { apiClient, recipeWrite } from '../../../test/cooks';
 import { startTestServer } from '../../../test/test-server';
 
 let server, cook, original, path;
@@ -112,10 +112,77 @@ describe('a named base write', () => {
   });
 });
 
-test('without a base, an older write loses and is kept', async () => {
-  expect(versions(await edit('Older', 9, { baseRevision: undefined }))).toEqual(
-    ['Original', 'Older'],
-  );
+describe('a save without a base', () => {
+  const plainEdit = (title, hour, fields = {}) =>
+    edit(title, hour, { baseRevision: undefined, ...fields });
+  const sendBack = async (recipe, title, hour) =>
+    (
+      await cook
+        .put(path)
+        .send({ ...recipe, title, updatedAt: at(hour) })
+        .expect(200)
+    ).body;
+
+  test('loses if it is older, and is kept', async () => {
+    expect(versions(await plainEdit('Older', 9))).toEqual([
+      'Original',
+      'Older',
+    ]);
+  });
+
+  test("keeps the phone's edit that it replaces, and none of its own", async () => {
+    await plainEdit('First', 11);
+    await edit('Phone', 12, { baseRevision: 2 });
+    await plainEdit('Second', 13, { writeId: randomUUID() });
+
+    expect(versions(await plainEdit('Third', 14))).toEqual(['Third', 'Phone']);
+  });
+
+  test('keeps what another sign-in saved without a base', async () => {
+    const { email, password } = cook;
+    const { body } = await server.signedOut
+      .post('/auth/login')
+      .send({ email, password });
+    await apiClient(server.url, body.accessToken)
+      .put(path)
+      .send(recipeWrite({ title: 'Other', updatedAt: at(11) }))
+      .expect(200);
+
+    expect(versions(await plainEdit('Mine', 12))).toEqual(['Mine', 'Other']);
+  });
+
+  test('is no conflict with the version that it brought back from deletion', async () => {
+    await cook
+      .delete(path)
+      .query({ deletedAt: at(11) })
+      .expect(204);
+    await plainEdit('Back', 12);
+
+    expect(versions(await plainEdit('Edited', 13))).toEqual(['Edited']);
+  });
+
+  describe('that sends back a recipe as it was read', () => {
+    test('is no conflict with that version', async () => {
+      const read = await edit('Phone', 11);
+      expect(versions(await sendBack(read, 'Mine', 12))).toEqual(['Mine']);
+    });
+
+    test('keeps an edit made since', async () => {
+      const read = await edit('Phone', 11);
+      await edit('Unseen', 12, { baseRevision: 2 });
+      expect(versions(await sendBack(read, 'Mine', 13))).toEqual([
+        'Mine',
+        'Unseen',
+      ]);
+    });
+
+    test('still loses if it is older', async () => {
+      expect(versions(await sendBack(original, 'Older', 9))).toEqual([
+        'Original',
+        'Older',
+      ]);
+    });
+  });
 });
 
 test('a replayed write changes nothing', async () => {

@@ -3,12 +3,18 @@ import type {
   RecipeWrite,
   Visibility,
 } from '../../../../shared/schemas/recipe';
+import type { RecipeWriteDto } from '../dto/recipes.dto';
 import type { StoredRecipe } from './recipe-store.service';
 
 /** The version that a write says it builds on. */
 interface Base {
   baseRevision?: number | null;
   baseWriteId?: string | null;
+}
+
+export interface Save extends RecipeWriteDto {
+  /** The sender's sign-in, if the save names no base. */
+  baselessSessionId: string | null;
 }
 
 export interface Verdict {
@@ -32,6 +38,9 @@ export const writeIdOf = (recipeId: string, write: RecipeWrite) =>
     ? undefined
     : uuidFromText(JSON.stringify([recipeId, write]), uuidFromText.URL));
 
+export const namesBase = ({ baseRevision, baseWriteId }: Base) =>
+  (baseWriteId ?? baseRevision) != null;
+
 /** A write on the current version always wins. Otherwise the later one does. */
 export function judge(stored: StoredRecipe, write: Base, time: Date): Verdict {
   const base = baseOf(stored, write);
@@ -50,6 +59,17 @@ function baseOf(
     ? 'current'
     : 'stale';
 }
+
+/**
+ * Whether a save that names no base comes from someone who knows the stored version: they made
+ * it, they sent its revision back, or the recipe has had no other.
+ */
+export const hasSeen = (
+  stored: StoredRecipe,
+  { revision, baselessSessionId }: Save,
+) =>
+  baselessSessionId === stored.baselessSessionId ||
+  baseOf(stored, { baseRevision: revision ?? 1 }) === 'current';
 
 /** Publishing must not undo a hiding that came later and that its sender hadn't seen. */
 export const mayPublish = (

@@ -18,6 +18,7 @@ type ChosenColumns = Pick<
   | 'updatedAt'
   | 'revision'
   | 'lastWriteId'
+  | 'baselessSessionId'
 >;
 
 export interface NewRecipe extends Partial<ChosenColumns> {
@@ -36,6 +37,7 @@ export type StoredRecipe = Pick<
   | 'revision'
   | 'contentRevision'
   | 'lastWriteId'
+  | 'baselessSessionId'
   | 'visibility'
   | 'hiddenAt'
   | 'updatedAt'
@@ -54,8 +56,9 @@ export class RecipeStore {
   async find(ownerId: string, id: string): Promise<StoredRecipe | undefined> {
     const [stored] = await this.db.prepared<StoredRecipe>(
       `SELECT id, owner_id AS "ownerId", revision, content_revision AS "contentRevision",
-         last_write_id AS "lastWriteId", visibility, hidden_at AS "hiddenAt",
-         updated_at AS "updatedAt", photo_id AS "photoId", source_image_id AS "sourceImageId"
+         last_write_id AS "lastWriteId", baseless_session_id AS "baselessSessionId",
+         visibility, hidden_at AS "hiddenAt", updated_at AS "updatedAt",
+         photo_id AS "photoId", source_image_id AS "sourceImageId"
        FROM recipes WHERE owner_id = $1 AND id = $2`,
       [ownerId, id],
     );
@@ -110,6 +113,7 @@ export class RecipeStore {
       id,
       revision,
       lastWriteId: chosen.lastWriteId ?? randomUUID(),
+      baselessSessionId: chosen.baselessSessionId,
       visibility: chosen.visibility ?? 'private',
       hiddenAt: chosen.hiddenAt,
       copiedFromId: chosen.copiedFromId,
@@ -119,13 +123,14 @@ export class RecipeStore {
     }));
     await this.db.prepared(
       `INSERT INTO recipes (owner_id, content_revision,
-         id, revision, last_write_id, visibility, hidden_at,
+         id, revision, last_write_id, baseless_session_id, visibility, hidden_at,
          copied_from_id, created_at, updated_at,
          title, servings, yield_text, prep_min, cook_min,
          tips, source_type, source_url, photo_id, source_image_id,
          search_title, search_text)
        SELECT $1, revision, * FROM json_to_recordset($2) AS (
-         id uuid, revision integer, "lastWriteId" uuid, visibility text, "hiddenAt" timestamptz,
+         id uuid, revision integer, "lastWriteId" uuid, "baselessSessionId" uuid,
+         visibility text, "hiddenAt" timestamptz,
          "copiedFromId" uuid, "createdAt" timestamptz, "updatedAt" timestamptz,
          title text, servings integer, "yieldText" text, "prepMin" integer, "cookMin" integer,
          tips text, "sourceType" text, "sourceUrl" text, "photoId" uuid, "sourceImageId" uuid,

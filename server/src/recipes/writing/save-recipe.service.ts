@@ -1,19 +1,24 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import type { Recipe, RecipeWrite } from '../../../../shared/schemas/recipe';
+import type { Recipe } from '../../../../shared/schemas/recipe';
 import { CategoriesService } from '../../categories/categories.service';
 import { ApiError } from '../../common/api-error';
+import type { Caller } from '../../common/caller.decorator';
 import { Database } from '../../database/database';
 import { violatedConstraint } from '../../database/database-errors';
 import { photoMissing } from '../../media/media-url';
 import { SyncLog } from '../../sync/sync-log.service';
+import type { RecipeWriteDto } from '../dto/recipes.dto';
 import { RecipeEntity } from '../entities/recipe.entity';
 import { RecipeReader } from '../reading/recipe-reader.service';
 import {
   clampToNow,
+  hasSeen,
   judge,
   justAfter,
   latest,
+  namesBase,
+  type Save,
   switchBySave,
   writeIdOf,
 } from './conflicts';
@@ -32,8 +37,16 @@ export class SaveRecipeService {
   ) {}
 
   /** Resolves to the stored recipe, which is another version if this write lost. */
-  async save(ownerId: string, id: string, write: RecipeWrite): Promise<Recipe> {
-    const isReplay = await this.log.isReplay(ownerId, writeIdOf(id, write));
+  async save(
+    { userId: ownerId, sessionId }: Caller,
+    id: string,
+    sent: RecipeWriteDto,
+  ): Promise<Recipe> {
+    const isReplay = await this.log.isReplay(ownerId, writeIdOf(id, sent));
+    const write = {
+      ...sent,
+      baselessSessionId: namesBase(sent) ? null : sessionId,
+    };
     const stored = await this.store.find(ownerId, id);
     try {
       if (!stored) await this.create(ownerId, id, write, isReplay);
@@ -47,7 +60,7 @@ export class SaveRecipeService {
   private async create(
     ownerId: string,
     id: string,
-    write: RecipeWrite,
+    write: Save,
     isReplay: boolean,
   ) {
     const updatedAt = clampToNow(write.updatedAt);
@@ -65,13 +78,14 @@ export class SaveRecipeService {
         hiddenAt: tombstone && justAfter(updatedAt),
         revision: (tombstone?.lastRevision ?? 0) + 1,
         lastWriteId: write.writeId,
+        baselessSessionId: write.baselessSessionId,
         createdAt: clampToNow(write.createdAt),
         updatedAt,
       },
     ]);
   }
 
-  private async update(stored: StoredRecipe, write: RecipeWrite) {
+  private async update(stored: StoredRecipe, write: Save) {
     const time = clampToNow(write.updatedAt);
     const { wins, base } = judge(stored, write, time);
     if (base === 'current') {
@@ -83,14 +97,14 @@ export class SaveRecipeService {
     const rival = await this.reader.get(stored.ownerId, stored.id);
     const differs = !isSameDraft(rival, write);
     if (differs && !wins) await this.lostVersions.keep(rival, write, time);
-    if (differs && wins && base === 'stale')
+    if (differs && wins && (base === 'stale' || !hasSeen(stored, write)))
       await this.lostVersions.keep(rival, rival, stored.updatedAt);
     if (wins) await this.apply(stored, write, time, { withContent: differs });
   }
 
   private async apply(
     stored: StoredRecipe,
-    write: RecipeWrite,
+    write: Save,
     time: Date,
     { withContent }: { withContent: boolean },
   ) {
@@ -98,6 +112,7 @@ export class SaveRecipeService {
     const changes = {
       // A slow clock must not move the time back, or an older edit could then win.
       updatedAt: latest(time, stored.updatedAt),
+      baselessSessionId: write.baselessSessionId,
       ...switchBySave(stored, write, time),
     };
     if (withContent) {
