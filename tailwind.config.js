@@ -36,6 +36,21 @@ module.exports = {
     ],
   },
   presets: [require('nativewind/preset')],
+  // Unused, yet each has a browser work out more styles for every element.
+  corePlugins: {
+    preflight: false,
+    backdropFilter: false,
+    borderSpacing: false,
+    boxShadow: false,
+    contain: false,
+    filter: false,
+    fontVariantNumeric: false,
+    gradientColorStops: false,
+    ringWidth: false,
+    scrollSnapType: false,
+    touchAction: false,
+    transform: false,
+  },
   theme: {
     fontSize: {
       xs: type(12, 16),
