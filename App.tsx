@@ -13,6 +13,7 @@ import { AppNavigation } from './navigation/AppNavigation';
 import { SentLinkProvider } from './navigation/SentLinks';
 import { TimerAlarm } from './screens/cook/TimerAlarm';
 import type { Device } from './services/device/Device';
+import { PaletteProvider } from './theme/usePalette';
 
 export function App({ device }: { device: Device }) {
   const dark = useColorScheme() === 'dark';
@@ -20,21 +21,23 @@ export function App({ device }: { device: Device }) {
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-        <View className="flex-1 bg-canvas">
-          <ErrorBoundary
-            FallbackComponent={CrashState}
-            onError={() => device.hideSplash()}
-          >
-            <ToastProvider>
-              <SentLinkProvider links={device.links}>
-                <DataProvider device={device}>
-                  <AppNavigation />
-                  <TimerAlarm />
-                </DataProvider>
-              </SentLinkProvider>
-            </ToastProvider>
-          </ErrorBoundary>
-        </View>
+        <PaletteProvider>
+          <View className="flex-1 bg-canvas">
+            <ErrorBoundary
+              FallbackComponent={CrashState}
+              onError={() => device.hideSplash()}
+            >
+              <ToastProvider>
+                <SentLinkProvider links={device.links}>
+                  <DataProvider device={device}>
+                    <AppNavigation />
+                    <TimerAlarm />
+                  </DataProvider>
+                </SentLinkProvider>
+              </ToastProvider>
+            </ErrorBoundary>
+          </View>
+        </PaletteProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -3,6 +3,7 @@ import BookOpen from 'lucide-react-native/icons/book-open';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import UsersRound from 'lucide-react-native/icons/users-round';
+import { memo } from 'react';
 import { View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -39,11 +40,6 @@ export function TabCapsule({
   const position = useDerivedValue(() => withSpring(activeIndex, SPRING));
   const pill = useAnimatedStyle(() => ({ left: `${position.get() * share}%` }));
 
-  function open({ key, name }: (typeof routes)[number]) {
-    navigation.emit({ type: 'tabPress', target: key, canPreventDefault: true });
-    navigation.navigate(name);
-  }
-
   return (
     <View
       pointerEvents="box-none"
@@ -64,45 +60,71 @@ export function TabCapsule({
           >
             <View className="flex-1 rounded-[26px] bg-accent" />
           </Animated.View>
-          {routes.map((route, index) => {
-            const active = index === activeIndex;
-            const tone = active ? 'on-fill' : 'muted';
-            const badge = descriptors[route.key]?.options.tabBarBadge;
-            return (
-              <Touchable
-                key={route.key}
-                role="tab"
-                aria-selected={active}
-                aria-label={
-                  badge ? `${route.name}, ${badge} waiting` : route.name
-                }
-                onPress={() => open(route)}
-                className="flex-1 items-center gap-0.5 py-[7px]"
-              >
-                <Icon
-                  glyph={ICONS[route.name as keyof TabParams]}
-                  tone={tone}
-                />
-                <Text
-                  variant="caption"
-                  tone={tone}
-                  allowFontScaling={false}
-                  style={fixedSize}
-                >
-                  {route.name}
-                </Text>
-                {badge ? <Count value={badge} /> : null}
-              </Touchable>
-            );
-          })}
+          {routes.map(({ key, name }, index) => (
+            <TabButton
+              key={key}
+              routeKey={key}
+              name={name as keyof TabParams}
+              active={index === activeIndex}
+              badge={descriptors[key]?.options.tabBarBadge}
+              navigation={navigation}
+            />
+          ))}
         </View>
       </View>
     </View>
   );
 }
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeKey: string;
+  name: keyof TabParams;
+  active: boolean;
+  badge?: string | number;
+}
+
+const TabButton = memo(function TabButton({
+  routeKey,
+  name,
+  active,
+  badge,
+  navigation,
+}: TabButtonProps) {
+  const tone = active ? 'on-fill' : 'muted';
+
+  function open() {
+    navigation.emit({
+      type: 'tabPress',
+      target: routeKey,
+      canPreventDefault: true,
+    });
+    navigation.navigate(name);
+  }
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={active}
+      aria-label={badge ? `${name}, ${badge} waiting` : name}
+      onPress={open}
+      className="flex-1 items-center gap-0.5 py-[7px]"
+    >
+      <Icon glyph={ICONS[name]} tone={tone} />
+      <Text
+        variant="caption"
+        tone={tone}
+        allowFontScaling={false}
+        style={fixedSize}
+      >
+        {name}
+      </Text>
+      {badge ? <Count value={badge} /> : null}
+    </Touchable>
+  );
+});
+
 /** Lets the page fade out under the capsule. */
-function Fade() {
+const Fade = memo(function Fade() {
   const { canvas } = usePalette();
   return (
     <View aria-hidden pointerEvents="none" className="absolute inset-0">
@@ -117,7 +139,7 @@ function Fade() {
       </Svg>
     </View>
   );
-}
+});
 
 function Count({ value }: { value: string | number }) {
   return (

@@ -1,4 +1,5 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { CrashState } from '../components/states/CrashState';
 import { useWaitingRequests } from '../hooks/friends/useWaitingRequests';
@@ -13,8 +14,16 @@ import type { TabParams } from './types';
 const Tab = createBottomTabNavigator<TabParams>();
 
 export function Tabs() {
-  const waitingRequests = useWaitingRequests();
   useOpenSentLinks();
+  return <TabScreens waitingRequests={useWaitingRequests()} />;
+}
+
+/** Apart from the badge's query, which follows the focus, so that opening a screen redraws no tab. */
+const TabScreens = memo(function TabScreens({
+  waitingRequests,
+}: {
+  waitingRequests: number;
+}) {
   return (
     <Tab.Navigator
       tabBar={props => <TabCapsule {...props} />}
@@ -33,4 +42,4 @@ export function Tabs() {
       <Tab.Screen name="Profile" component={ProfileScreen} />
     </Tab.Navigator>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { clsx } from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { tintClass } from '../../theme/classes';
 import type { Hue } from '../../theme/palette';
@@ -12,7 +13,7 @@ interface Props {
 }
 
 /** A fact that can't be tapped. */
-export function Badge({ label, icon, hue }: Props) {
+export const Badge = memo(function Badge({ label, icon, hue }: Props) {
   return (
     <View
       className={clsx(
@@ -26,4 +27,4 @@ export function Badge({ label, icon, hue }: Props) {
       </Text>
     </View>
   );
-}
+});

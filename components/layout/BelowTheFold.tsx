@@ -1,6 +1,14 @@
 import { useDeferredValue, type ReactNode } from 'react';
+import { Dimensions } from 'react-native';
 
-/** Follows the first frame, which then comes sooner. */
-export function BelowTheFold({ children }: { children: ReactNode }) {
-  return useDeferredValue(true, false) && children;
+interface Props {
+  /** The least distance from the screen's top at which the children can start. */
+  top: number;
+  children: ReactNode;
+}
+
+/** What can't be in view when a screen opens follows the first frame, which then comes sooner. */
+export function BelowTheFold({ top, children }: Props) {
+  const mayBeInView = top < Dimensions.get('window').height;
+  return useDeferredValue(true, mayBeInView) && children;
 }

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../base/Text';
 import { IconButton } from '../controls/IconButton';
@@ -34,14 +34,9 @@ export function BackHeader({
   closes,
   children,
 }: Props & { closes?: boolean }) {
-  const navigation = useNavigation();
   return (
     <View className="flex-row items-center gap-1 py-2 pl-2 pr-3">
-      <IconButton
-        icon={closes ? X : ChevronLeft}
-        label={closes ? 'Close' : 'Back'}
-        onPress={() => navigation.goBack()}
-      />
+      <BackButton closes={closes} />
       <View className="flex-1">
         {title ? (
           <Text
@@ -62,3 +57,14 @@ export function BackHeader({
     </View>
   );
 }
+
+const BackButton = memo(function BackButton({ closes }: { closes?: boolean }) {
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon={closes ? X : ChevronLeft}
+      label={closes ? 'Close' : 'Back'}
+      onPress={() => navigation.goBack()}
+    />
+  );
+});

@@ -11,6 +11,9 @@ interface Props<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   onRefresh?: Refresh;
 }
 
+/** How far past the screen's edges rows are drawn, ready to scroll in. */
+export const DRAW_DISTANCE = 250;
+
 // Left on, a new first row or a new search result would land above the fold.
 const followTheTop = { disabled: true };
 
@@ -18,6 +21,7 @@ const followTheTop = { disabled: true };
 export function ListBody<Item>({ onRefresh, ...rest }: Props<Item>) {
   return (
     <FlashList
+      drawDistance={DRAW_DISTANCE}
       maintainVisibleContentPosition={followTheTop}
       {...useScrollProps(onRefresh)}
       {...rest}

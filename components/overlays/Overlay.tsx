@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useLayoutEffect, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import {
   Keyboard,
   KeyboardAvoidingView,
@@ -22,15 +22,23 @@ export interface OverlayProps {
   children?: ReactNode;
 }
 
-/** The dimmed layer under a sheet or a dialog. */
-export function Overlay({
+type Props = OverlayProps & { className: string };
+
+/** The dimmed layer under a sheet or a dialog. Most are never opened, and cost nothing until then. */
+export function Overlay(props: Props) {
+  const [wasOpened, setOpened] = useState(props.visible);
+  if (props.visible && !wasOpened) setOpened(true);
+  return wasOpened && <DimmedModal {...props} />;
+}
+
+function DimmedModal({
   title,
   visible,
   onClose,
   onDismiss,
   className,
   children,
-}: OverlayProps & { className: string }) {
+}: Props) {
   const { top } = useSafeAreaInsets();
   return (
     <Modal

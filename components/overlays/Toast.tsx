@@ -3,6 +3,7 @@ import {
   use,
   useCallback,
   useEffect,
+  useMemo,
   useState,
   type ReactNode,
 } from 'react';
@@ -24,7 +25,10 @@ export const useToast = () => use(ToastContext);
 /** Options for a one-tap mutation, which has no form to show its failure in. */
 export function useToastOnError() {
   const toast = useToast();
-  return { onError: (error: unknown) => toast(messageOf(error)) };
+  return useMemo(
+    () => ({ onError: (error: unknown) => toast(messageOf(error)) }),
+    [toast],
+  );
 }
 
 export function ToastProvider({ children }: { children: ReactNode }) {

@@ -15,7 +15,6 @@ export function Avatar({
   profile: { displayName, avatarUrl },
   size = 44,
 }: Props) {
-  const uri = usePhotoUri(avatarUrl, 'thumb');
   const [initial] = displayName.toUpperCase();
   return (
     <View
@@ -34,7 +33,12 @@ export function Avatar({
       >
         {initial}
       </Text>
-      {uri && <Image source={{ uri }} style={StyleSheet.absoluteFill} />}
+      {avatarUrl ? <Portrait photo={avatarUrl} /> : null}
     </View>
   );
+}
+
+function Portrait({ photo }: { photo: string }) {
+  const uri = usePhotoUri(photo, 'thumb');
+  return uri && <Image source={{ uri }} style={StyleSheet.absoluteFill} />;
 }

@@ -5,6 +5,7 @@ interface Props {
   amount: string;
   name: string;
   text: string;
+  className?: string;
 }
 
 /** The line as it reads, with the amount in bold and the note set back. */
@@ -12,14 +13,16 @@ export const IngredientLine = memo(function IngredientLine({
   amount,
   name,
   text,
+  className,
 }: Props) {
   const nameStart = text.indexOf(name, amount.length);
-  const nameEnd = nameStart + name.length;
+  const before = text.slice(0, nameStart);
+  const after = text.slice(nameStart + name.length);
   return (
-    <Text>
-      <Text variant="amount">{text.slice(0, nameStart)}</Text>
+    <Text className={className}>
+      {before ? <Text variant="amount">{before}</Text> : null}
       {name}
-      <Text tone="muted">{text.slice(nameEnd)}</Text>
+      {after ? <Text tone="muted">{after}</Text> : null}
     </Text>
   );
 });

@@ -13,24 +13,37 @@ import { Section } from '../layout/Section';
 import { IngredientLine } from './IngredientLine';
 import { UnitSegments } from './UnitSegments';
 
+const LEAST_HEIGHT = { scaler: 160, heading: 36, ingredient: 47 };
+
 interface Props {
   recipe: Draft;
+  /** The least distance from the screen's top at which it starts. */
+  top?: number;
   servings?: number;
   /** Given, the scaler shows above the ingredients. */
   onScale?: (servings: number) => void;
+  /** What follows the tips. */
+  children?: ReactNode;
 }
 
 /** Ingredients, steps and tips, in the units that the cook prefers. */
 export function RecipeBody({
   recipe,
+  top = 0,
   servings = recipe.servings,
   onScale,
+  children,
 }: Props) {
   const { unitSystem } = useProfile();
   const { yieldText, ingredients, steps } = useMemo(
     () => displayRecipe(recipe, { servings, unitSystem }),
     [recipe, servings, unitSystem],
   );
+  const topOfIngredient = (index: number) =>
+    top +
+    (onScale ? LEAST_HEIGHT.scaler : 0) +
+    LEAST_HEIGHT.heading +
+    index * LEAST_HEIGHT.ingredient;
 
   return (
     <>
@@ -50,14 +63,20 @@ export function RecipeBody({
         {items => (
           <RowsCard>
             {items.map(item => (
-              <View key={item.index} className="py-3">
-                <IngredientLine {...item} />
-              </View>
+              <BelowTheFold key={item.index} top={topOfIngredient(item.index)}>
+                <IngredientLine {...item} className="py-3" />
+              </BelowTheFold>
             ))}
           </RowsCard>
         )}
       </Groups>
-      <BelowTheFold>
+      <BelowTheFold
+        top={
+          ingredients.length > 0
+            ? topOfIngredient(recipe.ingredients.length)
+            : top
+        }
+      >
         <Groups title="Steps" groups={steps}>
           {items =>
             items.map(({ index, text }) => (
@@ -66,6 +85,7 @@ export function RecipeBody({
           }
         </Groups>
         {recipe.tips ? <Tips text={recipe.tips} /> : null}
+        {children}
       </BelowTheFold>
     </>
   );
@@ -121,7 +141,7 @@ const NumberedStep = memo(function NumberedStep({
   );
 });
 
-function Tips({ text }: { text: string }) {
+const Tips = memo(function Tips({ text }: { text: string }) {
   return (
     <View className="gap-2 rounded-card bg-warning-tint p-4">
       <View className="flex-row items-center gap-2">
@@ -133,4 +153,4 @@ function Tips({ text }: { text: string }) {
       <Text selectable>{text}</Text>
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useProfile } from '../../hooks/profile/useProfile';
 import { useUpdateProfile } from '../../hooks/profile/useUpdateProfile';
 import { Segments } from '../controls/Segments';
@@ -10,7 +11,7 @@ const UNIT_SYSTEMS = [
 ] as const;
 
 /** The cook's preference for how amounts show, in every recipe. */
-export function UnitSegments() {
+export const UnitSegments = memo(function UnitSegments() {
   const updateProfile = useUpdateProfile();
   const toastOnError = useToastOnError();
   return (
@@ -23,4 +24,4 @@ export function UnitSegments() {
       }
     />
   );
-}
+});

@@ -1,10 +1,10 @@
 import { useAccount } from '../../contexts/AccountContext';
 import { queryKeys } from '../../services/queryKeys';
-import { useOwnQuery } from '../useOwnQuery';
+import { useCollectionQuery } from './useCollectionQuery';
 
 export function useRecipeCounts() {
   const { recipes } = useAccount();
-  return useOwnQuery(queryKeys.recipeCounts, async () => {
+  return useCollectionQuery(queryKeys.recipeCounts, async () => {
     const all = await recipes.all();
     return {
       recipes: all.length,

@@ -6,7 +6,7 @@ import {
   listRecipes,
   type RecipeFilter,
 } from '../../services/search/listRecipes';
-import { useOwnQuery } from '../useOwnQuery';
+import { useCollectionQuery } from './useCollectionQuery';
 
 // The store hands back the same objects for unchanged recipes, so comparing thousands is wasted.
 const AS_GIVEN = { structuralSharing: false };
@@ -15,12 +15,16 @@ const AS_GIVEN = { structuralSharing: false };
 export function useRecipeList(filter: RecipeFilter = {}) {
   const { recipes } = useAccount();
   const { search, categoryId, favorites, visibility, sort } = filter;
-  const newest = useOwnQuery(
+  const newest = useCollectionQuery(
     queryKeys.newestRecipes,
     () => recipes.newest(),
     AS_GIVEN,
   );
-  const all = useOwnQuery(queryKeys.allRecipes, () => recipes.all(), AS_GIVEN);
+  const all = useCollectionQuery(
+    queryKeys.allRecipes,
+    () => recipes.all(),
+    AS_GIVEN,
+  );
 
   // While a large collection is still being read, its first screenful is already right.
   const source = all.data ?? (isWholeList(filter) ? newest.data : undefined);

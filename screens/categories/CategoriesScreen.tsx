@@ -19,12 +19,14 @@ import { CategorySheet } from '../../components/recipe/CategorySheet';
 import { EmptyState } from '../../components/states/EmptyState';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
 import { useCategories } from '../../hooks/categories/useCategories';
+import { useCategoryCounts } from '../../hooks/categories/useCategoryCounts';
 import { useDeleteCategory } from '../../hooks/categories/useDeleteCategory';
 import { useStack } from '../../navigation/types';
 import type { Category } from '../../shared/schemas/category';
 
 export function CategoriesScreen() {
   const { data: categories, error } = useCategories();
+  const { data: counts } = useCategoryCounts();
   const [creating, setCreating] = useState(false);
 
   return (
@@ -50,7 +52,11 @@ export function CategoriesScreen() {
         {categories?.length ? (
           <RowsCard>
             {categories.map(category => (
-              <CategoryRow key={category.id} category={category} />
+              <CategoryRow
+                key={category.id}
+                category={category}
+                count={counts?.[category.id] ?? 0}
+              />
             ))}
           </RowsCard>
         ) : null}
@@ -60,8 +66,14 @@ export function CategoriesScreen() {
   );
 }
 
-function CategoryRow({ category }: { category: Category & { count: number } }) {
-  const { id, name, count } = category;
+function CategoryRow({
+  category,
+  count,
+}: {
+  category: Category;
+  count: number;
+}) {
+  const { id, name } = category;
   const stack = useStack();
   const deleteCategory = useDeleteCategory();
   const toastOnError = useToastOnError();

@@ -5,7 +5,6 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { EmptyState } from '../../components/states/EmptyState';
 import { ErrorState } from '../../components/states/ErrorState';
-import { LoadingState } from '../../components/states/LoadingState';
 import { useSavedProgress } from '../../hooks/cook/useProgress';
 import { useOwnRecipe } from '../../hooks/recipes/useOwnRecipe';
 import type { ScreenProps } from '../../navigation/types';
@@ -27,13 +26,7 @@ export function CookModeScreen({ route }: ScreenProps<'CookMode'>) {
       </Notice>
     );
   }
-  if (recipe.isPending || saved.isPending) {
-    return (
-      <Notice>
-        <LoadingState />
-      </Notice>
-    );
-  }
+  if (recipe.isPending || saved.isPending) return null;
   if (!recipe.data?.steps.length) {
     return (
       <Notice>

@@ -4,6 +4,7 @@ import { BackHeader } from '../../components/layout/Headers';
 import { Screen } from '../../components/layout/Screen';
 import { ErrorBanner } from '../../components/states/ErrorBanner';
 import { useDraftKeeper } from '../../hooks/editor/useDraftKeeper';
+import { useReadyParser } from '../../hooks/editor/useReadyParser';
 import { useRecipeForm } from '../../hooks/editor/useRecipeForm';
 import { DraftGuard } from './DraftGuard';
 import { EditorFields } from './EditorFields';
@@ -23,6 +24,7 @@ export function Editor({ start, ...options }: Props) {
     keeper,
   );
   const failure = error ?? keeper.error;
+  useReadyParser();
 
   return (
     <Screen

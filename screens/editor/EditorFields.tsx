@@ -1,6 +1,7 @@
 import { memo } from 'react';
 import { Controller } from 'react-hook-form';
 import { FormField } from '../../components/fields/FormField';
+import { BelowTheFold } from '../../components/layout/BelowTheFold';
 import { Card } from '../../components/layout/Card';
 import { Section } from '../../components/layout/Section';
 import { ScrollBody } from '../../components/layout/ScrollBody';
@@ -16,6 +17,10 @@ import { TitleField } from './fields/TitleField';
 import { PasteRecipe } from './PasteRecipe';
 import { RowList } from './rows/RowList';
 
+/** The least height of all that is above the steps but the ingredients' rows, and of one such row. */
+const ABOVE_STEPS = 580;
+const ROW_HEIGHT = 48;
+
 interface Props {
   form: RecipeForm;
   start: EditorStart;
@@ -27,7 +32,7 @@ interface Props {
 /** Memoised, so that a save's progress redraws no field. */
 export const EditorFields = memo(function EditorFields({
   form,
-  start: { recipeId, base, origin },
+  start: { recipeId, base, origin, values },
   notice,
   fridgeIdea,
   paste,
@@ -46,36 +51,40 @@ export const EditorFields = memo(function EditorFields({
       </PhotoField>
       <ServingsAndTimes form={form} />
       <RowList form={form} list="ingredients" />
-      <RowList form={form} list="steps" />
-      <Section title="Tips">
+      <BelowTheFold
+        top={ABOVE_STEPS + values.ingredients.order.length * ROW_HEIGHT}
+      >
+        <RowList form={form} list="steps" />
+        <Section title="Tips">
+          <FormField
+            multiline
+            hideLabel
+            control={form.control}
+            name="tips"
+            label="Tips"
+            placeholder="What you would tell someone making it for the first time"
+          />
+        </Section>
+        <CategoriesField form={form} />
         <FormField
-          multiline
-          hideLabel
           control={form.control}
-          name="tips"
-          label="Tips"
-          placeholder="What you would tell someone making it for the first time"
+          name="sourceUrl"
+          label="Source link"
+          placeholder="https://"
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
         />
-      </Section>
-      <CategoriesField form={form} />
-      <FormField
-        control={form.control}
-        name="sourceUrl"
-        label="Source link"
-        placeholder="https://"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      <Card>
-        <Controller
-          control={form.control}
-          name="visibility"
-          render={({ field }) => (
-            <VisibilitySwitch value={field.value} onChange={field.onChange} />
-          )}
-        />
-      </Card>
+        <Card>
+          <Controller
+            control={form.control}
+            name="visibility"
+            render={({ field }) => (
+              <VisibilitySwitch value={field.value} onChange={field.onChange} />
+            )}
+          />
+        </Card>
+      </BelowTheFold>
     </ScrollBody>
   );
 });

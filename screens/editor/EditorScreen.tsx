@@ -4,7 +4,6 @@ import { Screen } from '../../components/layout/Screen';
 import { ScrollBody } from '../../components/layout/ScrollBody';
 import { EmptyState } from '../../components/states/EmptyState';
 import { ErrorState } from '../../components/states/ErrorState';
-import { LoadingState } from '../../components/states/LoadingState';
 import { useEditorStart } from '../../hooks/editor/useEditorStart';
 import type { ScreenProps } from '../../navigation/types';
 import { messageOf } from '../../services/AppError';
@@ -19,6 +18,7 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
     refetch,
   } = useEditorStart(recipeId, draft);
 
+  if (isPending) return null;
   if (start) {
     return (
       <Editor
@@ -31,7 +31,6 @@ export function EditorScreen({ route }: ScreenProps<'Editor'>) {
   return (
     <Screen header={<BackHeader closes />}>
       <ScrollBody>
-        {isPending && <LoadingState />}
         {error && <ErrorState message={messageOf(error)} onRetry={refetch} />}
         {start === null && (
           <EmptyState

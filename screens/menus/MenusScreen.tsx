@@ -23,23 +23,8 @@ const idOf = ({ menu }: MenuView) => menu.id;
 export function MenusScreen() {
   const stack = useStack();
   const { sync } = useAccount();
-  const { loaded, online } = useSyncStatus();
   const { data: menus, error, refetch } = useMenus();
   const startMenu = () => stack.navigate('NewMenu');
-
-  const empty = loaded ? (
-    <EmptyState
-      icon={CalendarDays}
-      title="No menus yet"
-      message="Plan up to a week of meals to a budget, and get the shopping list with it."
-    >
-      <Button label="Plan a menu" icon={Plus} onPress={startMenu} />
-    </EmptyState>
-  ) : online ? (
-    <LoadingState label="Fetching your menus…" />
-  ) : (
-    <OfflineState message="Your menus come to this phone once you’re online." />
-  );
 
   return (
     <Screen
@@ -62,10 +47,30 @@ export function MenusScreen() {
           data={menus}
           renderItem={renderCard}
           keyExtractor={idOf}
-          ListEmptyComponent={menus && empty}
+          ListEmptyComponent={menus && <NoMenus onStart={startMenu} />}
           onRefresh={() => sync.now()}
         />
       )}
     </Screen>
+  );
+}
+
+function NoMenus({ onStart }: { onStart: () => void }) {
+  const { loaded, online } = useSyncStatus();
+  if (loaded) {
+    return (
+      <EmptyState
+        icon={CalendarDays}
+        title="No menus yet"
+        message="Plan up to a week of meals to a budget, and get the shopping list with it."
+      >
+        <Button label="Plan a menu" icon={Plus} onPress={onStart} />
+      </EmptyState>
+    );
+  }
+  return online ? (
+    <LoadingState label="Fetching your menus…" />
+  ) : (
+    <OfflineState message="Your menus come to this phone once you’re online." />
   );
 }

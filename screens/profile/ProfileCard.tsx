@@ -1,4 +1,5 @@
 import dayjs from 'dayjs';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../components/base/Text';
 import { Card } from '../../components/layout/Card';
@@ -36,7 +37,13 @@ export function ProfileCard() {
   );
 }
 
-function Count({ label, value }: { label: string; value?: number }) {
+const Count = memo(function Count({
+  label,
+  value,
+}: {
+  label: string;
+  value?: number;
+}) {
   return (
     <View
       accessible
@@ -46,4 +53,4 @@ function Count({ label, value }: { label: string; value?: number }) {
       <Text variant="caption">{label}</Text>
     </View>
   );
-}
+});

@@ -1,9 +1,9 @@
-import Grip from 'lucide-react-native/icons/grip-vertical';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { GestureDetector, type PanGesture } from 'react-native-gesture-handler';
-import { Icon } from '../../../components/base/Icon';
+import Svg, { Path } from 'react-native-svg';
 import { Text } from '../../../components/base/Text';
+import { usePalette } from '../../../theme/usePalette';
 
 interface Props {
   gesture: PanGesture;
@@ -23,7 +23,7 @@ export const DragHandle = memo(function DragHandle({
         collapsable={false}
         className="min-h-12 min-w-touch flex-row items-center justify-center px-1.5"
       >
-        <Icon glyph={Grip} size={16} tone="control" />
+        <Grip />
         {stepNumber !== null && (
           <Text variant="cardTitle" tone="accent" className="pr-1">
             {stepNumber}
@@ -33,3 +33,17 @@ export const DragHandle = memo(function DragHandle({
     </GestureDetector>
   );
 });
+
+/** Six dots as one path. The icon would be a view for each dot, in every row. */
+function Grip() {
+  return (
+    <Svg width={16} height={16} viewBox="0 0 24 24">
+      <Path
+        d="M9 5h.01M9 12h.01M9 19h.01M15 5h.01M15 12h.01M15 19h.01"
+        stroke={usePalette().control}
+        strokeWidth={4}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+}

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-const AT_ONCE = 3;
+const AT_ONCE = 5;
 
 /**
  * The rows to draw now. When many are new, as after a paste, they come a few

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/base/Icon';
 import { Text } from '../../../components/base/Text';
@@ -10,7 +10,7 @@ import { useRemoveComment } from '../../../hooks/friends/useRemoveComment';
 import type { Comment } from '../../../shared/schemas/comment';
 import { timeAgo } from '../timeAgo';
 
-export function CommentRow({
+export const CommentRow = memo(function CommentRow({
   comment,
   removable,
 }: {
@@ -40,7 +40,7 @@ export function CommentRow({
       <Text selectable>{text}</Text>
     </View>
   );
-}
+});
 
 function RemoveButton({ comment: { id, author } }: { comment: Comment }) {
   const removal = useRemoveComment();

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text } from '../../../components/base/Text';
 import { Button } from '../../../components/controls/Button';
 import { RowsCard } from '../../../components/layout/Card';
@@ -11,13 +12,17 @@ import type { Recipe } from '../../../shared/schemas/recipe';
 import { CommentForm } from './CommentForm';
 import { CommentRow } from './CommentRow';
 
-export function Comments({ recipe }: { recipe: Recipe }) {
+export const Comments = memo(function Comments({
+  id,
+  ownerId,
+  visibility,
+}: Pick<Recipe, 'id' | 'ownerId' | 'visibility'>) {
   const { id: readerId } = useAccount();
   const online = useOnline();
-  const { error, ...list } = useComments(recipe.id);
+  const { error, ...list } = useComments(id);
   // A recipe that was saved a moment ago isn't on the server yet.
   const comments = list.items ?? (hasStatus(error, 404) ? [] : undefined);
-  const isOpen = recipe.visibility === 'public' || Boolean(comments?.length);
+  const isOpen = visibility === 'public' || Boolean(comments?.length);
   const failed = isOpen && online && error && !hasStatus(error, 404);
 
   function whyNone() {
@@ -43,7 +48,7 @@ export function Comments({ recipe }: { recipe: Recipe }) {
             <CommentRow
               key={comment.id}
               comment={comment}
-              removable={[comment.authorId, recipe.ownerId].includes(readerId)}
+              removable={[comment.authorId, ownerId].includes(readerId)}
             />
           ))}
         </RowsCard>
@@ -55,7 +60,7 @@ export function Comments({ recipe }: { recipe: Recipe }) {
           <Button label="Try again" variant="link" onPress={list.refetch} />
         </Banner>
       )}
-      {isOpen && comments && <CommentForm recipeId={recipe.id} />}
+      {isOpen && comments && <CommentForm recipeId={id} />}
     </Section>
   );
-}
+});

@@ -16,7 +16,6 @@ export const FeedTile = memo(function FeedTile({
 }) {
   const { id, title, owner } = recipe;
   const stack = useStack();
-  const [width, setWidth] = useState(0);
   const average = recipe.rating.average?.toFixed(1);
   const spoken = [
     title,
@@ -30,13 +29,8 @@ export const FeedTile = memo(function FeedTile({
       className="gap-1.5 pb-5"
       onPress={() => stack.navigate('RecipeDetail', { recipeId: id })}
     >
-      <View
-        className="mb-0.5 aspect-square w-full"
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
-      >
-        <View className="absolute">
-          {width > 0 && <RecipePicture recipe={recipe} size={width} />}
-        </View>
+      <View className="mb-0.5 aspect-square w-full">
+        <FillingPicture recipe={recipe} />
         {average && (
           <View className="absolute right-2 top-2 flex-row items-center gap-1 rounded-full bg-surface px-2 py-0.5">
             <Icon glyph={Star} size={12} tone="accent" filled />
@@ -60,3 +54,15 @@ export const FeedTile = memo(function FeedTile({
     </Touchable>
   );
 });
+
+function FillingPicture({ recipe }: { recipe: RecipeSummary }) {
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      className="absolute inset-0"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      {width > 0 && <RecipePicture recipe={recipe} size={width} />}
+    </View>
+  );
+}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Text } from '../../../components/base/Text';
 import { Touchable } from '../../../components/base/Touchable';
@@ -10,7 +11,11 @@ import type { PublicProfile } from '../../../shared/schemas/profile';
 const MOST_IN_STRIP = 12;
 const ALWAYS_IN_VIEW = 3;
 
-export function FriendStrip({ friends }: { friends: PublicProfile[] }) {
+export const FriendStrip = memo(function FriendStrip({
+  friends,
+}: {
+  friends: PublicProfile[];
+}) {
   const stack = useStack();
   return (
     <Section
@@ -54,4 +59,4 @@ export function FriendStrip({ friends }: { friends: PublicProfile[] }) {
       </View>
     </Section>
   );
-}
+});

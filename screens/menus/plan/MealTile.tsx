@@ -1,39 +1,39 @@
 import clsx from 'clsx';
+import isEqual from 'fast-deep-equal';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import Lock from 'lucide-react-native/icons/lock';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/base/Text';
 import { IconButton } from '../../../components/controls/IconButton';
 import { TouchableCard } from '../../../components/layout/Card';
 import { useMenuEditor } from '../../../hooks/menus/useMenuEditor';
-import type { MenuJobs } from '../../../hooks/menus/useMenuJobs';
 import { useStack } from '../../../navigation/types';
-import {
-  concerns,
-  ofKind,
-  type MenuJob,
-} from '../../../services/planning/tasks';
-import { formatMinutes } from '../../../shared/recipes/durations';
+import type { Slot } from '../../../shared/menus/slots';
 import type { MenuItem } from '../../../shared/schemas/menu';
 import { joinPresent } from '../../../shared/text/cleanText';
-import type { Tone } from '../../../theme/classes';
 import { MealPicture } from '../MealPicture';
 import { costText, MEAL_NAMES, slotName } from '../wording';
-import type { PlanProps } from './PlanProps';
+import type { MealNote } from './noteOn';
 
-interface Props extends PlanProps {
+interface Props {
+  menuId: string;
+  currency: string;
   item: MenuItem;
-  onSwap: () => void;
+  note: MealNote;
+  /** A row, for a meal that has the day to itself. Otherwise it is an upright tile. */
+  isWide: boolean;
+  onSwap: (slot: Slot) => void;
 }
 
-/** A meal in the grid: a wide row when it has the day to itself, else an upright tile. */
-export function MealTile({ menu, jobs, item, onSwap }: Props) {
+/** A meal in the grid. Compared by value, so that another meal's progress or a shopping tick leaves it alone. */
+export const MealTile = memo(Tile, isEqual);
+
+function Tile({ menuId, currency, item, note, isWide, onSwap }: Props) {
   const { day, meal, title, locked } = item;
   const stack = useStack();
-  const edit = useMenuEditor(menu.id);
-  const isWide = menu.mealTypes.length === 1;
-  const cost = costText(item.estCost, menu.currency);
-  const note = noteOn(item, jobs);
+  const edit = useMenuEditor(menuId);
+  const cost = costText(item.estCost, currency);
 
   return (
     <View className="grow">
@@ -43,9 +43,7 @@ export function MealTile({ menu, jobs, item, onSwap }: Props) {
           'grow',
           isWide && 'flex-row flex-wrap items-center gap-3.5',
         )}
-        onPress={() =>
-          stack.navigate('Meal', { menuId: menu.id, slot: { day, meal } })
-        }
+        onPress={() => stack.navigate('Meal', { menuId, slot: { day, meal } })}
       >
         <MealPicture item={item} size={isWide ? 64 : 52} />
         <View
@@ -83,32 +81,10 @@ export function MealTile({ menu, jobs, item, onSwap }: Props) {
             icon={ArrowLeftRight}
             label={`Swap ${title}`}
             tone="muted"
-            onPress={onSwap}
+            onPress={() => onSwap({ day, meal })}
           />
         )}
       </View>
     </View>
   );
-}
-
-const ACTIVITIES = { swap: 'Swapping…', recipe: 'Writing…', price: 'Pricing…' };
-
-/** What is being done to the meal, or else how long it takes to cook. */
-function noteOn(
-  item: MenuItem,
-  { running, pending, failed }: MenuJobs,
-): { text: string; tone?: Tone } {
-  const isMine = (job: MenuJob) => concerns(job, item);
-  const [active] = [
-    ...ofKind(pending, 'swap'),
-    ...(running ? [running] : []),
-  ].filter(isMine);
-  if (active && 'slot' in active.input) {
-    return { text: ACTIVITIES[active.input.kind], tone: 'accent' };
-  }
-  if (ofKind(failed, 'recipe').some(isMine)) {
-    return { text: 'No recipe', tone: 'danger' };
-  }
-  const minutes = (item.recipe?.prepMin ?? 0) + (item.recipe?.cookMin ?? 0);
-  return { text: minutes > 0 ? formatMinutes(minutes) : '' };
 }

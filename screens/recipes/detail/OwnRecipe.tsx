@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share2 from 'lucide-react-native/icons/share-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
-import { memo, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { Badge } from '../../../components/base/Badge';
 import { Button } from '../../../components/controls/Button';
 import { IconButton } from '../../../components/controls/IconButton';
@@ -35,8 +35,7 @@ export const OwnRecipe = memo(function OwnRecipe({
   const { id } = recipe;
   const stack = useStack();
   const setFavorite = useSetFavorite();
-  const setRating = useSetRating();
-  const setVisibility = useSetVisibility();
+  const { mutate: setRating } = useSetRating();
   const share = useShareRecipe();
   const toastOnError = useToastOnError();
   const [chosenServings, setServings] = useState<number>();
@@ -44,6 +43,10 @@ export const OwnRecipe = memo(function OwnRecipe({
   const filedUnder = useCategories()
     .data?.filter(category => recipe.categoryIds.includes(category.id))
     .map(category => category.name);
+  const rate = useCallback(
+    (stars: number | null) => setRating({ id, stars }, toastOnError),
+    [id, setRating, toastOnError],
+  );
 
   return (
     <RecipePage
@@ -61,7 +64,7 @@ export const OwnRecipe = memo(function OwnRecipe({
       onFavorite={favorite =>
         setFavorite.mutate({ id, favorite }, toastOnError)
       }
-      onRate={stars => setRating.mutate({ id, stars }, toastOnError)}
+      onRate={rate}
       headerActions={
         <>
           <IconButton
@@ -89,14 +92,25 @@ export const OwnRecipe = memo(function OwnRecipe({
         )
       }
     >
-      <Card>
-        <VisibilitySwitch
-          value={recipe.visibility}
-          onChange={visibility =>
-            setVisibility.mutate({ id, visibility }, toastOnError)
-          }
-        />
-      </Card>
+      <VisibilityCard id={id} visibility={recipe.visibility} />
     </RecipePage>
+  );
+});
+
+const VisibilityCard = memo(function VisibilityCard({
+  id,
+  visibility,
+}: Pick<Recipe, 'id' | 'visibility'>) {
+  const setVisibility = useSetVisibility();
+  const toastOnError = useToastOnError();
+  return (
+    <Card>
+      <VisibilitySwitch
+        value={visibility}
+        onChange={chosen =>
+          setVisibility.mutate({ id, visibility: chosen }, toastOnError)
+        }
+      />
+    </Card>
   );
 });

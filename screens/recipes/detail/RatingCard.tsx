@@ -1,5 +1,6 @@
 import Star from 'lucide-react-native/icons/star';
 import pluralize from 'pluralize';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/base/Icon';
 import { Text } from '../../../components/base/Text';
@@ -17,7 +18,7 @@ interface Props {
   onRate: (stars: number | null) => void;
 }
 
-export function RatingCard({
+export const RatingCard = memo(function RatingCard({
   rating: { mine, average, count },
   onRate,
 }: Props) {
@@ -72,4 +73,4 @@ export function RatingCard({
       </View>
     </Card>
   );
-}
+});

@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../../../components/base/Text';
 import { IconButton } from '../../../components/controls/IconButton';
-import { BelowTheFold } from '../../../components/layout/BelowTheFold';
 import { BackHeader } from '../../../components/layout/Headers';
 import { Screen } from '../../../components/layout/Screen';
 import { ScrollBody } from '../../../components/layout/ScrollBody';
@@ -17,6 +16,9 @@ import { CopyOrigin } from './CopyOrigin';
 import { RatingCard } from './RatingCard';
 import { Sources } from './Sources';
 import { useTyping } from './useTyping';
+
+/** The header, a drawn cover, one line of title and one of badges. */
+const BODY_TOP = 320;
 
 interface Props {
   recipe: Recipe;
@@ -84,15 +86,19 @@ export function RecipePage({ recipe, servings, overline, ...props }: Props) {
         <RecipeBody
           recipe={recipe}
           servings={servings}
+          top={BODY_TOP}
           onScale={props.onScale}
-        />
-        <BelowTheFold>
+        >
           <Sources recipe={recipe} />
           {copiedFromId && <CopyOrigin originId={copiedFromId} />}
           <RatingCard rating={recipe.rating} onRate={props.onRate} />
           {props.children}
-          <Comments recipe={recipe} />
-        </BelowTheFold>
+          <Comments
+            id={recipe.id}
+            ownerId={recipe.ownerId}
+            visibility={recipe.visibility}
+          />
+        </RecipeBody>
       </ScrollBody>
     </Screen>
   );

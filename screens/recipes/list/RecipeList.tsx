@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { memo, useEffect, useRef, type ReactElement } from 'react';
-import { ListBody } from '../../../components/layout/ListBody';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { DRAW_DISTANCE, ListBody } from '../../../components/layout/ListBody';
 import { RecipeRow } from '../../../components/recipe/RecipeRow';
 import { ErrorState } from '../../../components/states/ErrorState';
 import { usePullToRefresh } from '../../../hooks/friends/usePullToRefresh';
@@ -51,6 +51,7 @@ const Rows = memo(function Rows({
 }: Props & { recipes?: RecipeSummary[] }) {
   const list = useRef<FlashListRef<RecipeSummary>>(null);
   const refresh = usePullToRefresh();
+  const [isScrolled, setScrolled] = useState(false);
 
   useScrollToTop(list);
   useEffect(() => {
@@ -65,8 +66,12 @@ const Rows = memo(function Rows({
       keyExtractor={idOf}
       ListHeaderComponent={InProgress}
       ListEmptyComponent={recipes && empty}
-      // Each keystroke replaces the rows, so few are drawn beyond the screen's edge.
-      drawDistance={search ? 40 : 250}
+      // Each keystroke replaces the rows, spare ones too, so only those in view are kept until the cook scrolls.
+      drawDistance={search && !isScrolled ? 0 : DRAW_DISTANCE}
+      maxItemsInRecyclePool={1}
+      onScroll={({ nativeEvent }) =>
+        setScrolled(nativeEvent.contentOffset.y > 0)
+      }
       onRefresh={refresh}
     />
   );
