@@ -128,6 +128,13 @@ reads('words that only look like units', [
 ]);
 
 reads('package sizes and second measures', [
+  ['250 g or 9 oz barley', 250, 'g', 'barley', '(or 9 oz)'],
+  ['15 g or 3 cloves garlic', 15, 'g', 'garlic', '(or 3 cloves)'],
+  ['300 g or 2 large leeks', 300, 'g', 'large leeks', '(or 2)'],
+  ['½ cup 1 stick butter', 0.5, 'cup', 'butter', '(1 stick)'],
+  ['1 tsp 5 spice powder', 1, 'tsp', '5 spice powder'],
+  ['2 + 1 tbsp honey', 2, 'tbsp', 'honey', '(+ 1 tbsp)'],
+  ['3 + 1 eggs', 3, null, 'eggs', '(+ 1)'],
   ['1 (400 g) tin beans', 1, 'tin', 'beans', '(400 g)'],
   ['2 x 400g cans tomatoes, drained', 2, 'cans', 'tomatoes', '(400g) drained'],
   ['400g tin of chickpeas', 1, 'tin', 'chickpeas', '(400g)'],

@@ -76,7 +76,8 @@ const sizeInFull: Rewrite = line =>
 
 /** "100 + 20 g sugar" and "1/4 + 1/8 tsp salt", but not "1 + 1/2 cups". */
 const unitTwice: Rewrite = line => {
-  const [start, first] = /^(\d+\/\d|\d{2,4}) ?\+ ?[\d/]+ ?/.exec(line) ?? [];
+  const [start, first] =
+    /^(\d+\/\d|\d{2,4}|\d(?= ?\+ ?\d+ (?!\d))) ?\+ ?[\d/]+ ?/.exec(line) ?? [];
   const unit = start && readUnit(line.slice(start.length))?.written;
   return unit ? line.replace(/^[^+]+\+ ?/, `${first} ${unit} + `) : line;
 };

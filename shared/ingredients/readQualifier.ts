@@ -1,6 +1,7 @@
 import { readBracket } from '../text/brackets';
 import { after } from '../text/cleanText';
-import { anyOf, pattern } from '../text/patterns';
+import { NUMERAL } from '../text/numbers';
+import { anyOf, LETTERS, pattern } from '../text/patterns';
 import { findMeasures, readMeasure } from './measures';
 import { ADJUSTING, HEDGE, roleOf, SIZE, withoutHedge } from './qualifiers';
 import { isMeasured, type Unit } from './units';
@@ -14,6 +15,8 @@ const MOST_SPELLINGS = 4;
 export const TIMES = /^[x×*-] ?(?=\d)|^[x×] /i;
 /** "½ of a 400 g tin" */
 const OF_ONE = /^(?:of )?an? (?=[\d(])/;
+const STARTS_WITH_NUMERAL = pattern`^${NUMERAL}`;
+const FURTHER_COUNT = pattern`^\+ ?\d{1,2}(?= [${LETTERS}])`;
 const SIZE_WORDS = pattern`^(${SIZE}),? `;
 const DIMENSION = /^[ -](?:thick|long|wide|diameter|square|round|deep)\b/i;
 const ALTERNATIVE = pattern`^ ?(?:[/|=x×]|or |by |-by-) ?(?:${HEDGE} ?)?`;
@@ -64,10 +67,20 @@ function readSizeWords(text: string): Reading {
   return all && words ? { text: words, rest: after(text, all) } : null;
 }
 
-/** Between a count and its unit: "large", "(400 g)", "x 400g", "14-ounce". */
+function readFurtherCount(text: string): Reading {
+  const count = FURTHER_COUNT.exec(text)?.[0];
+  return count ? { text: count, rest: after(text, count) } : null;
+}
+
+/** Between a count and its unit: "large", "(400 g)", "x 400g", "14-ounce", "+ 1". */
 export function readBeforeUnit(text: string): Reading {
   const rest = text.replace(TIMES, '').replace(OF_ONE, '');
-  return readSizeWords(rest) ?? readBracketed(rest, null) ?? readMeasures(rest);
+  return (
+    readSizeWords(rest) ??
+    readBracketed(rest, null) ??
+    readMeasures(rest) ??
+    readFurtherCount(rest)
+  );
 }
 
 /** "minus 2 tbsp", or the "- 1 kg" after 500 g. The "- 250 ml" after a cup is the same again. */
@@ -79,6 +92,26 @@ function readAdjustment(text: string, unit: Unit): Reading {
   return isMetric(measure.unit) === isMetric(unit)
     ? { text: word + measure.text, rest: after(text, word + measure.text) }
     : null;
+}
+
+/** The count in "1 cup 2 sticks butter" and in "200 g or 1 large onion". */
+function readCount(text: string, followsOr: boolean): Reading {
+  const count = STARTS_WITH_NUMERAL.test(text) ? readMeasure(text) : null;
+  if (!count || count.hyphenated || text[count.text.length] !== ' ')
+    return null;
+  return (count.unit ? !isMeasured(count.unit) : followsOr)
+    ? { text: count.text, rest: after(text, count.text) }
+    : null;
+}
+
+/** The amount once more, in other terms: "/10oz", "or 4 cloves". */
+function readSameAmount(text: string, unit: Unit): Reading {
+  const or = /^or /i.exec(text)?.[0] ?? '';
+  const rest = text.replace(ALTERNATIVE, '').replace(HOLDING, '');
+  const same =
+    readMeasures(rest) ??
+    (isMeasured(unit) ? readCount(rest, or !== '') : null);
+  return same && { ...same, text: or + same.text };
 }
 
 /** Between a unit and its food: "(180 g)", "/10oz", "plus 2 tbsp", the "2oz" of "1lb 2oz". */
@@ -99,6 +132,6 @@ export function readAfterUnit(text: string, unit: Unit): Reading {
   return (
     readAdjustment(text, unit) ??
     readBracketed(text, unit) ??
-    readMeasures(text.replace(ALTERNATIVE, '').replace(HOLDING, ''))
+    readSameAmount(text, unit)
   );
 }

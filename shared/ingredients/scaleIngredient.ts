@@ -15,6 +15,8 @@ export type Scale = (quantity: number) => number;
 
 const CLAUSE = /(?:[^,;()]|,(?=\d))+/g;
 const BEFORE_A_COUNT = pattern`^ ?(?:${anyOf([...BEFORE_MORE, ...PLUS])} )?(?:${HEDGE} ?)?$`;
+/** In "200 g (or 2) onions" and "4 + 1 eggs". A number all alone may be a footnote's. */
+const FURTHER_COUNT = pattern`^(?:or |\+ ?)${NUMERAL}$`;
 const NOT_COUNTED = pattern`^(?:$|\S| [%°x×] ?| ${anyOf([...TIME_WORDS.keys(), ...NOT_THINGS])}${WORD_END})`;
 /** The 2 of "2 x 400 g" and of "2 x 20 cm cakes" counts, unlike the 9 of "9 x 13 inch". */
 const TIMES_A_SIZE = pattern`^(?:${NUMERAL} ?[x×] ?${NUMERAL}[ -]?(?:k?g|m?l|oz|ounce|lb|pound)|[1-4] ?[x×] ?\d\d ?cm)`;
@@ -51,8 +53,9 @@ function scaleWords(text: string, scale: Scale, isPackaged = false) {
     let isCount = false;
     const scaled = replaceMeasures(clause, (measure, before, after) => {
       const scales =
-        isAmountOfFood(measure, before, after) &&
-        (measure.unit !== null || BEFORE_A_COUNT.test(before));
+        FURTHER_COUNT.test(clause) ||
+        (isAmountOfFood(measure, before, after) &&
+          (measure.unit !== null || BEFORE_A_COUNT.test(before)));
       isCount ||= scales && !measure.unit && !measure.quantityMax;
       return scales ? scaleMeasure(measure, scale) : null;
     });
