@@ -16,6 +16,8 @@ const LABELS = `(?:${anyOf([...MAKES, ...SERVES])} ?:? ?){0,2}`;
 const ONLY_SERVINGS = pattern`^${LABELS}${COUNT}(?: ?${anyOf(SERVINGS)}){0,2}\.?$`;
 const COUNT_OF_SERVINGS = pattern`(?<![${LETTERS}\d])${COUNT} (?:[${LETTERS}-]{1,20} )?${anyOf(SERVINGS)}${WORD_END}`;
 const SERVES_COUNT = pattern`${WORD_START}(?:serves|feeds):? ${COUNT}`;
+/** "6 (as a side dish)" and "4 (12 tortillas)", but not "12 (cookies)" or "1 (9-inch)". */
+const EXPLAINED_COUNT = pattern`^(?!1 )${COUNT} \((?:as an? |${NUMERAL}(?:-${NUMERAL})? (?!inch|ounce)[${LETTERS}]{4,}s\)$|[^()]* servings\))`;
 const BARE_NUMBER = pattern`^${NUMERAL}$`;
 const COUNT_OF_PIECES = /^makes:? [\d\s–-]+$/i;
 const ZERO = /^0(?![.,]\d*[1-9])/;
@@ -23,7 +25,11 @@ const ZERO = /^0(?![.,]\d*[1-9])/;
 function servingsIn(text: string) {
   const only = COUNT_OF_PIECES.test(text) ? null : ONLY_SERVINGS.exec(text);
   const [, low, high] =
-    only ?? COUNT_OF_SERVINGS.exec(text) ?? SERVES_COUNT.exec(text) ?? [];
+    only ??
+    COUNT_OF_SERVINGS.exec(text) ??
+    SERVES_COUNT.exec(text) ??
+    EXPLAINED_COUNT.exec(text) ??
+    [];
   const count = low ? numberValue(high ?? low) : 0;
   const fits =
     Number.isInteger(count) && count >= 1 && count <= RECIPE_LIMITS.servings;

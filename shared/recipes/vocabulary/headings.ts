@@ -24,7 +24,9 @@ export const FOR_THE = list(`
 /** Whole lines that head a section of ingredients, even with no colon. */
 export const SECTION_NAMES = list(`
   to serve, for serving, to garnish, for garnish, to decorate, to finish, to assemble,
-  filling, topping, dough, batter, außerdem, teig, füllung, belag`);
+  filling, topping, toppings, dough, batter, sauce, marinade, garnish, garnishes,
+  dry ingredients, wet ingredients, main ingredients, other ingredients, remaining ingredients,
+  außerdem, teig, füllung, belag`);
 
 export const STEP_WORDS = list(
   'step, schritt, étape, etape, paso, passo, passaggio, stap',

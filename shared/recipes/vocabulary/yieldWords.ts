@@ -2,7 +2,7 @@ import { list } from '../../text/patterns';
 
 /** Before a number of servings: "Serves 4". */
 export const SERVES = list(`
-  serves, serve, serving, servings, feeds, for, portions, für, portionen, personen, pour, para, rinde,
+  serves, serve, serving, servings, feeds, for, portions, für, portionen, personen, pour, personnes, μερίδες, para, rinde,
   raciones, porciones, comensales, per, dosi per, porzioni, voor, porties, porções`);
 
 /** After a number of servings: "4 people". */
@@ -11,7 +11,7 @@ export const SERVINGS = list(`
   portionen, portion(en), personen, pers., pers, personne, personnes, part, parts, couverts,
   ración, raciones, porción, porciones, persona, personas, comensales,
   porzione, porzioni, persone, portie, porties, persoon, porção, porções, pessoa, pessoas, doses,
-  personer, portioner, porsjoner, porcje, porcji, porce, adag, as a main, as a side, as a starter, 人分, 人份`);
+  personer, portioner, porsjoner, porcje, porcji, porce, porcií, порции, порций, μερίδες, kişilik, adag, as a main, as a side, as a starter, 人分, 人份`);
 
 /** Before any yield: "Makes 12 cookies". */
 export const MAKES = list(`
