@@ -51,11 +51,13 @@ function listWithin(run: Line[], kind: ListKind) {
   const [first, end] = [styles.indexOf(style), styles.lastIndexOf(style) + 1];
   const list = parentOf(run[first]?.block);
   const isNamed = list?.attribs.class ?? run[first]?.block?.attribs.class;
+  const start = opensGroup(run[first - 1]) ? first - 1 : first;
   return {
     style,
     score,
     box: isNamed ? parentOf(list) : null,
-    rows: run.slice(opensGroup(run[first - 1]) ? first - 1 : first, end),
+    above: run.slice(0, start),
+    rows: run.slice(start, end),
     below: run.slice(end),
   };
 }

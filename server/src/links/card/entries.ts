@@ -1,5 +1,9 @@
+import { findMeasures } from '../../../../shared/ingredients/measures';
 import { readFacts } from '../../../../shared/recipes/pasted/facts';
-import { readsAsSentence } from '../../../../shared/recipes/pasted/lineKinds';
+import {
+  mentionsCooking,
+  readsAsSentence,
+} from '../../../../shared/recipes/pasted/lineKinds';
 import type { Line } from '../html/text-lines';
 import type { Entry } from '../page/page-recipe';
 import { CONTROLS, partHeadedBy, STEP_NUMBER } from './page-words';
@@ -9,9 +13,16 @@ const LONGEST_SECTION_NAME = 80;
 // Spares parsing the commonest kind of row.
 const PLAIN_ROW = /^\P{L}{0,3}\p{N}[\p{N} /]* ?\p{Ll}.{0,90}[^.!?。]$/u;
 
+/** The full stop of "Яйца - 3 шт." ends an abbreviation. */
+const AMOUNT_LAST = /[:–—-] \p{N}[\p{N},./-]{0,8} (?:\p{Ll}{1,4}\. ?){1,2}$/u;
+
+const isRow = (text: string) =>
+  PLAIN_ROW.test(text) || (AMOUNT_LAST.test(text) && !mentionsCooking(text));
+
 export const isSentence = ({ text }: Line) =>
-  /^\p{Lu}.{40,}[.!]$/u.test(text) ||
-  (!PLAIN_ROW.test(text) && readsAsSentence(text));
+  /^\p{Lu}.{40,}[.!]$/u.test(text) || (!isRow(text) && readsAsSentence(text));
+
+export const isAboutCooking = ({ text }: Line) => mentionsCooking(text);
 
 export const hasAmount = (row: Line) =>
   /\p{N}/u.test(row.text) && /\p{L}/u.test(row.text) && !isSentence(row);
@@ -21,14 +32,27 @@ export const isFurniture = ({ text }: Line) =>
   text.length <= 60 &&
   (CONTROLS.test(text) || Boolean(partHeadedBy(text) ?? readFacts(text, true)));
 
+export const isInHeadingTag = ({ block }: Pick<Line, 'block'>) =>
+  /^h\d$/.test(block?.name ?? '');
+
 /** In a heading's tag, "2nd layer" and "Toppings (pick two!)" are names too. */
 const readsAsName = ({ text, block }: Line) =>
-  /^h\d$/.test(block?.name ?? '')
+  isInHeadingTag({ block })
     ? text.length <= 2 * LONGEST_SECTION_NAME && !/^\p{N}+[ /]|\.$/u.test(text)
     : text.length <= LONGEST_SECTION_NAME && !/^[\p{N}(]|[.!]$/u.test(text);
 
+/** A row such as "Flour 200 g" is an ingredient, even in bold. */
+const endsInAMeasure = ({ text, isListItem }: Line) =>
+  isListItem &&
+  findMeasures(text).some(
+    ({ unit, end }) => end === text.length && unit && unit.kind !== 'length',
+  );
+
 export const canNameSection = (line: Line) =>
-  readsAsName(line) && !STEP_NUMBER.test(line.text) && !isFurniture(line);
+  readsAsName(line) &&
+  !endsInAMeasure(line) &&
+  !STEP_NUMBER.test(line.text) &&
+  !isFurniture(line);
 
 export const looksLikeHeading = (line: Line) =>
   (line.standsOut || /[:：]$/.test(line.text)) && canNameSection(line);
@@ -63,7 +87,9 @@ export function entriesOf(lines: Line[]): Entry[] {
       !line.isListItem &&
       content[index + 1]?.isListItem &&
       canNameSection(line);
-    const mayHead = !allStandOut && !boldFoods.has(line);
+    const mayHead = allStandOut
+      ? isInHeadingTag(line) && !content.every(isInHeadingTag)
+      : !boldFoods.has(line);
     if (opensList || (mayHead && looksLikeHeading(line))) {
       section = line.text;
       return [];

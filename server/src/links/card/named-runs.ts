@@ -7,7 +7,7 @@ import { type Part, STEP_NUMBER } from './page-words';
 const PART_NAMES: [Part, RegExp][] = [
   [
     'other',
-    /nutri|comment|related|share|social|newsletter|advert|equipment|utensil|tooltip|caption|breadcrumb/i,
+    /nutri|comment|related|share|social|newsletter|advert|equipment|utensil|tooltip|caption|breadcrumb|(?:instruction|step)[-_]+ingredi/i,
   ],
   ['tips', /(?:recipes?|create|card)[-_]*(?:notes|tips)/i],
   ['ingredients', /ingredi|(?<![a-z])ingr(?![a-z])|zutaten/i],

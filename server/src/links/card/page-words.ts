@@ -23,8 +23,9 @@ const PAGE_HEADINGS = {
     elkészítés, elkészítése, postup, priprema, priprava, mod de preparare, valmistus, yapılışı,
     hazırlanışı, εκτέλεση, приготовление, приготування, 作り方, 做法, 步骤, 만드는 법`),
   other: list(`
-    equipment, tools, allergens, allergene, allergènes,
-    share, reader interactions, utensils, utensilien, ustensiles, matériel, partager`),
+    equipment, special equipment, tools, kitchen tools, utensils, utensilien, küchengeräte, zubehör,
+    ustensiles, matériel, utensilios, utensílios, utensili, keukengerei,
+    allergens, allergene, allergènes, per serving, share, reader interactions, partager`),
 };
 
 const HOW_TO = list(`
@@ -48,7 +49,7 @@ const HEADINGS: [Part, RegExp][] = [
   ['tips', heading(PART_HEADINGS.tips)],
   [
     'other',
-    pattern`^\W{0,4}(?:${anyOf(AFTER_THE_RECIPE)}(?![a-z])[^.]*|${anyOf(PAGE_HEADINGS.other)}(?: \S+){0,2}\W*)$`,
+    pattern`^\W{0,4}(?:${anyOf(AFTER_THE_RECIPE)}(?![a-z])[^.]*|${anyOf(PAGE_HEADINGS.other)}(?:[ /]\S+){0,2}\W*|(?:more|other) .* recipes\W*)$`,
   ],
 ];
 
@@ -76,9 +77,11 @@ const MENTIONS: [Part, RegExp][] = [
 /** The part that a freer heading is about: "Ingredients for the filling", "Step 1: the dough". */
 export const partMentionedBy = (text: string) => partAmong(MENTIONS, text);
 
+export const OPENS_A_TIP = pattern`^\*|^\W*(?:\S+ )?${anyOf(PART_HEADINGS.tips)} ?[:!]`;
+
 const CONTROL_LABELS = list(`
   recipe, 1/2x, 0.5x, 1x, 2x, 3x, 4x, us, customary, imperial, metric, units, scale, original, print,
-  print recipe, save, save recipe, pin it, advertisement, cook mode, keep screen awake,
+  print recipe, save, save recipe, pin it, cook mode, keep screen awake, mark as complete,
   prevent your screen from going dark, add to shopping list, add to grocery list`);
 
 /** A line that belongs to the page's controls, not to the recipe. */

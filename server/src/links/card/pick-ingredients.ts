@@ -14,7 +14,7 @@ const INGREDIENTS: ListKind = {
 /** Of the runs that may be the recipe's ingredients, the lines that read most like them. */
 export function pickIngredients(runs: Line[][]): Line[] | undefined {
   const rows = bestLists(
-    contentOf(runs.map(withoutOtherTopics)).map(joinLoneAmounts),
+    contentOf(runs.map(withoutOtherTopics)).map(joinLoneAmounts).map(joinNotes),
     INGREDIENTS,
   )
     .flatMap(list => untilTheListEnds(list.rows, list.below))
@@ -60,6 +60,22 @@ function joinLoneAmounts(run: Line[]): Line[] {
       ? { ...line, text: `${run[at - 1]?.text} ${line.text}` }
       : line;
   });
+}
+
+/** A note in a list of its own, inside an ingredient's row, is no further ingredient. */
+function joinNotes(run: Line[]): Line[] {
+  const rows: Line[] = [];
+  for (const line of run) {
+    const row = rows.at(-1);
+    const isItsNote =
+      row?.block?.name === 'li' &&
+      /note/i.test(line.block?.attribs.class ?? '') &&
+      closest(line.block, box => box === row.block);
+    if (isItsNote)
+      rows.splice(-1, 1, { ...row, text: `${row.text}, ${line.text}` });
+    else rows.push(line);
+  }
+  return rows;
 }
 
 /** After its last amount, a list may go on with "salt", or give way to links and buttons. */

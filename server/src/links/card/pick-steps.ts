@@ -2,7 +2,8 @@ import { beginsWithAmount } from '../../../../shared/recipes/pasted/lineKinds';
 import type { Line } from '../html/text-lines';
 import { kindOf, parentOf } from '../html/tree';
 import { bestLists, contentOf, type ListKind } from './best-list';
-import { isSentence } from './entries';
+import { isAboutCooking, isSentence, looksLikeHeading } from './entries';
+import { OPENS_A_TIP, partHeadedBy } from './page-words';
 
 const LEADING_NUMBER = /^\d{1,2}-? ?(?=\p{Lu}|$)/u;
 
@@ -15,9 +16,19 @@ const STEPS: ListKind = { styleOf, fits: isSentence };
 
 /** Of the runs that may be the recipe's method, the lines that read most like it. */
 export function pickSteps(runs: Line[][]): Line[] {
+  const asides = new Set(runs.flatMap(afterTheMethod));
   return (
     bestLists(contentOf(runs).map(withoutNumbers), STEPS)
-      .flatMap(list => list.rows)
+      .flatMap(({ style, above, rows, below }) =>
+        // What stands outside a numbered list is a note.
+        style === 'ol'
+          ? rows
+          : [
+              ...moreSteps(above.toReversed()).reverse(),
+              ...rows,
+              ...moreSteps(below.filter(line => !asides.has(line))),
+            ],
+      )
       // Some cards repeat each step's ingredients beside it.
       .filter(
         row =>
@@ -26,6 +37,28 @@ export function pickSteps(runs: Line[][]): Line[] {
           !beginsWithAmount(row.text),
       )
   );
+}
+
+function afterTheMethod(run: Line[]): Line[] {
+  const at = run.findIndex(
+    ({ text }) => (partHeadedBy(text) ?? 'steps') !== 'steps',
+  );
+  return at < 0 ? [] : run.slice(at);
+}
+
+/** The instructions that adjoin a list but are built otherwise, such as a closing paragraph. */
+function moreSteps(nearestFirst: Line[]): Line[] {
+  const isStep = (line: Line) =>
+    isSentence(line) && isAboutCooking(line) && !OPENS_A_TIP.test(line.text);
+  const end = nearestFirst.findIndex(
+    (line, at) =>
+      !isStep(line) &&
+      !(
+        looksLikeHeading(line) &&
+        nearestFirst.slice(at + 1, at + 2).some(isStep)
+      ),
+  );
+  return end < 0 ? nearestFirst : nearestFirst.slice(0, end);
 }
 
 /** A number in a box of its own has no full stop. Unlike amounts, such numbers count up. */

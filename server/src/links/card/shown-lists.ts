@@ -1,12 +1,16 @@
-import { mentionsCooking } from '../../../../shared/recipes/pasted/lineKinds';
 import type { Line } from '../html/text-lines';
+import { closest } from '../html/tree';
 import type { Entry } from '../page/page-recipe';
-import { entriesOf } from './entries';
+import { usesMostOf } from '../page/words';
+import { entriesOf, isAboutCooking } from './entries';
 import type { Runs } from './named-runs';
+import { partHeadedBy } from './page-words';
 import { pickIngredients } from './pick-ingredients';
 import { pickSteps } from './pick-steps';
 import { shownOnce } from './shown-once';
 import { headedRuns, measuredRuns, runFrom } from './unnamed-runs';
+
+const LONGEST_BARE_LIST = 15;
 
 /** One of the recipe's lists, as a reader sees it. */
 export interface ShownList {
@@ -27,9 +31,20 @@ export function shownIngredients(lines: Line[], named: Runs): ShownList {
   if (inCard) return listOf(inCard, true);
   const guessed =
     pickIngredients(headedRuns(lines, 'ingredients')) ??
-    pickIngredients(measuredRuns(lines));
+    pickIngredients(measuredRuns(lines)) ??
+    named.ingredients.find(isBareList);
   return listOf(guessed ?? [], false);
 }
+
+/** A few recipes give no amounts at all. Unlike a site's menu, their rows are no links. */
+const isBareList = ([heading, ...rows]: Line[]) =>
+  partHeadedBy(heading?.text ?? '') === 'ingredients' &&
+  rows.length > 1 &&
+  rows.length <= LONGEST_BARE_LIST &&
+  rows.every(
+    ({ isListItem, element }) =>
+      isListItem && !closest(element, ({ name }) => name === 'a'),
+  );
 
 export function shownSteps(
   lines: Line[],
@@ -47,13 +62,14 @@ export function shownSteps(
     : listOf(guessed, false);
 }
 
-const isAboutCooking = ({ text }: Line) => mentionsCooking(text);
-
-/** A method with no heading that we know follows the ingredients, and speaks of cooking. */
+/** A method with no heading that we know follows the ingredients, and speaks of cooking or of them. */
 function stepsBelow(ingredients: Line[], lines: Line[]): Line[] {
   const last = ingredients.at(-1);
   const end = lines.findLastIndex(line => line.element === last?.element);
   const steps = end < 0 ? [] : pickSteps([runFrom(end + 1, lines)]);
   const needed = Math.max(2, steps.length / 2);
-  return steps.filter(isAboutCooking).length >= needed ? steps : [];
+  const isMethod =
+    steps.filter(isAboutCooking).length >= needed ||
+    usesMostOf(ingredients, steps);
+  return isMethod ? steps : [];
 }

@@ -3,9 +3,14 @@ import {
   hasStepNumber,
   sectionOpenedBy,
 } from '../../../../shared/recipes/lineMarks';
-import { countWords } from '../../../../shared/text/cleanText';
+import {
+  countWords,
+  hasBullet,
+  withoutBullet,
+} from '../../../../shared/text/cleanText';
 import type { Line } from '../html/text-lines';
-import { closest } from '../html/tree';
+import { closest, kindOf } from '../html/tree';
+import { isInHeadingTag } from './entries';
 import { type Part, partHeadedBy, partMentionedBy } from './page-words';
 
 const MAX_RUNS = 20;
@@ -40,17 +45,24 @@ export function runFrom(start: number, lines: Line[]): Line[] {
   const box = closest(heading.element, each => holds(each, below[1]));
   const end = below.findIndex(
     line =>
-      partHeadedBy(line.text) ||
-      opensNextTopic(line, heading) ||
+      (opensNextTopic(line, heading) && !repeats(line, heading)) ||
       (box && !holds(box, line)),
   );
   return [heading, ...(end < 0 ? below : below.slice(0, end))];
 }
 
-/** A heading of the same rank ends a list, unless it is one like "For the sauce". */
+/** A recipe in parts heads each alike: "How to make the base", "How to make the icing". */
+function repeats(line: Line, heading: Line) {
+  const [these, those] = [line, heading].map(({ block, text }) =>
+    [partHeadedBy(text), kindOf(block), text.split(' ', 2)].join(),
+  );
+  return partHeadedBy(line.text) && these === those;
+}
+
+/** Another part's heading ends a list. So does one of the same rank, unless it is like "For the sauce". */
 function opensNextTopic({ block, text }: Line, heading: Line) {
-  const isPeer =
-    /^h\d$/.test(block?.name ?? '') && block?.name === heading.block?.name;
+  if (partHeadedBy(text)) return true;
+  const isPeer = isInHeadingTag(heading) && block?.name === heading.block?.name;
   return (
     isPeer &&
     countWords(text) > 2 &&
@@ -60,24 +72,30 @@ function opensNextTopic({ block, text }: Line, heading: Line) {
   );
 }
 
+const isBulleted = (line?: Line) =>
+  line && (line.isListItem || hasBullet(line.text));
+
 /** Lists that nothing names or heads, but whose rows begin with measures. */
 export function measuredRuns(lines: Line[]): Line[][] {
   const runs: Line[][] = [[]];
   lines.forEach((line, at) => {
     const isListed =
-      line.isListItem || (line.standsOut && lines[at + 1]?.isListItem);
+      isBulleted(line) || (line.standsOut && isBulleted(lines[at + 1]));
     if (isListed && !line.text.endsWith('.') && !hasStepNumber(line.text))
       runs.at(-1)?.push(line);
     else runs.push([]);
   });
   const counted = (run: Line[]) =>
-    run.slice(0, LONGEST_LIST).filter(({ text }) => /^\p{N}/u.test(text));
+    run
+      .slice(0, LONGEST_LIST)
+      .map(({ text }) => withoutBullet(text))
+      .filter(text => /^\p{N}/u.test(text));
   return runs
     .filter(run => counted(run).length >= FEWEST_MEASURES)
     .slice(0, MAX_RUNS)
     .filter(
       run =>
-        counted(run).filter(({ text }) => readAmount(text)?.unit).length >=
+        counted(run).filter(text => readAmount(text)?.unit).length >=
         FEWEST_MEASURES,
     );
 }

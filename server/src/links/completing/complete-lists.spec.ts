@@ -7,6 +7,7 @@ import {
   script,
   sectionsOf,
   STEPS,
+  stepsOf,
   TART,
   tartWith,
 } from '../../../test/tart-page';
@@ -50,6 +51,14 @@ describe('what the page shows completes its data', () => {
       { recipeIngredient: ['flour', 'butter', 'eggs', 'cream'] },
     ],
     ['is in another order', { recipeIngredient: LINES.toReversed() }],
+    [
+      'lists keywords as its ingredient',
+      { recipeIngredient: 'Pastry, Custard' },
+    ],
+    [
+      'gives its blurb as the method',
+      { description: 'So good!', recipeInstructions: 'So good!' },
+    ],
     ['has no steps', { recipeInstructions: [] }],
     ['stops after the first step', { recipeInstructions: STEPS[0] }],
     ['runs its steps together', { recipeInstructions: STEPS.join('') }],
@@ -93,6 +102,70 @@ describe('what the page shows completes its data', () => {
     });
   });
 
+  test('long advice beside a food becomes a tip, while how to prepare it stays', () => {
+    const advice =
+      'I like the cultured kind from the market, but any will do if it is not the spreadable sort';
+    const preparation =
+      'lightly beaten with a fork in a wide bowl until no streaks of white are left to be seen';
+    const rows = LINES.with(1, `100 g butter (${advice})`).with(
+      2,
+      `3 eggs, ${preparation}`,
+    );
+    const draft = read(
+      `${script(TART)}${card(rows)}<p class="recipe-notes">Best warm.</p>`,
+    );
+    expect(draft.ingredients.map(({ note }) => note)).toEqual([
+      null,
+      'see tips',
+      preparation,
+      null,
+    ]);
+    expect(draft.tips).toBe(`Butter: ${advice}\nBest warm.`);
+  });
+
+  test('advice that the tips have no room for stays beside its food', () => {
+    const lines = [...'abcdefhijklmnopqrstu'].map(
+      letter => `2 g spice ${letter}`,
+    );
+    const advice =
+      'or else whatever you happen to find at the very back of your kitchen cupboard';
+    const draft = read(
+      tartWith({ recipeIngredient: lines }) +
+        card(lines.map(line => `${line}, ${advice}`)),
+    );
+    const everything = [draft.tips, ...linesOf(draft)].join('\n');
+    expect(everything.split(advice)).toHaveLength(lines.length + 1);
+    expect(stepsOf(draft)).toEqual(STEPS);
+  });
+
+  test('an amount that the data rounds is taken from the page', () => {
+    const draft = read(
+      tartWith({ recipeIngredient: [...LINES, '1 lemon'] }) +
+        card([...LINES, '1/4 lemon']),
+    );
+    expect(linesOf(draft)).toEqual([...LINES, '¼ lemon']);
+  });
+
+  test.each([
+    [
+      'other servings',
+      ['400 g flour', '200 g butter', '6 eggs', '500 ml cream'],
+    ],
+    [
+      'a hidden twin of a row',
+      LINES.with(0, '200 g plain flour <i>200 g flour</i>'),
+    ],
+  ])('the data stands where the page shows %s', (_what, rows) => {
+    expectTart(script(TART) + card(rows));
+  });
+
+  test("steps found in the text leave the data's ingredients alone", () => {
+    const paragraphs = [...LINES, 'Shop our tins', ...STEPS];
+    expectTart(
+      `${tartWith({ recipeInstructions: [] })}<p>${paragraphs.join('<br>')}</p>`,
+    );
+  });
+
   test('a heading that the data lists as an ingredient names a group', () => {
     const { ingredients } = expectTart(
       tartWith({ recipeIngredient: ['Suroviny', 'Base', ...LINES] }) +
@@ -118,6 +191,18 @@ describe('what the page shows completes its data', () => {
     expectTart(`${script(TART)}<h2>How to make a tart</h2>
       ${`<p>${STEPS.join(' ')} My aunt always sang while she did so, quite loudly, every single Sunday.</p>`.repeat(6)}
       ${card()}`);
+  });
+
+  test('a method that is also the blurb stays', () => {
+    const method = STEPS.join(' ');
+    const draft = read(
+      tartWith({ description: method, recipeInstructions: method }),
+    );
+    expect(stepsOf(draft)).toEqual([method]);
+  });
+
+  test('ingredients in one string are parted at their semicolons', () => {
+    expectTart(tartWith({ recipeIngredient: LINES.join(' ; ') }));
   });
 
   test.each(['0', '0.00', 'null'])(

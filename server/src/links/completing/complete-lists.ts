@@ -2,6 +2,7 @@ import { partHeadedBy } from '../card/page-words';
 import type { Line } from '../html/text-lines';
 import type { Entry, PageRecipe } from '../page/page-recipe';
 import { EntryLocator } from './locate-entries';
+import { placeRemarks } from './remarks';
 import { withSections } from './sections';
 import { asShown } from './shown-rows';
 
@@ -11,19 +12,17 @@ const MAX_ENTRIES = 300;
 export function completeLists(
   { ingredients: listed, steps }: PageRecipe,
   lines: Line[],
-): PageRecipe {
+) {
   const ingredients = withoutOwnHeading(listed);
   if (ingredients.length + steps.length > MAX_ENTRIES)
-    return { ingredients, steps };
+    return { ingredients, steps, advice: [] };
 
   const locator = new EntryLocator(lines, [...ingredients, ...steps]);
   const places = locator.locate(ingredients);
+  const shown = placeRemarks(asShown(ingredients, places, lines));
   return {
-    ingredients: withSections(
-      asShown(ingredients, places, lines),
-      places,
-      lines,
-    ),
+    advice: shown.advice,
+    ingredients: withSections(shown.ingredients, places, lines),
     steps: withoutLoneSection(
       withSections(steps, locator.locate(steps), lines),
     ),

@@ -13,12 +13,14 @@ export function fullerLists(data: PageRecipe, lines: Line[], named: Runs) {
   const steps = mayBeCutShort(data.steps)
     ? shownSteps(lines, named, ingredients)
     : { entries: [], isNamed: false };
+  const hasSureIngredients = data.ingredients.length > 0 || ingredients.isNamed;
   return {
-    ingredients: fullerIngredients(data.ingredients, ingredients.entries),
-    steps: fullerSteps(data.steps, steps.entries),
-    isMarkedUp:
-      (data.ingredients.length > 0 || ingredients.isNamed) &&
-      (data.steps.length > 0 || steps.isNamed),
+    lists: {
+      ingredients: fullerIngredients(data.ingredients, ingredients.entries),
+      steps: fullerSteps(data.steps, steps.entries),
+    },
+    hasSureIngredients,
+    isMarkedUp: hasSureIngredients && (data.steps.length > 0 || steps.isNamed),
   };
 }
 
@@ -29,7 +31,9 @@ const countAmounts = (entries: Entry[]) =>
   entries.filter(({ text }) => /\p{N}/u.test(text)).length;
 
 function fullerIngredients(data: Entry[], shown: Entry[]) {
-  if (data.length === 0) return shown;
+  // A lone line without an amount holds keywords: "Leek, Lentil".
+  if (data.length <= 1 && countAmounts(data) === 0 && shown.length > 0)
+    return shown;
   const isSameRecipe = shareAmong(wordsIn(data), wordsIn(shown)) >= 0.75;
   const isFuller = countAmounts(shown) > 1.5 * countAmounts(data) + 1;
   return isSameRecipe && (isFuller || isShuffled(data, shown)) ? shown : data;

@@ -28,7 +28,10 @@ export class EntryLocator {
   private readonly linesWithWord = new Map<string, number[]>();
 
   /** `entries` are all that it will be asked to find. */
-  constructor(lines: Line[], entries: Entry[]) {
+  constructor(
+    private readonly lines: Line[],
+    entries: Entry[],
+  ) {
     for (const word of wordsIn(entries)) this.linesWithWord.set(word, []);
     this.wordCounts = lines.map(({ text }, line) => {
       const words = wordsOf(text);
@@ -79,8 +82,14 @@ export class EntryLocator {
     return [...shared]
       .map(([line, count]) => ({
         line,
-        // Words that the line lacks count for more than words that it adds.
-        likeness: (4 * count) / (3 * words.size + (this.wordCounts[line] ?? 0)),
+        likeness: Math.max(
+          // Words that the line lacks count for more than words that it adds.
+          (4 * count) / (3 * words.size + (this.wordCounts[line] ?? 0)),
+          // However long the remark that follows.
+          /\p{N}/u.test(text) && this.lines[line]?.text.startsWith(text)
+            ? MIN_LIKENESS
+            : 0,
+        ),
       }))
       .filter(({ likeness }) => likeness >= MIN_LIKENESS)
       .sort((a, b) => b.likeness - a.likeness)

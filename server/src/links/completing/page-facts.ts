@@ -1,4 +1,5 @@
 import { type Facts, readFacts } from '../../../../shared/recipes/pasted/facts';
+import { pattern } from '../../../../shared/text/patterns';
 import { plainText } from '../html/plain-text';
 import { type Line, textOf } from '../html/text-lines';
 import { closest, parentOf } from '../html/tree';
@@ -10,6 +11,7 @@ const MAX_HEADLINES = 30;
 const MAX_LINES = 1500;
 const LONGEST_TITLE = 200;
 const BEFORE_SITE_NAME = / [|–—·•»-] /;
+const ENDS_WITH_A_NAME = pattern`^(.{1,200})${BEFORE_SITE_NAME.source}(.{1,60})$`;
 
 /** Fills in the title, picture, yield and times from the page, where its data has none. */
 export function completeFacts(data: PageRecipe, page: Page): PageRecipe {
@@ -66,22 +68,42 @@ function sayTheSame(one: string, other: string) {
 function titleOf(page: Page): string {
   const tab =
     page.elements.find(({ name }) => name === 'title')?.firstChild ?? null;
-  const [named = ''] = (meta(page, 'og:title') ?? plainText(textOf(tab))).split(
+  const isOwn = (text: string) => !namesTheSite(text, page);
+  const names = (meta(page, 'og:title') ?? plainText(textOf(tab))).split(
     BEFORE_SITE_NAME,
+    MAX_HEADLINES,
   );
+  const named = names.find(isOwn) ?? names[0] ?? '';
   const headlines = headlinesOf(page, 'h1');
   const repeated = [...headlines, ...headlinesOf(page, 'h2')].find(headline =>
     sayTheSame(headline, named),
   );
-  return repeated ?? headlines.at(-1) ?? (named || (page.lines[0]?.text ?? ''));
+  return (
+    repeated ??
+    headlines.findLast(isOwn) ??
+    (named || (page.lines[0]?.text ?? ''))
+  );
 }
 
-/** "Plum tart | The Back Burner" is "Plum tart", if that is the page's headline. */
+/** "Plum tart | The Back Burner" is "Plum tart", if that is the headline or the rest is the site's name. */
 function withoutSiteName(title: string, page: Page): string {
-  const [start = title] = title.split(' | ');
-  return start !== title && headlinesOf(page, 'h1').includes(start)
-    ? start
+  const [, start = title, end] = ENDS_WITH_A_NAME.exec(title) ?? [];
+  if (end && namesTheSite(end, page)) return start;
+  const [first = title] = title.split(' | ');
+  return first !== title && headlinesOf(page, 'h1').includes(first)
+    ? first
     : title;
+}
+
+function namesTheSite(text: string, page: Page) {
+  const squeezed = (name = '') =>
+    name
+      .normalize('NFD')
+      .toLowerCase()
+      .replace(/[^\p{L}\d]/gu, '');
+  const host = new URL(page.url).hostname.replace(/^www\./, '');
+  const names = [meta(page, 'og:site_name'), host, host.split('.')[0]];
+  return names.some(name => name && squeezed(name) === squeezed(text));
 }
 
 const pictureOf = (title: string, { elements }: Page) =>

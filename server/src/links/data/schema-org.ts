@@ -7,6 +7,7 @@ import {
   textsOf,
 } from './json-values';
 import type { Entry, PageRecipe } from '../page/page-recipe';
+import { usesMostOf } from '../page/words';
 
 const MAX_NESTING = 20;
 const MAX_VALUES = 10;
@@ -38,12 +39,13 @@ export function readSchemaRecipe(
     0,
     MAX_VALUES,
   );
+  const ingredients = ingredientsOf(
+    recipe.recipeIngredient ?? recipe.recipeIngredients ?? recipe.ingredients,
+  );
   return {
     title: firstText(recipe.name) ?? firstText(recipe.headline),
-    ingredients: ingredientsOf(
-      recipe.recipeIngredient ?? recipe.recipeIngredients ?? recipe.ingredients,
-    ),
-    steps: stepsOf(recipe.recipeInstructions ?? recipe.step),
+    ingredients,
+    steps: methodOf(recipe, ingredients),
     yieldText: yieldText.length > 0 ? yieldText : undefined,
     prepTime: firstText(recipe.prepTime),
     cookTime: firstText(recipe.cookTime),
@@ -62,12 +64,28 @@ function ingredientsOf(field: unknown): Entry[] {
         ]).join(' ')
       : String(item),
   );
-  // A line break divides a lone string, but is only layout inside a list's item.
   const lines =
-    items.length === 1 ? items.flatMap(plainLines) : items.map(plainText);
+    items.length === 1 ? items.flatMap(listedInOne) : items.map(plainText);
   return lines
     .filter(Boolean)
     .map(line => ({ text: line.replace(NO_AMOUNT, ''), section: null }));
+}
+
+/** A line break divides a lone string, though it is only layout inside a list's item. */
+function listedInOne(field: string): string[] {
+  const lines = plainLines(field);
+  const pieces = lines.flatMap(line => line.split(/ ?[;|•] /));
+  return lines.length === 1 && pieces.length > 2 ? pieces : lines;
+}
+
+function methodOf(recipe: JsonObject, ingredients: Entry[]): Entry[] {
+  const steps = stepsOf(recipe.recipeInstructions ?? recipe.step);
+  // Some sites copy the blurb into the method, and others the method into the blurb.
+  const isBlurb =
+    steps.length === 1 &&
+    steps[0]?.text === firstText(recipe.description) &&
+    !usesMostOf(ingredients, steps);
+  return isBlurb ? [] : steps;
 }
 
 function stepsOf(

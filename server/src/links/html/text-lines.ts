@@ -7,7 +7,7 @@ import {
   type Text,
 } from 'domhandler';
 import { cleanLine } from '../../../../shared/text/cleanText';
-import { list } from '../../../../shared/text/patterns';
+import { anyOf, list, pattern } from '../../../../shared/text/patterns';
 import { parentOf } from './tree';
 
 /** One line of a page, as a reader sees it. */
@@ -42,7 +42,14 @@ const EMPHASIS = new Set(
 const HEADING_CLASS =
   /head(?:ing|line)|sub-?head|title|group[-_]*(?:name|header)/i;
 const UNSEEN_CLASS = /sr-only|screen-reader|visually-?hidden/i;
-const BARE_AMOUNT = /^\p{N}[\p{N} .,/⁄–-]{0,12}[\p{L}.()]{0,14}$/u;
+const AMOUNT_CLASS = /ingredients?[-_]*(?:amount|quantit|qty)/i;
+/** What marks the place of an advertisement or credits a picture, even in the middle of a list. */
+const INTERRUPTION = pattern`^\W*${anyOf(
+  list(`
+    advertisement, article continues below this ad, advertisement - continue reading below, anzeige, werbung,
+    publicité, la suite après la publicité, publicidad, publicidade, pubblicità, advertentie, annons, reklama`),
+)}\W*$|^(?:ph|f)oto(?:['’]?s| credits?)? ?:`;
+const BARE_AMOUNT = /^(?!\d+\.$)\p{N}[\p{N} .,/⁄–-]{0,12}[\p{L}.()]{0,14}$/u;
 
 /** A list item or table row in more pieces than this is layout, not one line. */
 const MAX_ROW_PIECES = 5;
@@ -100,7 +107,11 @@ class LineReader {
   private visitElement(element: Element, outer: Setting) {
     const isBlock = BLOCKS.has(element.name);
     if (isBlock || element.name === 'br') this.endLine();
-    else if (this.open && isSpacedByStyle(element)) this.open.text += ' ';
+    else if (
+      this.open &&
+      (isSpacedByStyle(element) || opensAnAmount(element, this.open.text))
+    )
+      this.open.text += ' ';
 
     const [firstLine, rowsBefore] = [this.lines.length, this.rowsSeen];
     const setting = isBlock
@@ -139,7 +150,8 @@ class LineReader {
   private endLine() {
     if (!this.open) return;
     this.open.text = cleanLine(this.open.text.slice(0, LONGEST_LINE));
-    if (this.open.text) this.lines.push(this.open);
+    if (this.open.text && !INTERRUPTION.test(this.open.text))
+      this.lines.push(this.open);
     this.open = null;
   }
 
@@ -161,8 +173,14 @@ class LineReader {
   }
 }
 
-const isRead = ({ name, attribs }: Element) =>
-  !UNREAD.has(name) && !UNSEEN_CLASS.test(attribs.class ?? '');
+const isRead = (element: Element) =>
+  (!UNREAD.has(element.name) || isGlossaryWord(element)) &&
+  !UNSEEN_CLASS.test(element.attribs.class ?? '');
+
+/** A button in the middle of a sentence is one of its words, and opens an explanation. */
+const isGlossaryWord = ({ name, prev, next }: Element) =>
+  name === 'button' &&
+  [prev, next].every(side => side && isText(side) && /\S/.test(side.data));
 
 const setsOff = ({ name, attribs }: Element) =>
   EMPHASIS.has(name) || HEADING_CLASS.test(attribs.class ?? '');
@@ -171,10 +189,23 @@ const setsOff = ({ name, attribs }: Element) =>
 const isSpacedByStyle = ({ prev, attribs }: Element) =>
   prev !== null && isTag(prev) && prev.attribs.class !== attribs.class;
 
+/** So is `<b>rice</b><u>200 g</u>`. */
+const opensAnAmount = ({ prev, firstChild }: Element, before: string) =>
+  prev !== null &&
+  isTag(prev) &&
+  firstChild !== null &&
+  isText(firstChild) &&
+  /^\d/.test(firstChild.data) &&
+  /\p{L}/u.test(before.slice(-1));
+
+const isAmount = ({ text, block }: Line) =>
+  BARE_AMOUNT.test(text) || AMOUNT_CLASS.test(block?.attribs.class ?? '');
+
 /** Pieces in boxes that are styled alike, such as "2 eggs" and "salt", are a list instead. */
 const isAmountAndName = (pieces: Line[]) =>
   pieces.length > 1 &&
   pieces.every(({ text, isListItem }) => text.length <= 80 && !isListItem) &&
-  pieces.some(({ text }) => BARE_AMOUNT.test(text)) &&
-  pieces.filter(({ text }) => /^\p{N}/u.test(text)).length === 1 &&
+  pieces.some(isAmount) &&
+  pieces.filter(piece => isAmount(piece) || /^\p{N}/u.test(piece.text))
+    .length === 1 &&
   new Set(pieces.map(({ block }) => block?.attribs.class)).size > 1;

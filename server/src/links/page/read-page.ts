@@ -15,7 +15,9 @@ const MAX_TEXT_LENGTH = 1_000_000;
 
 export interface Reading {
   recipe: PageRecipe;
-  /** Data or card markup gave both lists, so nothing had to be guessed from headings. */
+  /** Data or card markup gave the ingredients, so they weren't guessed from headings. */
+  hasSureIngredients: boolean;
+  /** The same goes for the steps too. */
   isMarkedUp: boolean;
   /** The page as a reader sees it, title first. */
   text: string;
@@ -25,15 +27,16 @@ export function readPage(page: Page): Reading {
   const { lines } = page;
   const data = mergeRecipes(readJsonLd(page), readMicrodata(page));
   const named = namedRuns(lines);
-  const { isMarkedUp, ...lists } = fullerLists(data, lines, named);
+  const { lists, ...certainty } = fullerLists(data, lines, named);
+  const { advice, ...completed } = completeLists(lists, lines);
   const recipe = {
     ...completeFacts(data, page),
-    ...completeLists(lists, lines),
-    tips: cardNotes(named.tips[0]),
+    ...completed,
+    tips: cardNotes(advice, named.tips[0]),
   };
   return {
     recipe,
-    isMarkedUp,
+    ...certainty,
     text: [recipe.title, ...lines.map(line => line.text)]
       .join('\n')
       .slice(0, MAX_TEXT_LENGTH),
@@ -43,16 +46,12 @@ export function readPage(page: Page): Reading {
 /** The best that rules can do. Null unless the page has both ingredients and steps. */
 export function draftWithoutModel({
   recipe,
+  hasSureIngredients,
   text,
 }: Reading): CapturedDraft | null {
   if (isWhole(recipe)) return tidyRecipe(recipe);
   const found = findRecipeInText(text);
-  return (
-    found &&
-    tidyRecipe({
-      ...recipe,
-      ingredients: found.ingredients,
-      steps: found.steps,
-    })
-  );
+  if (!found) return null;
+  const { ingredients } = hasSureIngredients ? recipe : found;
+  return tidyRecipe({ ...recipe, ingredients, steps: found.steps });
 }

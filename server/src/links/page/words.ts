@@ -9,3 +9,18 @@ export const wordsIn = (entries: Entry[]) =>
 /** How much of `words` is among `others`, from 0 to 1. */
 export const shareAmong = (words: Set<string>, others: Set<string>) =>
   [...words].filter(word => others.has(word)).length / Math.max(1, words.size);
+
+type Worded = Pick<Entry, 'text'>;
+
+// Most languages inflect the ends of words.
+const stemsOf = ({ text }: Worded) =>
+  text.toLowerCase().match(/(?<!\p{L})\p{L}{4}/gu) ?? [];
+
+/** Tells a method from other prose, in any language. */
+export function usesMostOf(ingredients: Worded[], prose: Worded[]) {
+  const said = new Set(prose.flatMap(stemsOf));
+  const used = ingredients.filter(row =>
+    stemsOf(row).some(stem => said.has(stem)),
+  );
+  return used.length >= Math.max(2, 0.6 * ingredients.length);
+}
