@@ -187,3 +187,23 @@ test('deleting the account needs the word DELETE, and wipes the phone', async ({
   await cook.get('/me').expect(401);
   await expect.poll(onPhone).not.toContain('"value"');
 });
+
+test('a deletion on another phone wipes this one', async ({
+  app,
+  cook,
+  context,
+  page,
+}) => {
+  await cook.saveRecipe();
+  await app.signIn(cook);
+  await expect(app.recipeRow('Leek soup')).toBeVisible();
+
+  await context.setOffline(true);
+  await cook.delete('/me').expect(204);
+  await context.setOffline(false);
+
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
+  await app.review('account-deleted');
+  const stored = await context.storageState({ indexedDB: true });
+  expect(JSON.stringify(stored)).not.toContain('"value"');
+});

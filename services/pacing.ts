@@ -41,3 +41,13 @@ export function once<Result>(task: () => Promise<Result>) {
       throw error;
     }));
 }
+
+/** Gives a function that runs its tasks one at a time, in the order of the calls. */
+export function oneAtATime() {
+  let last: Promise<unknown> = Promise.resolve();
+  return <Result>(task: () => Promise<Result>) => {
+    const result = last.then(task);
+    last = result.catch(() => {});
+    return result;
+  };
+}

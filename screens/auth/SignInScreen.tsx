@@ -12,8 +12,20 @@ import type { ScreenProps } from '../../navigation/types';
 import { signInSchema } from '../../shared/schemas/auth';
 import { AuthPage } from './AuthPage';
 
+const ENDINGS = {
+  forcedOut: {
+    title: 'You were signed out',
+    message:
+      'Sign in again to carry on. Changes that weren’t sent yet are still on this phone.',
+  },
+  deleted: {
+    title: 'Your account was deleted',
+    message: 'Everything in it has been erased from this phone too.',
+  },
+};
+
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
-  const { wasForcedOut } = useSessionState();
+  const { ending } = useSessionState();
   const signIn = useSignIn();
   const { control, handleSubmit, getValues, setFocus } = useForm({
     resolver: zodResolver(signInSchema),
@@ -28,13 +40,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
       lead="Every recipe you love, in one book."
       error={signIn.error}
     >
-      {wasForcedOut && !signIn.error && (
-        <Banner
-          hue="info"
-          title="You were signed out"
-          message="Sign in again to carry on. Changes that weren’t sent yet are still on this phone."
-        />
-      )}
+      {ending && !signIn.error && <Banner hue="info" {...ENDINGS[ending]} />}
       <FormField
         {...accountFields.email}
         control={control}

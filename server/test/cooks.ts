@@ -40,7 +40,7 @@ export async function signUp(url: string, displayName = 'Test Cook') {
     .post('/auth/signup')
     .send({ email, password: PASSWORD, displayName })
     .expect(201);
-  const { accessToken, refreshToken, profile }: SignedIn = body;
+  const { accessToken, refreshToken, deletionMark, profile }: SignedIn = body;
   const client = apiClient(url, accessToken);
 
   return {
@@ -51,6 +51,7 @@ export async function signUp(url: string, displayName = 'Test Cook') {
     password: PASSWORD,
     accessToken,
     refreshToken,
+    deletionMark,
     profile,
     async saveRecipe({
       id = randomUUID(),

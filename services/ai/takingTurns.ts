@@ -1,3 +1,4 @@
+import { oneAtATime } from '../pacing';
 import type { RunOptions } from './AiJobs';
 
 type Runner<Input, Result> = (
@@ -7,15 +8,13 @@ type Runner<Input, Result> = (
 
 /** Gives a wrapper whose runners go one at a time, in the order they were called. */
 export function takingTurns() {
-  let last: Promise<unknown> = Promise.resolve();
+  const inTurn = oneAtATime();
   let inLine = 0;
 
   return <Input, Result>(run: Runner<Input, Result>): Runner<Input, Result> =>
     (input, options) => {
       if (inLine > 0) options.onProgress({ stage: 'queued', fraction: 0 });
       inLine += 1;
-      const result = last.then(() => run(input, options));
-      last = result.catch(() => {}).then(() => (inLine -= 1));
-      return result;
+      return inTurn(() => run(input, options)).finally(() => (inLine -= 1));
     };
 }

@@ -10,6 +10,7 @@ export const paths = {
   signIn: '/auth/login',
   refresh: '/auth/refresh',
   signOut: '/auth/logout',
+  wasDeleted: '/auth/deleted',
   forgotPassword: '/auth/forgot',
   resetPassword: '/auth/reset',
   changePassword: '/auth/password',

@@ -28,7 +28,10 @@ export async function untilSilent<Result>(
   stops.forEach(stop => stop?.addEventListener('abort', abort));
 
   try {
-    return await exchange(controller.signal, heard);
+    const result = await exchange(controller.signal, heard);
+    // The reply may have been past stopping, and its caller has moved on.
+    if (stopped()) throw cancelledError();
+    return result;
   } catch (error) {
     if (stopped()) throw cancelledError();
     throw controller.signal.aborted ? offlineError() : error;

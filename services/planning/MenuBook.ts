@@ -19,6 +19,7 @@ import { editLine } from '../../shared/shopping/edits';
 import { AppError } from '../AppError';
 import type { Menus } from '../collection/Menus';
 import { newId } from '../newId';
+import { oneAtATime } from '../pacing';
 import type { Shelf } from '../store/Shelves';
 import type { Announce } from '../store/topics';
 import type { Clock } from '../sync/Clock';
@@ -32,7 +33,7 @@ export interface MenuEntry {
 
 /** The cook's menus, saved or not yet, read and changed in one way. */
 export class MenuBook {
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  private readonly takeTurn = oneAtATime();
 
   constructor(
     private readonly saved: Menus,
@@ -120,12 +121,10 @@ export class MenuBook {
 
   /** The cook and the planner both change menus, and each must build on the other's last change. */
   private inTurn(id: string, work: (entry: MenuEntry) => Promise<void>) {
-    const turn = this.lastTurn.then(async () => {
+    return this.takeTurn(async () => {
       const entry = await this.one(id);
       if (entry) await work(entry);
     });
-    this.lastTurn = turn.catch(() => undefined);
-    return turn;
   }
 
   private async putUnsaved(id: string, menu: Menu | null) {

@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { serverSays } from '../../test/device/FaultyNetwork';
 import {
   phonesFixture,
@@ -13,6 +14,16 @@ async function expireAccessToken(phone: TestPhone) {
   const entry = JSON.parse(phone.device.secret);
   phone.device.secret = JSON.stringify({ ...entry, accessToken: 'expired' });
   await phone.restart();
+}
+
+/** Ends the sign-ins of the cook's other phones. */
+async function changePassword(phone: TestPhone, cook) {
+  const newPassword = 'a brand new password';
+  await phone.account.api.post(paths.changePassword, {
+    currentPassword: cook.password,
+    newPassword,
+  });
+  return newPassword;
 }
 
 async function phoneFullOfData() {
@@ -35,7 +46,7 @@ test('signing in names a wrong password, a taken address and being offline', asy
   });
   network.treat('', 'dropRequest');
   await expect(session.signIn(cook)).rejects.toThrow('offline');
-  expect(session.state.get()).toEqual({ account: null, wasForcedOut: false });
+  expect(session.state.get()).toEqual({ account: null, ending: null });
 });
 
 describe('an expired access token', () => {
@@ -71,13 +82,9 @@ describe('an expired access token', () => {
 test('a forced sign-out keeps unsent writes, for that account alone', async () => {
   const { a, b, cook } = await phoneFullOfData();
   await a.account.categories.save({ name: 'Family secrets' });
-  const password = 'a brand new password';
-  await b.account.api.post(paths.changePassword, {
-    currentPassword: cook.password,
-    newPassword: password,
-  });
+  const password = await changePassword(b, cook);
   await a.sync();
-  expect(a.session.state.get()).toEqual({ account: null, wasForcedOut: true });
+  expect(a.session.state.get()).toEqual({ account: null, ending: 'forcedOut' });
   await a.restart();
   expect(a.account).toBeNull();
 
@@ -141,7 +148,7 @@ describe('deleting the account', () => {
     await a.session.deleteAccount(a.account);
     expect(a.session.state.get()).toEqual({
       account: null,
-      wasForcedOut: false,
+      ending: null,
     });
     expect(a.device.contents()).toBe('');
   });
@@ -160,16 +167,126 @@ describe('deleting the account', () => {
   });
 
   test('wipes nothing if the request never arrived, even on a later forced sign-out', async () => {
-    const { a } = await phoneFullOfData();
+    const { a, b, cook } = await phoneFullOfData();
     a.network.treat('DELETE', 'dropRequest');
     await expect(a.session.deleteAccount(a.account)).rejects.toThrow('offline');
-    await expireAccessToken(a);
-    await a.account.api.get(paths.me);
 
-    a.network.treat('', serverSays(401, 'session_ended'));
+    await changePassword(b, cook);
     await a.sync();
     expect(a.account).toBeNull();
     expect(a.device.contents()).toContain('Unsent');
+  });
+
+  test('wipes the cook’s other phones at their next sync', async () => {
+    const { a, b } = await phoneFullOfData();
+    await b.session.deleteAccount(b.account);
+    await a.sync();
+    expect(a.device.contents()).toBe('');
+    expect(a.session.state.get()).toEqual({ account: null, ending: 'deleted' });
+  });
+
+  test('wipes a phone that had been forced out, and spares the cook who uses it now', async () => {
+    const { a, b, cook } = await phoneFullOfData();
+    const { id } = a.account;
+    await changePassword(b, cook);
+    await a.sync();
+    await a.session.signUp(newCook());
+    await a.add({ title: 'The next cook’s' });
+    await b.session.deleteAccount(b.account);
+
+    await a.restart();
+    a.device.connected.set(true);
+    await until(() => !a.device.contents().includes(id));
+    expect(a.device.contents()).not.toContain('Unsent');
+    await a.restart();
+    expect(await a.titles()).toEqual(['The next cook’s']);
+  });
+
+  test.each([
+    [
+      'the answer is lost',
+      a => a.network.treat('POST /auth/deleted', 'dropReply', 1),
+    ],
+    ['the app dies during the wipe', a => (a.device.writesLeft = 1)],
+  ])('wipes another phone later if %s', async (_name, fault) => {
+    const { a, b } = await phoneFullOfData();
+    await b.session.deleteAccount(b.account);
+    fault(a);
+    await a.sync();
+    expect(a.account).toBeNull();
+    expect(a.device.contents()).toContain('Unsent');
+
+    await a.restart();
+    a.device.connected.set(true);
+    await until(() => a.device.contents() === '');
+  });
+});
+
+describe('what ends late', () => {
+  /** Holds the first call of a device's method until `release`. */
+  function holdUp(part, method) {
+    const real = part[method];
+    const held = { calls: 0, release: null };
+    const released = new Promise(resolve => (held.release = resolve));
+    part[method] = async (...args) => {
+      if (++held.calls === 1) await released;
+      return real(...args);
+    };
+    return held;
+  }
+
+  test('of two sign-ins at once, only one stays open', async () => {
+    const phone = await fixture.signedOutPhone();
+    const opened = [];
+    phone.session.state.subscribe(({ account }) => opened.push(account));
+    const keychain = holdUp(phone.device.keychain, 'write');
+    const first = phone.session.signUp(newCook());
+    await until(() => keychain.calls > 0);
+    const cook = newCook();
+    const second = phone.session.signUp(cook);
+    await until(() => fixture.anotherPhone(cook).catch(() => false));
+    keychain.release();
+    await Promise.all([first, second]);
+
+    await expect(opened[0].api.get(paths.me)).rejects.toThrow('Cancelled');
+    await phone.restart();
+    expect(phone.account.id).toBe(opened[1].id);
+  });
+
+  test('new tokens don’t outlast a sign-out', async () => {
+    const phone = await fixture.phone();
+    await expireAccessToken(phone);
+    const keychain = holdUp(phone.device.keychain, 'write');
+    const syncing = phone.sync();
+    await until(() => keychain.calls > 0);
+    const signingOut = phone.session.signOut();
+    await nextTurn();
+    keychain.release();
+    await Promise.all([syncing, signingOut]);
+    expect(phone.device.contents()).toBe('');
+  });
+
+  test('a photo doesn’t outlast a sign-out', async () => {
+    const phone = await fixture.phone();
+    const disk = holdUp(phone.device.files, 'keep');
+    const taking = phone.takePhoto();
+    await until(() => disk.calls > 0);
+    await phone.session.signOut();
+    disk.release();
+    await Promise.allSettled([taking]);
+    expect(phone.device.contents()).toBe('');
+  });
+
+  test('a chosen sign-out wipes, though a forced one has just begun', async () => {
+    const { a, b, cook } = await phoneFullOfData();
+    await changePassword(b, cook);
+    const keychain = holdUp(a.device.keychain, 'clear');
+    const syncing = a.sync();
+    await until(() => keychain.calls > 0);
+    const signingOut = a.session.signOut();
+    keychain.release();
+    await Promise.all([syncing, signingOut]);
+    expect(a.device.contents()).toBe('');
   });
 });
 

@@ -1,4 +1,5 @@
 import type {
+  DeletionAnswer,
   ResetPassword,
   SignedIn,
   SignIn,
@@ -9,7 +10,10 @@ import { paths } from '../api/paths';
 import { send } from '../api/send';
 import { Tokens } from '../api/Tokens';
 import { cancelledError, hasCode } from '../AppError';
+import { oneAtATime } from '../pacing';
 import { Watched } from '../Watched';
+import { filesUntil } from './filesUntil';
+import { HeldAccounts, type HeldAccount } from './HeldAccounts';
 import {
   openAccount,
   wipeAccount,
@@ -19,15 +23,12 @@ import {
 
 interface SessionState {
   account: Account | null;
-  /** The server ended the last sign-in. Its unsent writes wait for that cook's return. */
-  wasForcedOut: boolean;
+  /** How the server ended the last sign-in. After `forcedOut`, its unsent writes wait for that cook's return. */
+  ending: 'forcedOut' | 'deleted' | null;
 }
 
 type KeychainEntry =
-  | (SignedIn & {
-      /** If this sign-in now ends, the account is gone, though the reply may never have come. */
-      deletionAsked?: boolean;
-    })
+  | SignedIn
   // Lets the next start finish a wipe that a crash cut short.
   | { wiping: string };
 
@@ -39,24 +40,33 @@ interface SignInInUse {
 
 /** Who is signed in on this phone. */
 export class Session {
-  readonly state = new Watched<SessionState>({
-    account: null,
-    wasForcedOut: false,
-  });
+  readonly state = new Watched<SessionState>({ account: null, ending: null });
 
   private current: SignInInUse | null = null;
-  private deleting = false;
+  private stopWatching?: () => void;
+  private readonly held: HeldAccounts;
+  /** For whatever changes the keychain or the open account. No turn waits for the network. */
+  private readonly inTurn = oneAtATime();
 
   constructor(
     private readonly device: DataDevice,
     private readonly phoneTime: () => number = () => Date.now(),
-  ) {}
+  ) {
+    this.held = new HeldAccounts(device.storage.open('accounts'));
+  }
 
   /** Opens the account that was last signed in, without the network. */
-  async start() {
-    const entry = await this.recall();
-    if (!entry) return;
-    await ('wiping' in entry ? this.wipe(entry.wiping) : this.open(entry));
+  start() {
+    return this.inTurn(async () => {
+      const entry = await this.recall();
+      if (entry) {
+        await ('wiping' in entry ? this.wipe(entry.wiping) : this.open(entry));
+      }
+      this.stopWatching = this.device.network.watch(connected => {
+        // What fails is tried again at the next start or connection.
+        if (connected) this.wipeDeletedAccounts().catch(() => {});
+      });
+    });
   }
 
   signUp(form: SignUp) {
@@ -77,87 +87,122 @@ export class Session {
 
   /** Wipes the phone's copy, unsent writes included. It works offline. */
   async signOut() {
-    const closed = await this.close();
-    if (!closed) return;
-    const { refreshToken } = closed.tokens.current;
-    // If this never arrives the token expires in time, and nobody holds it meanwhile.
-    this.post(paths.signOut, { refreshToken }).catch(() => {});
-    try {
-      await this.wipe(closed.account.id);
-    } finally {
-      this.state.set({ account: null, wasForcedOut: false });
-    }
+    const { account } = this.state.get();
+    if (!account) return;
+    await this.inTurn(async () => {
+      if (this.current) {
+        const { refreshToken } = this.current.tokens.current;
+        // If this never arrives the token expires in time, and nobody holds it meanwhile.
+        this.post(paths.signOut, { refreshToken }).catch(() => {});
+      }
+      await this.leave(account.id, null);
+    });
   }
 
   async deleteAccount({ api }: Account) {
-    this.deleting = true;
-    try {
-      const entry = await this.recall();
-      if (entry) await this.remember({ ...entry, deletionAsked: true });
-      await api.stream(paths.me, undefined, { method: 'DELETE' });
-    } finally {
-      this.deleting = false;
-    }
+    await api.stream(paths.me, undefined, { method: 'DELETE' });
     await this.signOut();
   }
 
-  /** Stops all of the account's requests and writes, and leaves its data as it is. */
-  async close() {
-    const { current } = this;
-    this.current = null;
-    current?.ended.abort();
-    await current?.account.close();
-    return current;
+  /** Stops all requests and writes, and leaves the data as it is. */
+  close() {
+    return this.inTurn(() => {
+      this.stopWatching?.();
+      return this.closeAccount();
+    });
   }
 
   private async enter(url: string, form: object) {
     const signedIn = await this.post<SignedIn>(url, form);
-    await this.close();
-    await this.remember(signedIn);
-    await this.open(signedIn);
+    await this.inTurn(async () => {
+      await this.closeAccount();
+      await this.remember(signedIn);
+      await this.open(signedIn);
+    });
   }
 
   private async open(signedIn: SignedIn) {
+    const { profile, deletionMark } = signedIn;
+    const held = { id: profile.id, deletionMark };
     const ended = new AbortController();
     const tokens = new Tokens(signedIn, refreshToken =>
-      this.refresh(refreshToken, ended.signal),
+      this.refresh(refreshToken, held, ended.signal),
     );
-    const api = new ApiClient(this.device, tokens, ended.signal);
-    const account = await openAccount(
-      this.device,
-      api,
-      signedIn.profile,
-      this.phoneTime,
-    );
+    const files = filesUntil(ended.signal, this.device.files);
+    const device = { ...this.device, files };
+    const api = new ApiClient(device, tokens, ended.signal);
+    const account = await openAccount(device, api, profile, this.phoneTime);
     this.current = { account, tokens, ended };
-    this.state.set({ account, wasForcedOut: false });
+    this.state.set({ account, ending: null });
+    // A full phone must still open, and each start tries again.
+    this.held.add(held).catch(() => {});
   }
 
-  private async refresh(refreshToken: string, ended: AbortSignal) {
+  private async closeAccount() {
+    const { current } = this;
+    this.current = null;
+    current?.ended.abort();
+    await current?.account.close();
+  }
+
+  private async refresh(
+    refreshToken: string,
+    held: HeldAccount,
+    ended: AbortSignal,
+  ) {
+    const unlessEnded = (task: () => Promise<void>) =>
+      this.inTurn(() =>
+        ended.aborted ? Promise.reject(cancelledError()) : task(),
+      );
     try {
       const signedIn = await this.post<SignedIn>(
         paths.refresh,
         { refreshToken },
         ended,
       );
-      if (ended.aborted) throw cancelledError();
-      await this.remember({ ...signedIn, deletionAsked: this.deleting });
+      await unlessEnded(() => this.remember(signedIn));
       return signedIn;
     } catch (error) {
       // Only the server's own word ends a sign-in: no timeout, 5xx or lost reply does.
-      if (hasCode(error, 'session_ended')) await this.forceOut();
+      if (hasCode(error, 'session_ended')) {
+        const deleted = await this.wasDeleted(held, ended).catch(() => false);
+        await unlessEnded(() =>
+          this.leave(held.id, deleted ? 'deleted' : 'forcedOut'),
+        );
+      }
       throw error;
     }
   }
 
-  private async forceOut() {
-    await this.close();
-    const entry = await this.recall();
-    if (entry && 'profile' in entry && entry.deletionAsked) {
-      await this.wipe(entry.profile.id);
+  private async leave(accountId: string, ending: SessionState['ending']) {
+    await this.closeAccount();
+    try {
+      if (ending === 'forcedOut') await this.device.keychain.clear();
+      else await this.wipe(accountId);
+    } finally {
+      this.state.set({ account: null, ending });
     }
-    await this.device.keychain.clear();
-    this.state.set({ account: null, wasForcedOut: true });
+  }
+
+  /** An unknown token doesn't tell: after a restore, the phone's copy may be the only one. */
+  private async wasDeleted(
+    { deletionMark }: HeldAccount,
+    signal?: AbortSignal,
+  ) {
+    const { deleted } = await this.post<DeletionAnswer>(
+      paths.wasDeleted,
+      { deletionMark },
+      signal,
+    );
+    return deleted;
+  }
+
+  /** For the accounts that were forced out. The open one hears of its deletion as it syncs. */
+  private async wipeDeletedAccounts() {
+    for (const held of await this.held.all()) {
+      if (held.id === this.current?.account.id) continue;
+      if (await this.wasDeleted(held)) await this.erase(held.id);
+    }
   }
 
   private async wipe(accountId: string) {
@@ -165,8 +210,13 @@ export class Session {
     await this.remember({ wiping: accountId }).catch(() =>
       this.device.keychain.clear(),
     );
-    await wipeAccount(this.device, accountId);
+    await this.erase(accountId);
     await this.device.keychain.clear();
+  }
+
+  private async erase(accountId: string) {
+    await wipeAccount(this.device, accountId);
+    await this.held.remove(accountId);
   }
 
   private async recall() {

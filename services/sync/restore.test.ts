@@ -86,10 +86,20 @@ test('a phone that the restore signed out still has its recipes to give', async 
   await late.sync();
   expect(late.session.state.get()).toEqual({
     account: null,
-    wasForcedOut: true,
+    ending: 'forcedOut',
   });
 
   await late.session.signIn(cook);
   await syncInTurn(late, a);
   expect(await a.titles()).toEqual(['After the backup', 'In the backup']);
+});
+
+test('a phone keeps an account that is newer than the backup', async () => {
+  await fixture.server.backUp();
+  const { a } = await fixture.twoPhones({ title: 'The last copy' });
+  await fixture.server.restore();
+  await a.sync();
+
+  expect(a.session.state.get()).toEqual({ account: null, ending: 'forcedOut' });
+  expect(a.device.contents()).toContain('The last copy');
 });

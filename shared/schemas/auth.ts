@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { currencySchema } from './common';
+import { currencySchema, idSchema } from './common';
 import { displayNameSchema, profileSchema } from './profile';
 
 // bcrypt ignores whatever follows.
@@ -57,11 +57,16 @@ export const changePasswordSchema = z.object({
 export const signedInSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
+  /** A random value that only the account's own phones learn. It is all that the server keeps of a deleted account. */
+  deletionMark: idSchema,
   profile: profileSchema,
 });
+
+export const deletionAnswerSchema = z.object({ deleted: z.boolean() });
 
 export type SignUp = z.infer<typeof signUpSchema>;
 export type SignIn = z.infer<typeof signInSchema>;
 export type ResetPassword = z.infer<typeof resetPasswordSchema>;
 export type ChangePassword = z.infer<typeof changePasswordSchema>;
 export type SignedIn = z.infer<typeof signedInSchema>;
+export type DeletionAnswer = z.infer<typeof deletionAnswerSchema>;

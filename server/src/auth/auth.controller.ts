@@ -8,6 +8,8 @@ import { OwnTransactions } from '../database/own-transactions.decorator';
 import { AuthService } from './auth.service';
 import {
   ChangePasswordDto,
+  DeletionAnswerDto,
+  DeletionQuestionDto,
   ForgotPasswordDto,
   RefreshDto,
   ResetPasswordDto,
@@ -59,6 +61,14 @@ export class AuthController {
   signOut(@Body() { refreshToken }: SignOutDto, @Req() request: Request) {
     const accessToken = ExtractJwt.fromAuthHeaderAsBearerToken()(request);
     return this.sessions.end({ accessToken, refreshToken });
+  }
+
+  @Post('deleted')
+  @Public()
+  @RateLimit({ limit: 3000, minutes: 15 })
+  @ZodResponse({ status: 200, type: DeletionAnswerDto })
+  wasDeleted(@Body() { deletionMark }: DeletionQuestionDto) {
+    return this.auth.wasDeleted(deletionMark);
   }
 
   @Post('password')

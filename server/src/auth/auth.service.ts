@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
-import type { SignedIn, SignIn, SignUp } from '../../../shared/schemas/auth';
+import type {
+  DeletionAnswer,
+  SignedIn,
+  SignIn,
+  SignUp,
+} from '../../../shared/schemas/auth';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import { violatedConstraint } from '../database/database-errors';
@@ -67,6 +72,15 @@ export class AuthService {
       if (!unchanged) throw wrongCredentials();
       return this.sessions.start(account.id);
     });
+  }
+
+  wasDeleted(deletionMark: string) {
+    return this.db.privileged(() =>
+      this.db.one<DeletionAnswer>(
+        'SELECT EXISTS (SELECT FROM deletion_marks WHERE mark = $1) AS deleted',
+        [deletionMark],
+      ),
+    );
   }
 
   private async createProfile(

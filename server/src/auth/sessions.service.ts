@@ -4,7 +4,6 @@ import { JwtService } from '@nestjs/jwt';
 import { days } from '@nestjs/throttler';
 import { LessThanOrEqual, MoreThan, Not } from 'typeorm';
 import type { SignedIn } from '../../../shared/schemas/auth';
-import type { Profile } from '../../../shared/schemas/profile';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { AccessClaims } from './access-token.strategy';
@@ -102,14 +101,17 @@ export class SessionsService {
       sessionId: id,
       generation,
     });
-    const { profile } = await this.db.one<{ profile: Profile }>(
-      `SELECT ${ownProfileJson('$1')} AS profile`,
+    const account = await this.db.one<
+      Pick<SignedIn, 'deletionMark' | 'profile'>
+    >(
+      `SELECT deletion_mark AS "deletionMark", ${ownProfileJson('$1')} AS profile
+       FROM accounts WHERE id = $1`,
       [userId],
     );
     const accessToken = this.jwt.sign({
       sub: userId,
       sid: id,
     } satisfies AccessClaims);
-    return { accessToken, refreshToken, profile };
+    return { accessToken, refreshToken, ...account };
   }
 }

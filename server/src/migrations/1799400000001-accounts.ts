@@ -15,7 +15,8 @@ export class Accounts1799400000001 extends SqlMigration {
     CREATE TABLE accounts (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
       email text NOT NULL UNIQUE CHECK (email = lower(email)),
-      password_hash text NOT NULL
+      password_hash text NOT NULL,
+      deletion_mark uuid NOT NULL DEFAULT gen_random_uuid()
     );
     ALTER TABLE accounts ENABLE ROW LEVEL SECURITY;
     CREATE POLICY read_own ON accounts FOR SELECT USING (id = (SELECT current_user_id()));
@@ -79,6 +80,19 @@ export class Accounts1799400000001 extends SqlMigration {
       expires_at timestamptz NOT NULL
     );
     ALTER TABLE reset_codes ENABLE ROW LEVEL SECURITY;
+
+    -- Tells a deleted account's phones to wipe it. A mark is random, and has no date or link beside it.
+    CREATE TABLE deletion_marks (mark uuid PRIMARY KEY);
+    ALTER TABLE deletion_marks ENABLE ROW LEVEL SECURITY;
+
+    CREATE FUNCTION leave_deletion_mark() RETURNS trigger LANGUAGE plpgsql ${AS_OWNER} AS $$
+    BEGIN
+      INSERT INTO deletion_marks VALUES (OLD.deletion_mark) ON CONFLICT DO NOTHING;
+      RETURN NULL;
+    END $$;
+    -- Only the cook's own deletion counts: after an operator's slip, the phones may hold the last copy.
+    CREATE TRIGGER leave_deletion_mark AFTER DELETE ON accounts
+      FOR EACH ROW WHEN (OLD.id = current_user_id()) EXECUTE FUNCTION leave_deletion_mark();
 
     CREATE UNLOGGED TABLE rate_limits (
       key text PRIMARY KEY,

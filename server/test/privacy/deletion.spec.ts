@@ -78,6 +78,15 @@ describe('once an account is deleted', () => {
       .expect(401);
   });
 
+  test('only its own phones can find that out', async () => {
+    const ask = deletionMark =>
+      server.signedOut.post('/auth/deleted').send({ deletionMark });
+
+    await ask(owner.deletionMark).expect(200, { deleted: true });
+    await ask(owner.id).expect(200, { deleted: false });
+    await ask(friend.deletionMark).expect(200, { deleted: false });
+  });
+
   test("the friend's copy keeps its content and its photo", async () => {
     await friend
       .get(`/recipes/${copy.id}`)

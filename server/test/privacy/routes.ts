@@ -36,6 +36,7 @@ export const ROUTES: Route[] = [
     { body: { refreshToken: '<owner>' }, refusal: 401 },
   ],
   ['POST /auth/logout', ANYONE, { body: {} }],
+  ['POST /auth/deleted', ANYONE, { body: { deletionMark: '<owner>' } }],
   ['POST /auth/forgot', ANYONE, { body: unknown }],
   [
     'POST /auth/reset',

@@ -34,6 +34,7 @@ export async function setScene(server: TestServer) {
   await owner.delete(`/friendships/${ended}`).expect(204);
   await owner.get('/sync').expect(200);
   await server.mailer.next(owner.email);
+  await (await server.signUp('departed')).delete('/me').expect(204);
 
   return {
     cooks: { owner, friend, requester, ex_friend: exFriend, stranger },

@@ -41,6 +41,7 @@ export const TABLES: Record<string, Table> = {
   sessions: serverAlone('expires_at = now()'),
   refresh_tokens: serverAlone('generation = 0'),
   reset_codes: serverAlone('tries_left = 99'),
+  deletion_marks: serverAlone("mark = '<unused>'"),
   rate_limits: serverAlone('hits = 0'),
   discarded_media: serverAlone("id = '<unused>'"),
 

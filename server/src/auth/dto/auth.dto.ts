@@ -2,6 +2,7 @@ import { createZodDto } from 'nestjs-zod';
 import { z } from 'zod';
 import {
   changePasswordSchema,
+  deletionAnswerSchema,
   forgotPasswordSchema,
   resetPasswordSchema,
   signedInSchema,
@@ -23,3 +24,7 @@ export class ChangePasswordDto extends createZodDto(changePasswordSchema) {}
 export class ForgotPasswordDto extends createZodDto(forgotPasswordSchema) {}
 export class ResetPasswordDto extends createZodDto(resetPasswordSchema) {}
 export class SignedInDto extends createZodDto(signedInSchema) {}
+export class DeletionQuestionDto extends createZodDto(
+  signedInSchema.pick({ deletionMark: true }),
+) {}
+export class DeletionAnswerDto extends createZodDto(deletionAnswerSchema) {}
