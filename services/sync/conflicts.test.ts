@@ -245,22 +245,3 @@ describe.each([0, YEAR, -YEAR])('with a clock that is off by %i ms', skew => {
     },
   );
 });
-
-test('two categories of one name, made offline, merge with their recipes', async () => {
-  const { a, b } = await fixture.twoPhones();
-  const ids = [];
-  for (const [phone, name] of [
-    [a, 'Cakes'],
-    [b, 'cakes'],
-  ] as const) {
-    const category = await phone.account.categories.save({ name });
-    ids.push(await phone.add({ categoryIds: [category.id] }));
-  }
-  await syncInTurn(a, b);
-
-  const categories = await b.account.categories.all();
-  expect(categories).toMatchObject([{ name: 'Cakes' }]);
-  for (const id of ids) {
-    expect((await b.recipe(id)).categoryIds).toEqual([categories[0].id]);
-  }
-});

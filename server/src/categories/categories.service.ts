@@ -24,6 +24,10 @@ export class CategoriesService {
     return this.db.repository(CategoryEntity);
   }
 
+  private get aliases() {
+    return this.db.repository(CategoryAliasEntity);
+  }
+
   async page(ownerId: string, { limit, cursor }: PageQuery) {
     const rows = await this.db.rows<Category & { count: number }>(
       `SELECT id, name, (SELECT count(*)::int FROM recipe_categories WHERE category_id = id) AS count
@@ -48,18 +52,15 @@ export class CategoriesService {
   }
 
   /** Creates or renames. A new one whose name is taken merges into the one that has it. */
-  async save(
-    ownerId: string,
-    givenId: string,
-    name: string,
-  ): Promise<Category> {
-    const id = await this.resolve(ownerId, givenId);
-    const namesake = await this.categories.findOneBy({
-      ownerId,
-      name: Raw(column => `lower(${column}) = lower(:name)`, { name }),
-    });
-
+  async save(ownerId: string, id: string, name: string): Promise<Category> {
+    const alias = await this.aliases.findOneBy({ ownerId, id });
+    if (alias) {
+      return alias.name === name
+        ? this.categories.findOneByOrFail({ id: alias.categoryId })
+        : this.unmerge(ownerId, id, name);
+    }
     if (await this.categories.existsBy({ id, ownerId })) {
+      const namesake = await this.named(ownerId, name);
       if (namesake && namesake.id !== id) {
         throw new ApiError(
           409,
@@ -68,8 +69,6 @@ export class CategoriesService {
           'name',
         );
       }
-      // A replay of the write that merged, which mustn't change the survivor's letter case.
-      if (namesake && id !== givenId) return namesake;
       await this.categories.update({ id }, { name });
       return { id, name };
     }
@@ -80,13 +79,12 @@ export class CategoriesService {
         'This category has been deleted',
       );
     }
-    return namesake
-      ? this.merge(ownerId, id, namesake)
-      : this.create({ id, ownerId, name });
+    return this.add(ownerId, id, name);
   }
 
-  async delete(ownerId: string, givenId: string) {
-    const id = await this.resolve(ownerId, givenId);
+  /** A phone that names a merged category hasn't seen the merge, so the survivor stays. */
+  async delete(ownerId: string, id: string) {
+    await this.aliases.delete({ ownerId, id });
     const { affected } = await this.categories.delete({ id, ownerId });
     if (!affected && !(await this.log.tombstone(ownerId, 'category', id))) {
       throw ApiError.notFound('Category');
@@ -120,12 +118,13 @@ export class CategoriesService {
     );
     if (pairs.length === 0) return;
     await this.db.rows(
-      `INSERT INTO recipe_categories (owner_id, recipe_id, category_id)
-       SELECT $1, pair.recipe, c.id
+      `INSERT INTO recipe_categories (owner_id, recipe_id, category_id, alias_id)
+       SELECT $1, pair.recipe, c.id, nullif(pair.category, c.id)
        FROM json_to_recordset($2) AS pair (recipe uuid, category uuid)
        JOIN categories c ON c.owner_id = $1 AND c.id = coalesce(
          (SELECT category_id FROM category_aliases WHERE owner_id = $1 AND id = pair.category),
          pair.category)
+       ORDER BY c.id <> pair.category
        ON CONFLICT DO NOTHING`,
       [ownerId, JSON.stringify(pairs)],
     );
@@ -133,17 +132,37 @@ export class CategoriesService {
 
   async refile(ownerId: string, recipeId: string, categoryIds: string[]) {
     await this.db.rows(
-      'DELETE FROM recipe_categories WHERE recipe_id = $1 AND category_id <> ALL ($2)',
+      'DELETE FROM recipe_categories WHERE recipe_id = $1 AND coalesce(alias_id, category_id) <> ALL ($2)',
       [recipeId, categoryIds],
     );
     await this.file(ownerId, [{ id: recipeId, categoryIds }]);
   }
 
-  private async resolve(ownerId: string, id: string): Promise<string> {
-    const alias = await this.db
-      .repository(CategoryAliasEntity)
-      .findOneBy({ ownerId, id });
-    return alias?.categoryId ?? id;
+  /** A phone renamed its category before it saw the merge. It leaves again, with its recipes. */
+  private async unmerge(ownerId: string, id: string, name: string) {
+    const recipes = await this.db.rows<{ id: string; categoryIds: string[] }>(
+      'SELECT recipe_id AS id, ARRAY[alias_id] AS "categoryIds" FROM recipe_categories WHERE alias_id = $1',
+      [id],
+    );
+    await this.aliases.delete({ ownerId, id });
+    const category = await this.add(ownerId, id, name);
+    await this.file(ownerId, recipes);
+    return category;
+  }
+
+  private named(ownerId: string, name: string) {
+    return this.categories.findOneBy({
+      ownerId,
+      name: Raw(column => `lower(${column}) = lower(:name)`, { name }),
+    });
+  }
+
+  private async add(ownerId: string, id: string, name: string) {
+    const survivor = await this.named(ownerId, name);
+    if (!survivor) return this.create({ id, ownerId, name });
+    await this.aliases.insert({ ownerId, id, name, categoryId: survivor.id });
+    await this.log.bury(ownerId, 'category', id, { deletedAt: new Date() });
+    return survivor;
   }
 
   private async create(category: CategoryEntity): Promise<Category> {
@@ -154,13 +173,5 @@ export class CategoriesService {
         : error;
     });
     return { id: category.id, name: category.name };
-  }
-
-  private async merge(ownerId: string, id: string, survivor: Category) {
-    await this.db
-      .repository(CategoryAliasEntity)
-      .insert({ ownerId, id, categoryId: survivor.id });
-    await this.log.bury(ownerId, 'category', id, { deletedAt: new Date() });
-    return survivor;
   }
 }

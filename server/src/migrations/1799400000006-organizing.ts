@@ -20,6 +20,7 @@ export class Organizing1799400000006 extends SqlMigration {
     CREATE TABLE category_aliases (
       owner_id uuid NOT NULL,
       id uuid NOT NULL,
+      name text NOT NULL,
       category_id uuid NOT NULL,
       PRIMARY KEY (owner_id, id),
       FOREIGN KEY (category_id, owner_id) REFERENCES categories (id, owner_id) ON DELETE CASCADE
@@ -32,11 +33,15 @@ export class Organizing1799400000006 extends SqlMigration {
       recipe_id uuid NOT NULL,
       category_id uuid NOT NULL,
       owner_id uuid NOT NULL,
+      -- The merged category under whose id it was filed, so that the merge can be undone.
+      alias_id uuid,
       PRIMARY KEY (recipe_id, category_id),
+      FOREIGN KEY (owner_id, alias_id) REFERENCES category_aliases ON DELETE CASCADE,
       FOREIGN KEY (recipe_id, owner_id) REFERENCES recipes (id, owner_id) ON DELETE CASCADE,
       FOREIGN KEY (category_id, owner_id) REFERENCES categories (id, owner_id) ON DELETE CASCADE
     );
     CREATE INDEX ON recipe_categories (category_id);
+    CREATE INDEX ON recipe_categories (alias_id) WHERE alias_id IS NOT NULL;
     ALTER TABLE recipe_categories ENABLE ROW LEVEL SECURITY;
     CREATE POLICY own ON recipe_categories USING (owner_id = ${ME});
     CREATE TRIGGER sync AFTER INSERT OR DELETE ON recipe_categories

@@ -9,6 +9,9 @@ export class CategoryAliasEntity {
   @PrimaryColumn('uuid')
   id!: string;
 
+  @Column('text')
+  name!: string;
+
   @Column('uuid')
   categoryId!: string;
 }
