@@ -14,6 +14,12 @@ const menu = menuWith(
   1000,
 );
 const applyAll = writes => writes.reduce(applyMenuWrite, menu);
+const changeMeal = (seen, change, now) =>
+  saveMenu(
+    seen,
+    { items: withMealChanged(seen.items, menu.items[now % 2], change) },
+    now,
+  );
 
 const WRITES = {
   rename: (seen, now) => saveMenu(seen, { title: `Week ${now}` }, now),
@@ -23,6 +29,9 @@ const WRITES = {
       { items: withMeals(seen.items, [dinner(1 + (now % 3), `Dish ${now}`)]) },
       now,
     ),
+  lock: (seen, now) => changeMeal(seen, { locked: now % 3 > 0 }, now),
+  price: (seen, now) =>
+    changeMeal(seen, { estCost: seen.people * (now % 9) }, now),
   invite: (seen, now) => saveMenu(seen, { people: 2 * (1 + (now % 5)) }, now),
   clear: (seen, now) => saveMenu(seen, { items: seen.items.slice(1) }, now),
   tick: (seen, now) => ({

@@ -1,12 +1,15 @@
-import type {
-  Menu,
-  MenuDetails,
-  MenuItem,
-  ShoppingEdit,
+import {
+  DETAIL_PARTS,
+  MEAL_FIELDS,
+  type Menu,
+  type MenuDetails,
+  type MenuItem,
+  type ShoppingEdit,
 } from '../schemas/menu';
 import { mealsFor } from './meals';
 import { mergeMenu, mergeShoppingEdits } from './mergeMenu';
-import { differIn, partsOf } from './parts';
+import { differIn, fieldKey } from './parts';
+import { slotKey, slotsOf } from './slots';
 import { latestStamp, nextStamp } from './stamps';
 
 export type MenuWrite = { menuId: string } & (
@@ -33,9 +36,17 @@ export function saveMenu(
   };
   const changed = { ...before, ...change };
   const stamps = { ...menu.stamps };
-  for (const part of partsOf(changed)) {
-    if (differIn(part, before, changed)) {
-      stamps[part] = nextStamp(stamps[part], now);
+  function stampIfAltered(part: string) {
+    const altered = differIn(part, before, changed);
+    if (altered) stamps[part] = nextStamp(stamps[part], now);
+    return altered;
+  }
+  Object.keys(DETAIL_PARTS).forEach(stampIfAltered);
+  for (const slot of slotsOf(changed)) {
+    const isNewDish = stampIfAltered(slotKey(slot));
+    for (const part of MEAL_FIELDS.map(field => fieldKey(slot, field))) {
+      if (isNewDish) delete stamps[part];
+      else stampIfAltered(part);
     }
   }
   const savedAt = Math.max(now, Date.parse(menu.updatedAt));

@@ -1,17 +1,25 @@
 import { roundMoney } from '../money/money';
-import type { Menu, MenuSave, ShoppingEdit } from '../schemas/menu';
+import {
+  MEAL_FIELDS,
+  type Menu,
+  type MenuItem,
+  type MenuSave,
+  type ShoppingEdit,
+} from '../schemas/menu';
 import { totalCost } from './budget';
 import { mealsFor } from './meals';
-import { detailsFrom, differIn, type Content } from './parts';
-import { itemAt, slotKey, slotsOf } from './slots';
+import { detailsFrom, differIn, fieldKey, type Content } from './parts';
+import { itemAt, slotKey, slotsOf, type Slot } from './slots';
 import { nextStamp } from './stamps';
+
+type Version = Content & Pick<MenuSave, 'stamps'>;
 
 const notAfter = (now: number, time: string | undefined) =>
   time ? Math.min(Date.parse(time), now) : now;
 
 /**
  * The menu after a save. The last change wins part by part, so two phones that
- * swap different meals both have their way.
+ * swap different meals, or lock and price the same one, both have their way.
  */
 export function mergeMenu(
   id: string,
@@ -22,7 +30,7 @@ export function mergeMenu(
   const savedAt = notAfter(now, save.updatedAt);
   const storedAt = stored ? Date.parse(stored.updatedAt) : 0;
 
-  function winnerOf(part: string, old: Content | null, fresh: Content) {
+  function winnerOf(part: string, old: Version | null, fresh: Version) {
     const sent = save.stamps?.[part];
     if (!old) return { from: fresh, stamp: sent ?? savedAt };
     const held = stored?.stamps[part] ?? 0;
@@ -35,24 +43,44 @@ export function mergeMenu(
   }
 
   const stamps: Menu['stamps'] = {};
-  function settle(part: string, old: Content | null, fresh: Content) {
+  function settle(part: string, old: Version | null, fresh: Version) {
     const { from, stamp } = winnerOf(part, old, fresh);
-    stamps[part] = stamp;
+    if (stamp > 0) stamps[part] = stamp;
     return from;
+  }
+
+  /** Changes to one dish merge field by field. Those to a dish that was swapped away go with it. */
+  function settleMeal(slot: Slot, old: Version | null, fresh: Version) {
+    const dish = slotKey(slot);
+    const winner = settle(dish, old, fresh);
+    const meal = itemAt(winner.items, slot);
+    if (!meal) return [];
+
+    const isOneDish =
+      old &&
+      !differIn(dish, old, fresh) &&
+      (!fresh.stamps || fresh.stamps[dish] === old.stamps?.[dish]);
+    return MEAL_FIELDS.reduce<MenuItem>((merged, field) => {
+      const part = fieldKey(slot, field);
+      if (isOneDish) {
+        const { items } = settle(part, old, fresh);
+        return { ...merged, [field]: itemAt(items, slot)?.[field] };
+      }
+      if (winner.stamps?.[part]) stamps[part] = winner.stamps[part];
+      return merged;
+    }, meal);
   }
 
   const details = detailsFrom(part => settle(part, stored, save));
   // The two versions may be for different numbers of people.
-  const rescaled = (menu: Content) => ({
+  const rescaled = (menu: Version) => ({
     ...menu,
     items: mealsFor(details.people, menu),
   });
   const [old, fresh] = [stored && rescaled(stored), rescaled(save)];
   const round = (amount: number) => roundMoney(amount, details.currency);
   const items = slotsOf(details)
-    .flatMap(
-      slot => itemAt(settle(slotKey(slot), old, fresh).items, slot) ?? [],
-    )
+    .flatMap(slot => settleMeal(slot, old, fresh))
     .map(item => ({ ...item, estCost: item.estCost && round(item.estCost) }));
 
   return {

@@ -1,14 +1,16 @@
 import isEqual from 'fast-deep-equal';
-import { DETAIL_PARTS, type MenuDetails, type MenuItem } from '../schemas/menu';
-import { slotKey, slotsOf } from './slots';
+import {
+  DETAIL_PARTS,
+  type MEAL_FIELDS,
+  type MenuDetails,
+  type MenuItem,
+} from '../schemas/menu';
+import { slotKey, type Slot } from './slots';
 
 export type Content = MenuDetails & { items: MenuItem[] };
 
-/** The names of the parts that two phones may change without a conflict. */
-export const partsOf = (menu: MenuDetails) => [
-  ...Object.keys(DETAIL_PARTS),
-  ...slotsOf(menu).map(slotKey),
-];
+export const fieldKey = (slot: Slot, field: (typeof MEAL_FIELDS)[number]) =>
+  `${slotKey(slot)}.${field}`;
 
 /** A menu's details, each part from the version that `sourceOf` gives for it. */
 export const detailsFrom = (sourceOf: (part: string) => MenuDetails) =>
@@ -18,9 +20,17 @@ export const detailsFrom = (sourceOf: (part: string) => MenuDetails) =>
     ),
   ) as MenuDetails;
 
-const contentOf = (menu: Content, part: string) =>
-  DETAIL_PARTS[part]?.map(field => menu[field]) ??
-  menu.items.find(item => slotKey(item) === part);
+/** A slot's own part is its dish, which the title tells. */
+function contentOf(menu: Content, part: string) {
+  const [slot, field = 'title'] = part.split('.') as [
+    string,
+    (keyof MenuItem)?,
+  ];
+  return (
+    DETAIL_PARTS[part]?.map(detail => menu[detail]) ??
+    menu.items.find(item => slotKey(item) === slot)?.[field]
+  );
+}
 
 export const differIn = (part: string, a: Content, b: Content) =>
   !isEqual(contentOf(a, part), contentOf(b, part));

@@ -136,16 +136,13 @@ export const DETAIL_PARTS: Record<string, (keyof MenuDetails)[]> = {
   note: ['note'],
 };
 
-const stampsSchema = z.record(
-  z
-    .string()
-    .regex(
-      new RegExp(
-        `^(${Object.keys(DETAIL_PARTS).join('|')}|day[1-7]_(lunch|dinner))$`,
-      ),
-    ),
-  stampSchema,
+/** The fields of a meal that are stamped apart from its dish, as `day1_lunch.locked`. */
+export const MEAL_FIELDS = ['estCost', 'recipeId', 'recipe', 'locked'] as const;
+
+const PART_NAME = new RegExp(
+  `^(${Object.keys(DETAIL_PARTS).join('|')}|day[1-7]_(lunch|dinner)(\\.(${MEAL_FIELDS.join('|')}))?)$`,
 );
+const stampsSchema = z.record(z.string().regex(PART_NAME), stampSchema);
 const shoppingListOf = <Line extends z.ZodType>(line: Line) =>
   z.array(line).max(MENU_LIMITS.shoppingEdits, SHOPPING_LIST_FULL);
 
