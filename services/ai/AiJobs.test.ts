@@ -1,5 +1,6 @@
 import { serverSays } from '../../test/device/FaultyNetwork';
 import { phonesFixture, until } from '../../test/device/phonesFixture';
+import { paths } from '../api/paths';
 
 const DISH = {
   title: 'Omelette',
@@ -73,6 +74,37 @@ test('a lost call shows the phone as offline, though no change of network was re
   await until(() => !phone.account.sync.state.get().online);
   expect(job().state).toBe('pending');
   expect(phone.network.count('POST /ai')).toBe(1);
+});
+
+describe('while a job is being stored', () => {
+  const stall = () => phone.device.stall(`local-${phone.account.id}`);
+  const stored = () => phone.account.shelves.open('aiJobs').all();
+
+  test('it can be cancelled', async () => {
+    model.script({ hang: true });
+    await Promise.all([startFridge(), phone.account.aiJobs.remove('job')]);
+    expect([job(), await stored()]).toEqual([undefined, []]);
+  });
+
+  test('the job that it replaces can’t take its place', async () => {
+    let refuse;
+    phone.network.fateOf = request =>
+      request.startsWith('POST /ai')
+        ? new Promise(resolve => (refuse ??= resolve))
+        : 'deliver';
+    await startFridge();
+    await until(() => refuse);
+
+    const release = stall();
+    const replacing = start('suggest', null);
+    refuse(serverSays(502, 'bad_answer'));
+    await phone.account.api.get(paths.me);
+    release();
+    await replacing;
+    expect(await stored()).toMatchObject([
+      { kind: 'suggest', state: 'pending' },
+    ]);
+  });
 });
 
 test('a job that the server refused is not sent again', async () => {

@@ -60,8 +60,15 @@ export class AiJobs {
   /** Resolves once the job is stored. It replaces a job of the same id. */
   async start({ id, kind, input }: Pick<AiJob, 'id' | 'kind' | 'input'>) {
     const job: AiJob = { id, kind, input, state: 'pending' };
-    await this.shelf.put(id, job);
     this.stop(id);
+    // Storing counts as running, so that a cancel or a newer job can stop it.
+    const signal = this.begin(id);
+    try {
+      await this.shelf.put(id, job);
+    } finally {
+      if (!signal.aborted) this.running.delete(id);
+    }
+    if (signal.aborted) return;
     this.show(job);
     if (this.sync.state.get().online) this.resume();
   }
@@ -82,9 +89,7 @@ export class AiJobs {
   }
 
   private async run(job: AiJob) {
-    const controller = new AbortController();
-    const { signal } = controller;
-    this.running.set(job.id, controller);
+    const signal = this.begin(job.id);
     try {
       const result = await this.runners[job.kind]!(job.input as never, {
         signal,
@@ -123,6 +128,12 @@ export class AiJobs {
     this.show(job);
     // With full storage the cook still gets the result; after a restart the job runs again.
     this.shelf.put(job.id, job).catch(() => {});
+  }
+
+  private begin(id: string) {
+    const controller = new AbortController();
+    this.running.set(id, controller);
+    return controller.signal;
   }
 
   private stop(id: string) {

@@ -24,14 +24,13 @@ export class OwnProfile {
 
   /** Works offline, but for the username: only the server knows whether one is free. */
   async update(input: ProfileUpdate) {
-    const { username, ...update } = profileChanges(
+    const update = profileChanges(
       this.current.get(),
       validated(profileUpdateSchema, input),
     );
-    if (username !== undefined) {
-      const profile = await this.api.patch<Profile>(paths.me, { username });
-      await this.mirror.setState({ profile });
-    }
+    const { username } = update;
+    // It is queued all the same, or a pull that is under way would bring the old one back.
+    if (username !== undefined) await this.api.patch(paths.me, { username });
     if (Object.keys(update).length > 0) {
       await this.queue.add({ kind: 'updateProfile', update });
     }

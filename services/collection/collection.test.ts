@@ -1,4 +1,5 @@
-import { phonesFixture } from '../../test/device/phonesFixture';
+import { phonesFixture, until } from '../../test/device/phonesFixture';
+import { paths } from '../api/paths';
 
 const fixture = phonesFixture();
 
@@ -62,4 +63,22 @@ test('only a new username needs the server', async () => {
     username: 'free_name',
     displayName: 'Ada',
   });
+});
+
+test('a new username isn’t undone by a pull that began before it', async () => {
+  const { a, b } = await fixture.twoPhones();
+  await b.add();
+  await b.sync();
+  const release = a.device.stall(`mirror-${a.account.id}`);
+  const syncing = a.sync();
+  await until(() => a.device.stalledWrites > 0);
+
+  const renaming = a.account.profile.update({ username: 'renamed' });
+  await until(
+    async () => (await a.account.api.get(paths.me)).username === 'renamed',
+  );
+  await a.account.api.get(paths.me);
+  release();
+  await Promise.all([syncing, renaming]);
+  expect(a.account.profile.current.get().username).toBe('renamed');
 });

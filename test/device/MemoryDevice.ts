@@ -13,6 +13,8 @@ export class MemoryDevice implements DataDevice {
   writesLeft = Infinity;
   bytesWritten = 0;
   recordsRead = 0;
+  stalledWrites = 0;
+  private readonly stalls = new Map<string, Promise<void>>();
 
   constructor(readonly apiUrl: string) {}
 
@@ -56,6 +58,13 @@ export class MemoryDevice implements DataDevice {
     return [this.secret, ...records.flat(), ...this.disk.keys()].join('');
   }
 
+  /** Holds up the writes to one store, until the function that it returns is called. */
+  stall(store: string) {
+    let release!: () => void;
+    this.stalls.set(store, new Promise(resolve => (release = resolve)));
+    return release;
+  }
+
   private pathsIn(folder: string) {
     return [...this.disk.keys()].filter(path => path.startsWith(`${folder}/`));
   }
@@ -69,6 +78,10 @@ export class MemoryDevice implements DataDevice {
         return keys.map(key => store.get(key) ?? null);
       },
       write: async changes => {
+        if (this.stalls.has(name)) {
+          this.stalledWrites += 1;
+          await this.stalls.get(name);
+        }
         for (const [key, value] of changes) {
           this.spendWrite();
           this.bytesWritten += key.length + (value?.length ?? 0);
