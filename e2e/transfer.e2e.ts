@@ -1,7 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { paprikaRecipe, unzip, zipOf } from '../server/test/archives';
 import { startSite } from '../server/test/loopback-site';
 import { picture } from '../server/test/pictures';
+import { WEEK } from '../test/menuFixtures';
 import type { App } from './support/App';
 import { expect, test } from './support/test';
 
@@ -126,4 +128,25 @@ test('an export hands over a zip of the collection', async ({ app, cook }) => {
   ]);
   await expect(app.text('Export made')).toBeVisible();
   await app.review('export');
+});
+
+test('another account’s export brings its menus too', async ({
+  app,
+  cook,
+  server,
+}) => {
+  const before = await server.signUp();
+  await before.saveRecipe();
+  await before.put(`/menus/${randomUUID()}`).send(WEEK).expect(200);
+  const { body: archive } = await before.get('/me/export').responseType('blob');
+
+  await app.signIn(cook);
+  await app.tap(/^Import/);
+  await chooseFile(app, 'Choose a file', archive);
+  await expect(app.heading('1 recipe and 1 menu imported')).toBeVisible();
+  await app.review('import-with-menus');
+
+  await app.tap('Show my recipes');
+  await app.openTab('Menus');
+  await expect(app.text(WEEK.title)).toBeVisible();
 });

@@ -13,19 +13,19 @@ import { NamedRow } from './NamedRow';
 const ROWS_AT_A_TIME = 30;
 
 export function ImportOutcome({ report }: { report: ImportReport }) {
-  const { imported, duplicates, skipped, withoutPhoto } = report;
-  const foundAny = imported + duplicates > 0;
+  const { skipped, withoutPhoto } = report;
+  const imported = counted(report, 'imported');
+  const duplicates = counted(report, 'duplicates');
+  const foundAny = imported.total + duplicates.total > 0;
   return (
     <>
       <EmptyState
         icon={foundAny ? CircleCheck : CircleAlert}
         hue={foundAny ? 'success' : 'warning'}
         title={
-          imported > 0
-            ? `${pluralize('recipe', imported, true)} imported`
-            : 'No new recipes'
+          imported.total > 0 ? `${imported.words} imported` : 'No new recipes'
         }
-        message={summaryOf(report)}
+        message={summaryOf(imported, duplicates)}
       />
       <Remarks title={`${skipped.length} not imported`} remarks={skipped} />
       <Remarks
@@ -36,11 +36,23 @@ export function ImportOutcome({ report }: { report: ImportReport }) {
   );
 }
 
-function summaryOf({ imported, duplicates }: ImportReport) {
+/** Such as "12 recipes and 1 menu". */
+function counted(report: ImportReport, outcome: 'imported' | 'duplicates') {
+  const [recipes, menus] = [report[outcome], report.menus?.[outcome] ?? 0];
+  const parts = [
+    recipes > 0 && pluralize('recipe', recipes, true),
+    menus > 0 && pluralize('menu', menus, true),
+  ];
+  return { total: recipes + menus, words: joinPresent(parts, ' and ') };
+}
+
+type Counted = ReturnType<typeof counted>;
+
+function summaryOf(imported: Counted, duplicates: Counted) {
   const sentences = [
-    imported > 0 && 'Everything is private until you share it.',
-    duplicates > 0 &&
-      `${pluralize('recipe', duplicates, true)} ${duplicates === 1 ? 'was' : 'were'} in your collection already.`,
+    imported.total > 0 && 'Everything is private until you share it.',
+    duplicates.total > 0 &&
+      `${duplicates.words} ${duplicates.total === 1 ? 'was' : 'were'} in your collection already.`,
   ];
   return (
     joinPresent(sentences, ' ') ||

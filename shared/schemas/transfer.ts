@@ -7,12 +7,14 @@ export const IMPORT_TOO_LARGE = `A file can be at most 2 GB. ${IN_PARTS}`;
 
 const remarkSchema = z.object({ name: z.string(), reason: z.string() });
 
-export const importReportSchema = z.object({
-  imported: z.int(),
-  duplicates: z.int(),
+const countsSchema = z.object({ imported: z.int(), duplicates: z.int() });
+
+export const importReportSchema = countsSchema.extend({
   skipped: z.array(remarkSchema),
   /** Recipes that were imported, but whose photo couldn't be. */
   withoutPhoto: z.array(remarkSchema),
+  /** Only for a file that has menus. */
+  menus: countsSchema.optional(),
 });
 
 export type ImportRemark = z.infer<typeof remarkSchema>;

@@ -3,43 +3,29 @@ import type { Profile } from '../../../shared/schemas/profile';
 import { ownProfileJson } from '../auth/own-profile.sql';
 import { CategoriesService } from '../categories/categories.service';
 import { Database } from '../database/database';
-import { MenusService } from '../menus/menus.service';
-import { shoppingItemsOf } from '../menus/shopping-lines';
 
 /** The title is null where the cook may no longer read the recipe. */
 const RECIPE = `recipe_id AS "recipeId", (SELECT title FROM recipes WHERE id = recipe_id) AS "recipeTitle"`;
 const OF_ANOTHER_COOK =
   'NOT EXISTS (SELECT FROM recipes WHERE id = recipe_id AND owner_id = $1)';
 
-/** All that an account holds beside its recipes. Other cooks' words are theirs, and left out. */
+/** All that an account holds beside its recipes and menus. Other cooks' words are theirs, and left out. */
 @Injectable()
 export class AccountData {
   constructor(
     private readonly db: Database,
     private readonly categories: CategoriesService,
-    private readonly menus: MenusService,
   ) {}
 
   async of(userId: string) {
     const select = (sql: string) => this.db.rows<object>(sql, [userId]);
-    const { menuIds, ...account } = await this.db.one<{
-      email: string;
-      profile: Profile;
-      menuIds: string[];
-    }>(
-      `SELECT email, ${ownProfileJson('$1')} AS profile,
-         ARRAY(SELECT id FROM menus WHERE owner_id = $1) AS "menuIds"
-       FROM accounts WHERE id = $1`,
+    const account = await this.db.one<{ email: string; profile: Profile }>(
+      `SELECT email, ${ownProfileJson('$1')} AS profile FROM accounts WHERE id = $1`,
       [userId],
     );
-    const menus = await this.menus.own(userId, menuIds);
     return {
       ...account,
       categories: await this.categories.own(userId),
-      menus: menus.map(menu => ({
-        ...menu,
-        shoppingItems: shoppingItemsOf(menu),
-      })),
       friendships: await select(
         `SELECT public_profile(requester_id) ->> 'username' AS requester,
            public_profile(addressee_id) ->> 'username' AS addressee, status, created_at AS "createdAt"

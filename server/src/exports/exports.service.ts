@@ -1,15 +1,19 @@
 import { Injectable } from '@nestjs/common';
-import type { Recipe } from '../../../shared/schemas/recipe';
 import { foldText } from '../../../shared/search/foldText';
 import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import { mediaIdIn } from '../media/media-url';
 import { MediaService } from '../media/media.service';
+import { MenusService } from '../menus/menus.service';
+import { shoppingItemsOf } from '../menus/shopping-lines';
 import { RecipeReader } from '../recipes/reading/recipe-reader.service';
 import { AccountData } from './account-data.service';
 import { EXPORT_VERSION, PHOTO_FILES } from './export-format';
 import { recipeJsonLd } from './recipe-json-ld';
 import type { ZipWriter } from './zip-writer';
+
+const FORMAT = { format: 'ladlebook', version: EXPORT_VERSION };
+const MENUS_AT_A_TIME = 20;
 
 @Injectable()
 export class ExportsService {
@@ -17,6 +21,7 @@ export class ExportsService {
     private readonly db: Database,
     private readonly accountData: AccountData,
     private readonly recipes: RecipeReader,
+    private readonly menus: MenusService,
     private readonly media: MediaService,
   ) {}
 
@@ -41,8 +46,7 @@ export class ExportsService {
       'avatar.jpg',
     );
     await zip.addJson('account.json', {
-      format: 'ladlebook',
-      version: EXPORT_VERSION,
+      ...FORMAT,
       exportedAt: new Date(),
       ...account,
       profile: { ...account.profile, avatarUrl },
@@ -52,7 +56,7 @@ export class ExportsService {
       account.categories.map(({ id, name }) => [id, name]),
     );
     for await (const recipe of this.recipes.collection(userId)) {
-      const folder = folderOf(recipe);
+      const folder = `recipes/${fileNameOf(recipe)}/`;
       const photoUrl = await addPhoto(
         recipe.photoUrl,
         folder,
@@ -71,7 +75,25 @@ export class ExportsService {
         recipeJsonLd({ ...recipe, photoUrl, sourceImageUrl }, categories),
       );
     }
+    for await (const { stamps, ...menu } of this.menusOf(userId)) {
+      const shoppingItems = shoppingItemsOf({ ...menu, stamps });
+      await zip.addJson(`menus/${fileNameOf(menu)}.json`, {
+        ...FORMAT,
+        menu: { ...menu, shoppingItems },
+      });
+    }
     await zip.end();
+  }
+
+  private async *menusOf(userId: string) {
+    let cursor: string | undefined;
+    do {
+      const { items, nextCursor } = await this.db.readAs(userId, () =>
+        this.menus.page(userId, { limit: MENUS_AT_A_TIME, cursor }),
+      );
+      yield* items;
+      cursor = nextCursor ?? undefined;
+    } while (cursor);
   }
 
   private async readPhoto(
@@ -90,10 +112,10 @@ export class ExportsService {
 }
 
 /** Readable, unique, and a valid name on every file system. */
-function folderOf({ id, title }: Recipe): string {
+function fileNameOf({ id, title }: { id: string; title: string }) {
   const words =
     foldText(title)
       .slice(0, 50)
       .match(/[\p{L}\p{N}]+/gu) ?? [];
-  return `recipes/${[...words, id].join('-')}/`;
+  return [...words, id].join('-');
 }

@@ -5,6 +5,7 @@ import { draftOf } from '../../../shared/recipes/draftOf';
 import { draftSchema } from '../../../shared/schemas/recipe';
 import { dinner, WEEK } from '../../../test/menuFixtures';
 import { collectionOf, importFile, unzip, zipOf } from '../../test/archives';
+import { pull } from '../../test/cooks';
 import { picture, uploadPhoto } from '../../test/pictures';
 import { startTestServer } from '../../test/test-server';
 
@@ -168,6 +169,80 @@ describe('exporting, then importing into a new account', () => {
   );
 });
 
+describe('a menu', () => {
+  let cook, archive;
+  beforeEach(async () => {
+    cook = await server.signUp();
+    const soup = await cook.saveRecipe();
+    const path = `/menus/${randomUUID()}`;
+    const { body } = await cook.put(path).send({
+      ...WEEK,
+      note: 'No fish',
+      items: [
+        dinner(1, 'Pilaf', {
+          lines: ['300 g rice'],
+          estCost: 3.5,
+          locked: true,
+        }),
+        dinner(2, soup.title, { recipeId: soup.id }),
+        dinner(3, 'Not written yet'),
+      ],
+      shoppingItems: [{ name: 'Foil' }],
+      createdAt: '2024-01-02T03:04:05.000Z',
+    });
+    const rice = body.shoppingItems.find(({ name }) => name === 'rice');
+    await cook
+      .patch(`${path}/shopping-items/${rice.id}`)
+      .send({ checked: true })
+      .expect(200);
+    archive = await exportOf(cook);
+  });
+
+  /** With the title of the cook's own recipe in place of each id. */
+  async function menusOf(owner) {
+    const { recipes, menus } = await pull(owner);
+    const titleOf = id => id && recipes.find(each => each.id === id).title;
+    return Promise.all(
+      menus.map(async ({ id, stamps, items, ...menu }) => ({
+        ...menu,
+        items: items.map(item => ({
+          ...item,
+          recipeId: titleOf(item.recipeId),
+        })),
+        list: (await owner.get(`/menus/${id}/shopping-items`)).body.items,
+      })),
+    );
+  }
+
+  test('arrives whole, and its meals lead to the imported recipes', async () => {
+    const newcomer = await server.signUp();
+    const rezipped = Object.entries(await unzip(archive)).sort();
+    const { body } = await importFile(
+      newcomer,
+      await zipOf(Object.fromEntries(rezipped)),
+    );
+
+    expect(await menusOf(newcomer)).toEqual(await menusOf(cook));
+    expect(body).toMatchObject({
+      imported: 1,
+      menus: { imported: 1 },
+      skipped: [],
+    });
+  });
+
+  test('leads to the recipe that the collection had already, and arrives once', async () => {
+    const newcomer = await server.signUp();
+    await newcomer.saveRecipe();
+    await importFile(newcomer, archive);
+
+    for (const owner of [newcomer, cook]) {
+      const { body } = await importFile(owner, archive);
+      expect(body.menus).toEqual({ imported: 0, duplicates: 1 });
+    }
+    expect(await menusOf(newcomer)).toEqual(await menusOf(cook));
+  });
+});
+
 test('the schema.org part stands by itself, for other apps', async () => {
   const [cook, newcomer] = [await server.signUp(), await server.signUp()];
   const content = {
@@ -233,9 +308,6 @@ test("the account's other data is in it, and nothing of a friend's but names", a
   await cook.put(`/recipes/${pie.id}/rating`).send({ stars: 4 });
   await cook.put(`/recipes/${pie.id}/favorite`);
   await cook
-    .put(`/menus/${randomUUID()}`)
-    .send({ ...WEEK, items: [dinner(1, 'Pilaf', { lines: ['300 g rice'] })] });
-  await cook
     .patch('/me')
     .send({ diet: 'Vegan', avatarUrl: await photoOfWidth(cook, 30) });
 
@@ -257,7 +329,6 @@ test("the account's other data is in it, and nothing of a friend's but names", a
         status: 'accepted',
       },
     ],
-    menus: [{ items: [{ title: 'Pilaf' }], shoppingItems: [{ name: 'rice' }] }],
     comments: [{ recipeTitle: 'Pie', text: 'Lovely' }],
     friendRatings: [{ recipeId: pie.id, stars: 4 }],
     friendFavorites: [{ recipeId: pie.id }],
@@ -321,6 +392,62 @@ describe('format versions', () => {
         photoUrl: stored,
         sourceImageUrl: stored,
       },
+    ]);
+  });
+
+  const MENU_1 = {
+    title: 'This week',
+    people: 2,
+    budgetAmount: 20,
+    currency: 'EUR',
+    days: 1,
+    mealTypes: ['dinner'],
+    preferMine: true,
+    note: 'No fish',
+    items: [
+      {
+        day: 1,
+        meal: 'dinner',
+        title: 'Leek soup',
+        estCost: 3.5,
+        recipeId: null,
+        recipe: { ...VERSION_1.draft, photoUrl: null, sourceImageUrl: null },
+        locked: true,
+      },
+    ],
+    shoppingEdits: [
+      {
+        id: '5d0c8a52-3c1b-4e0f-8a57-0f6e2b9d7c14',
+        name: 'Foil',
+        quantity: 1,
+        unit: 'roll',
+        checked: true,
+        own: true,
+        removed: false,
+        covers: [],
+        stamp: 1000,
+      },
+    ],
+    createdAt: '2024-01-02T03:04:05.000Z',
+    updatedAt: '2024-06-07T08:09:10.000Z',
+  };
+
+  test('a menu of version 1 opens whole, beside one that is newer and one that is damaged', async () => {
+    const cook = await server.signUp();
+    const file = (version, menu) => ({ format: 'ladlebook', version, menu });
+    const { body } = await importFile(
+      cook,
+      await zipOf({
+        'menus/a.json': file(2, MENU_1),
+        'menus/b.json': file(1, { ...MENU_1, people: 0 }),
+        'menus/c.json': file(1, MENU_1),
+      }),
+    );
+
+    expect((await pull(cook)).menus).toMatchObject([MENU_1]);
+    expect(body.skipped).toEqual([
+      { name: 'This week', reason: expect.stringContaining('newer') },
+      { name: 'This week', reason: expect.stringContaining('damaged') },
     ]);
   });
 

@@ -4,13 +4,16 @@ import type { ImportRemark } from '../../../shared/schemas/transfer';
 import { ApiError } from '../common/api-error';
 import type { PackedFile, Unpacker } from './unpacker';
 import { contentsOf } from './formats/file-contents';
-import type { ImportedRecipe, RecipeRecord } from './formats/format';
+import type { Imported, RecipeRecord } from './formats/format';
 import { cannotImport, notAnExport, tooManyRecipes } from './import-errors';
 import { IMPORT_LIMITS } from './import-limits';
 
 const MAY_HOLD_RECIPES =
   /^$|\.(?:json(?:ld)?|html?|[ct]sv|zip|gz|(?:paprika|mela)recipes?)$/i;
 const LONGEST_NAME = 200;
+
+const isMenu = ({ path }: PackedFile) =>
+  Number(/(?:^|\/)menus\/[^/]+$/.test(path));
 
 /** Archives that are brought by mistake, each told by a file inside it. */
 const MISTAKES = [
@@ -25,7 +28,7 @@ const MISTAKES = [
   },
 ];
 
-/** Walks through an upload's recipes, one file at a time, and notes those that can't be read. */
+/** Walks through an upload's recipes and menus, one file at a time, and notes those that can't be read. */
 export class ExportReader {
   readonly skipped: ImportRemark[] = [];
   /** Those that the export lists apart from its recipes. */
@@ -42,7 +45,7 @@ export class ExportReader {
     private readonly signal: AbortSignal,
   ) {}
 
-  async *recipes(): AsyncGenerator<ImportedRecipe, void> {
+  async *contents(): AsyncGenerator<Imported, void> {
     yield* this.readFiles([this.unpacker.root], 1);
     if (!this.isRecognised) throw this.firstRefusal ?? notAnExport();
   }
@@ -51,14 +54,15 @@ export class ExportReader {
   private async *readFiles(
     files: PackedFile[],
     share: number,
-  ): AsyncGenerator<ImportedRecipe, void> {
+  ): AsyncGenerator<Imported, void> {
     const wanted = files.filter(({ path }) => MAY_HOLD_RECIPES.test(path));
     if (wanted.length > IMPORT_LIMITS.recipes + 1) throw tooManyRecipes();
     for (const { telltale, advice } of MISTAKES) {
       if (files.some(({ path }) => telltale.test(path)))
         throw cannotImport(advice);
     }
-    for (const file of wanted) {
+    // Menus name recipes, and so come after them.
+    for (const file of wanted.sort((a, b) => isMenu(a) - isMenu(b))) {
       this.signal.throwIfAborted();
       try {
         yield* this.readFile(file, share / wanted.length);
@@ -72,7 +76,7 @@ export class ExportReader {
   private async *readFile(
     file: PackedFile,
     share: number,
-  ): AsyncGenerator<ImportedRecipe, void> {
+  ): AsyncGenerator<Imported, void> {
     const opened = await this.unpacker.open(file);
     if (Array.isArray(opened)) return yield* this.readFiles(opened, share);
 
@@ -93,10 +97,7 @@ export class ExportReader {
     }
   }
 
-  private readRecord(
-    { name, read }: RecipeRecord,
-    place: string,
-  ): ImportedRecipe[] {
+  private readRecord({ name, read }: RecipeRecord, place: string): Imported[] {
     try {
       return [read()];
     } catch (error) {

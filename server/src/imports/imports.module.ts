@@ -1,12 +1,13 @@
 import { Module } from '@nestjs/common';
 import { CategoriesModule } from '../categories/categories.module';
 import { MediaModule } from '../media/media.module';
+import { MenusModule } from '../menus/menus.module';
 import { RecipesModule } from '../recipes/recipes.module';
 import { ImportsController } from './imports.controller';
 import { ImportsService } from './imports.service';
 
 @Module({
-  imports: [RecipesModule, CategoriesModule, MediaModule],
+  imports: [RecipesModule, CategoriesModule, MenusModule, MediaModule],
   controllers: [ImportsController],
   providers: [ImportsService],
 })

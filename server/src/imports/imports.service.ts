@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Readable } from 'node:stream';
 import { Injectable } from '@nestjs/common';
 import type {
@@ -10,12 +11,14 @@ import type { LongCallContext } from '../common/long-call';
 import { Database } from '../database/database';
 import { Fetcher } from '../fetcher/fetcher';
 import { MediaService } from '../media/media.service';
+import { MenusService } from '../menus/menus.service';
 import { RecipeReader } from '../recipes/reading/recipe-reader.service';
 import { RecipeStore } from '../recipes/writing/recipe-store.service';
 import { ExportReader } from './export-reader';
 import { Unpacker, type Upload } from './unpacker';
 import { fingerprint } from './fingerprint';
-import type { ImportedRecipe } from './formats/format';
+import type { Imported } from './formats/format';
+import { MenuImporter } from './menu-importer';
 import { PhotoImporter, type ReadyRecipe } from './photo-importer';
 
 const RECIPES_PER_TRANSACTION = 100;
@@ -36,6 +39,7 @@ export class ImportsService {
     private readonly recipes: RecipeReader,
     private readonly store: RecipeStore,
     private readonly categories: CategoriesService,
+    private readonly menus: MenusService,
     private readonly media: MediaService,
     private readonly fetcher: Fetcher,
   ) {}
@@ -79,14 +83,22 @@ export class ImportsService {
         (await this.fetcher.fetch(url, { kind: 'image', signal })).bytes,
       store: async bytes => (await this.media.store(ownerId, bytes)).url,
     });
-    const newOrDuplicate: AsyncIterable<ReadyRecipe | 'duplicate'> =
-      Readable.from(reader.recipes()).map(
-        (recipe: ImportedRecipe) =>
-          known.has(fingerprint(recipe.draft))
-            ? 'duplicate'
-            : photos.attach(recipe),
-        { ...READING_AHEAD, signal },
-      );
+    const menus = new MenuImporter(menu =>
+      this.db.writeAs(ownerId, () => this.menus.addUnlessHeld(ownerId, menu)),
+    );
+    async function prepare(item: Imported) {
+      if ('menu' in item) return item;
+      const { exportedId, ...recipe } = item;
+      const twinId = known.get(fingerprint(recipe.draft));
+      const id = twinId ?? randomUUID();
+      menus.noteRecipe(exportedId, id);
+      return twinId ? 'duplicate' : { ...(await photos.attach(recipe)), id };
+    }
+    const prepared: AsyncIterable<Awaited<ReturnType<typeof prepare>>> =
+      Readable.from(reader.contents()).map(prepare, {
+        ...READING_AHEAD,
+        signal,
+      });
 
     const batch: ReadyRecipe[] = [];
     let [read, duplicates] = [0, 0];
@@ -97,9 +109,13 @@ export class ImportsService {
       } satisfies ImportProgress);
     reportProgress();
     try {
-      for await (const recipe of newOrDuplicate) {
-        if (recipe === 'duplicate') duplicates++;
-        else if (batch.push(recipe) === RECIPES_PER_TRANSACTION)
+      for await (const item of prepared) {
+        if (item === 'duplicate') duplicates++;
+        else if ('menu' in item) {
+          await this.save(ownerId, batch.splice(0));
+          await menus.takeIn(item.menu);
+          continue;
+        } else if (batch.push(item) === RECIPES_PER_TRANSACTION)
           await this.save(ownerId, batch.splice(0));
         if (++read % RECIPES_PER_PROGRESS_EVENT === 0) reportProgress();
       }
@@ -111,13 +127,15 @@ export class ImportsService {
       duplicates,
       skipped: reader.skipped,
       withoutPhoto: photos.failures,
+      menus: menus.counts,
     };
   }
 
-  private async fingerprints(ownerId: string): Promise<Set<string>> {
-    const known = new Set<string>();
+  /** The ids of the cook's recipes, by their fingerprints. */
+  private async fingerprints(ownerId: string) {
+    const known = new Map<string, string>();
     for await (const recipe of this.recipes.collection(ownerId))
-      known.add(fingerprint(recipe));
+      known.set(fingerprint(recipe), recipe.id);
     return known;
   }
 

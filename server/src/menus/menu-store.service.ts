@@ -1,6 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
-import type { Menu, ShoppingEdit } from '../../../shared/schemas/menu';
+import type {
+  Menu,
+  MenuSave,
+  ShoppingEdit,
+} from '../../../shared/schemas/menu';
 import { Database } from '../database/database';
 import { MenuItemEntity } from './entities/menu-item.entity';
 import { MenuEntity } from './entities/menu.entity';
@@ -28,6 +32,14 @@ export class MenuStore {
          WHERE m.id = wanted AND m.owner_id = $1 LIMIT 1) menu`,
       [ownerId, ids],
     );
+  }
+
+  async holds(ownerId: string, { title, createdAt }: MenuSave) {
+    const twins = await this.db.rows(
+      'SELECT id FROM menus WHERE owner_id = $1 AND created_at = $2 AND title = $3',
+      [ownerId, createdAt, title],
+    );
+    return twins.length > 0;
   }
 
   newest(

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { recipeFor } from '../../../shared/menus/meals';
 import { applyMenuWrite } from '../../../shared/menus/menuWrites';
@@ -63,6 +64,13 @@ export class MenusService {
     const menu = { ...merged, shoppingEdits };
     await this.store.put(ownerId, menu, stored);
     return menu;
+  }
+
+  /** For an import, where a menu is known by its title and the instant it was made. Resolves to whether it was new. */
+  async addUnlessHeld(ownerId: string, menu: MenuSave) {
+    if (await this.store.holds(ownerId, menu)) return false;
+    await this.save(ownerId, randomUUID(), menu);
+    return true;
   }
 
   /** With a stamp, the deletion gives way to a change that was made after it. */

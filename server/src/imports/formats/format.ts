@@ -1,3 +1,4 @@
+import type { MenuSave } from '../../../../shared/schemas/menu';
 import type { Draft } from '../../../../shared/schemas/recipe';
 import type { JsonObject } from '../../links/data/json-values';
 import type { PackedFile } from '../unpacker';
@@ -7,6 +8,8 @@ export type PhotoSource = string | Pick<PackedFile, 'read'>;
 
 /** A recipe from an export, with all that its cook had attached to it. */
 export interface ImportedRecipe {
+  /** The id by which the export's menus name it. */
+  exportedId?: string;
   draft: Draft;
   categories: string[];
   favorite: boolean;
@@ -18,15 +21,17 @@ export interface ImportedRecipe {
   scan?: PhotoSource;
 }
 
+export type Imported = ImportedRecipe | { menu: MenuSave };
+
 export interface JsonFormat {
   recognises(record: JsonObject): boolean;
   read(record: JsonObject, file: PackedFile): ImportedRecipe;
 }
 
-/** One recipe of a file. It is read by itself, so that its failure stops no other. */
+/** One recipe or menu of a file. It is read by itself, so that its failure stops no other. */
 export interface RecipeRecord {
   name?: string;
-  read: () => ImportedRecipe;
+  read: () => Imported;
 }
 
 export interface FileContents {

@@ -4,7 +4,7 @@ import { checkRecipeLength, IMPORT_LIMITS } from '../import-limits';
 import type { PackedFile } from '../unpacker';
 import type { FileContents, RecipeRecord } from './format';
 import { jsonLd } from './json-ld';
-import { accountCategories, ladlebook } from './ladlebook';
+import { besideRecipes, ladlebook } from './ladlebook';
 import { mealie } from './mealie';
 import { mela } from './mela';
 import { paprika } from './paprika';
@@ -29,8 +29,8 @@ const BULKY_FIELDS = new Set([
 
 export function jsonContents(json: string, file: PackedFile): FileContents {
   const data = parseJson(json);
-  const categories = accountCategories(data);
-  if (categories) return { records: [], categories };
+  const own = besideRecipes(data);
+  if (own) return own;
 
   const items = itemsOf(itemsOf(data).flatMap(unwrapped));
   return {

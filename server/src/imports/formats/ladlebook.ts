@@ -1,4 +1,6 @@
 import { categoryWriteSchema } from '../../../../shared/schemas/category';
+import { idSchema } from '../../../../shared/schemas/common';
+import { menuSaveSchema } from '../../../../shared/schemas/menu';
 import {
   EXPORT_VERSION,
   exactRecipeSchema,
@@ -6,27 +8,21 @@ import {
 } from '../../exports/export-format';
 import { isObject } from '../../links/data/json-values';
 import { cannotImport } from '../import-errors';
-import type { JsonFormat } from './format';
+import type { FileContents, JsonFormat } from './format';
 import { pastDate } from './tidy-import';
-import { objectsIn } from './values';
+import { objectsIn, text } from './values';
 
 /** Our own export needs no tidying: it comes back exactly as it was. */
 export const ladlebook: JsonFormat = {
   recognises: record => 'ladlebook' in record,
 
   read(record, file) {
-    if (
-      isObject(record.ladlebook) &&
-      Number(record.ladlebook.version) > EXPORT_VERSION
-    ) {
-      throw cannotImport(
-        'It was exported by a newer Ladlebook than this server runs',
-      );
-    }
+    refuseIfNewer(record.ladlebook);
     const { draft, categories, favorite, stars, createdAt, updatedAt } =
       exactRecipeSchema.parse(record.ladlebook);
     const photo = file.beside(PHOTO_FILES.photoUrl) ?? draft.photoUrl;
     return {
+      exportedId: idSchema.safeParse(record.identifier).data,
       draft,
       categories,
       favorite,
@@ -39,10 +35,28 @@ export const ladlebook: JsonFormat = {
   },
 };
 
-/** The categories in an export's account file, which has the empty ones too. Else undefined. */
-export function accountCategories(data: unknown): string[] | undefined {
+/** For an export's menu files, and its account file, which has the empty categories too. Else undefined. */
+export function besideRecipes(data: unknown): FileContents | undefined {
   if (!isObject(data) || data.format !== 'ladlebook') return undefined;
-  return objectsIn(data.categories).map(
-    category => categoryWriteSchema.parse(category).name,
-  );
+  const { menu } = data;
+  if (!isObject(menu)) {
+    const categories = objectsIn(data.categories).map(
+      category => categoryWriteSchema.parse(category).name,
+    );
+    return { records: [], categories };
+  }
+  const read = () => {
+    refuseIfNewer(data);
+    // The list is there to be read. It follows from the meals and the edits.
+    return { menu: menuSaveSchema.parse({ ...menu, shoppingItems: [] }) };
+  };
+  return { records: [{ name: text(menu.title), read }] };
+}
+
+function refuseIfNewer(data: unknown) {
+  if (isObject(data) && Number(data.version) > EXPORT_VERSION) {
+    throw cannotImport(
+      'It was exported by a newer Ladlebook than this server runs',
+    );
+  }
 }
