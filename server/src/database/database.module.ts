@@ -6,6 +6,7 @@ import type { Settings } from '../settings/settings';
 import { connectionUrl } from './connection-url';
 import { Database } from './database';
 import { ExpirySweep } from './expiry.sweep';
+import { cutWhenHung } from './hung-connections';
 import { prepareDatabase } from './prepare-database';
 import { SnakeNamingStrategy } from './snake-naming.strategy';
 import { TransactionInterceptor } from './transaction.interceptor';
@@ -35,7 +36,7 @@ async function poolOptions(
     connectTimeoutMS: 10_000,
     extra: {
       keepAlive: true,
-      query_timeout: 65_000,
+      onConnect: cutWhenHung(url, 65_000),
       // A new connection must plan every statement again, so a lull shouldn't close them.
       idleTimeoutMillis: 300_000,
     },

@@ -1,6 +1,7 @@
 import { DataSource, MigrationExecutor, type QueryRunner } from 'typeorm';
 import { MIGRATIONS } from '../migrations';
 import { connectionUrl } from './connection-url';
+import { cutWhenHung } from './hung-connections';
 
 /**
  * Migrates, and sets up the unprivileged role that requests run as. Resolves to that role's name.
@@ -11,6 +12,7 @@ export async function prepareDatabase(databaseUrl: string): Promise<string> {
     type: 'postgres',
     url: connectionUrl(databaseUrl, { search_path: 'public' }),
     connectTimeoutMS: 10_000,
+    extra: { onConnect: cutWhenHung(databaseUrl) },
     migrations: MIGRATIONS,
   }).initialize();
   try {
