@@ -3,6 +3,7 @@ import type { Request } from 'express';
 import { ZodResponse } from 'nestjs-zod';
 import { ExtractJwt } from 'passport-jwt';
 import { type Caller, CurrentCaller } from '../common/caller.decorator';
+import { CurrentNetwork } from '../common/rate-limit/known-networks';
 import { RateLimit } from '../common/rate-limit/rate-limit.decorator';
 import { OwnTransactions } from '../database/own-transactions.decorator';
 import { AuthService } from './auth.service';
@@ -35,24 +36,27 @@ export class AuthController {
   @Public()
   @RateLimit({ limit: 100, minutes: 60 })
   @ZodResponse({ status: 201, type: SignedInDto })
-  signUp(@Body() body: SignUpDto) {
-    return this.auth.signUp(body);
+  signUp(@Body() body: SignUpDto, @CurrentNetwork() network: string) {
+    return this.auth.signUp(body, network);
   }
 
   @Post('login')
   @Public()
   @RateLimit({ limit: 200, limitPerEmail: 15, minutes: 15 })
   @ZodResponse({ status: 200, type: SignedInDto })
-  signIn(@Body() body: SignInDto) {
-    return this.auth.signIn(body);
+  signIn(@Body() body: SignInDto, @CurrentNetwork() network: string) {
+    return this.auth.signIn(body, network);
   }
 
   @Post('refresh')
   @Public()
   @RateLimit({ limit: 3000, minutes: 15 })
   @ZodResponse({ status: 200, type: SignedInDto })
-  refresh(@Body() { refreshToken }: RefreshDto) {
-    return this.sessions.refresh(refreshToken);
+  refresh(
+    @Body() { refreshToken }: RefreshDto,
+    @CurrentNetwork() network: string,
+  ) {
+    return this.sessions.refresh(refreshToken, network);
   }
 
   @Post('logout')
@@ -91,9 +95,12 @@ export class AuthController {
 
   @Post('reset')
   @Public()
-  @RateLimit({ limit: 100, limitPerEmail: 25, minutes: 60 })
+  @RateLimit({ limit: 100, limitPerEmail: 10, minutes: 60 })
   @ZodResponse({ status: 200, type: SignedInDto })
-  resetPassword(@Body() body: ResetPasswordDto) {
-    return this.passwords.reset(body);
+  resetPassword(
+    @Body() body: ResetPasswordDto,
+    @CurrentNetwork() network: string,
+  ) {
+    return this.passwords.reset(body, network);
   }
 }

@@ -30,12 +30,10 @@ export class AuthService {
     return this.db.repository(AccountEntity);
   }
 
-  async signUp({
-    email,
-    password,
-    displayName,
-    currency,
-  }: SignUp): Promise<SignedIn> {
+  async signUp(
+    { email, password, displayName, currency }: SignUp,
+    network: string,
+  ): Promise<SignedIn> {
     const account = {
       id: randomUUID(),
       email,
@@ -52,11 +50,14 @@ export class AuthService {
         );
       });
       await this.createProfile(account.id, displayName, currency);
-      return this.sessions.start(account.id);
+      return this.sessions.start(account.id, network);
     });
   }
 
-  async signIn({ email, password }: SignIn): Promise<SignedIn> {
+  async signIn(
+    { email, password }: SignIn,
+    network: string,
+  ): Promise<SignedIn> {
     const account = await this.db.privileged(() =>
       this.accounts.findOneBy({ email }),
     );
@@ -70,7 +71,7 @@ export class AuthService {
         lock: { mode: 'pessimistic_read' },
       });
       if (!unchanged) throw wrongCredentials();
-      return this.sessions.start(account.id);
+      return this.sessions.start(account.id, network);
     });
   }
 

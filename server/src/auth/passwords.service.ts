@@ -2,7 +2,6 @@ import { createHmac, randomInt } from 'node:crypto';
 import { Inject, Injectable, Logger } from '@nestjs/common';
 import { ConfigService } from '@nestjs/config';
 import { minutes } from '@nestjs/throttler';
-import { MoreThan } from 'typeorm';
 import type {
   ChangePassword,
   ResetPassword,
@@ -10,6 +9,7 @@ import type {
 } from '../../../shared/schemas/auth';
 import { ApiError } from '../common/api-error';
 import type { Caller } from '../common/caller.decorator';
+import { KnownNetworks } from '../common/rate-limit/known-networks';
 import { Database } from '../database/database';
 import { Mailer } from '../mail/mailer';
 import type { Settings } from '../settings/settings';
@@ -20,6 +20,7 @@ import { SessionsService } from './sessions.service';
 
 const CODE_DIGITS = 8;
 const CODE_MINUTES = 15;
+/** For each network, so that a stranger can't spoil a code. The route's rate limit bounds their sum. */
 const CODE_TRIES = 5;
 
 const resetMail = (to: string, code: string) => ({
@@ -40,6 +41,7 @@ export class PasswordsService {
   constructor(
     private readonly db: Database,
     private readonly sessions: SessionsService,
+    private readonly networks: KnownNetworks,
     private readonly config: ConfigService<Settings, true>,
     @Inject(Mailer) private readonly mailer: Mailer | null,
   ) {}
@@ -97,7 +99,10 @@ export class PasswordsService {
       );
   }
 
-  async reset({ email, code, password }: ResetPassword): Promise<SignedIn> {
+  async reset(
+    { email, code, password }: ResetPassword,
+    network: string,
+  ): Promise<SignedIn> {
     const passwordHash = await hashPassword(password);
     // A wrong code returns rather than throws, so that its try is committed.
     const signedIn = await this.db.privileged(async () => {
@@ -105,9 +110,10 @@ export class PasswordsService {
         where: { email },
         lock: { mode: 'for_no_key_update' },
       });
-      if (!account || !(await this.tryCode(account.id, code))) return null;
+      if (!account || !(await this.tryCode(account.id, code, network)))
+        return null;
       await this.replace(account.id, passwordHash);
-      return this.sessions.start(account.id);
+      return this.sessions.start(account.id, network);
     });
     if (!signedIn)
       throw new ApiError(
@@ -126,7 +132,7 @@ export class PasswordsService {
       {
         userId: account.id,
         hash: this.hashCode(account.id, code),
-        triesLeft: CODE_TRIES,
+        triedFrom: [],
         expiresAt: new Date(Date.now() + minutes(CODE_MINUTES)),
       },
       ['userId'],
@@ -134,17 +140,14 @@ export class PasswordsService {
     return true;
   }
 
-  private async tryCode(userId: string, code: string): Promise<boolean> {
-    const live = {
-      userId,
-      triesLeft: MoreThan(0),
-      expiresAt: MoreThan(new Date()),
-    };
-    const { affected } = await this.codes.decrement(live, 'triesLeft', 1);
-    return (
-      affected === 1 &&
-      this.codes.existsBy({ userId, hash: this.hashCode(userId, code) })
+  private async tryCode(userId: string, code: string, network: string) {
+    const [live] = await this.db.rows<{ hash: string }>(
+      `UPDATE reset_codes SET tried_from = array_append(tried_from, $2)
+       WHERE user_id = $1 AND expires_at > now() AND cardinality(array_positions(tried_from, $2)) < $3
+       RETURNING hash`,
+      [userId, this.networks.hash(userId, network), CODE_TRIES],
     );
+    return live?.hash === this.hashCode(userId, code);
   }
 
   private async replace(

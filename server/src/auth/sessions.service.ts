@@ -5,6 +5,7 @@ import { days } from '@nestjs/throttler';
 import { LessThanOrEqual, MoreThan, Not } from 'typeorm';
 import type { SignedIn } from '../../../shared/schemas/auth';
 import { ApiError } from '../common/api-error';
+import { KnownNetworks } from '../common/rate-limit/known-networks';
 import { Database } from '../database/database';
 import type { AccessClaims } from './access-token.strategy';
 import { RefreshTokenEntity } from './entities/refresh-token.entity';
@@ -22,6 +23,7 @@ export class SessionsService {
   constructor(
     private readonly db: Database,
     private readonly jwt: JwtService,
+    private readonly networks: KnownNetworks,
   ) {}
 
   private get sessions() {
@@ -33,9 +35,10 @@ export class SessionsService {
   }
 
   /** Joins the caller's privileged transaction. */
-  async start(userId: string): Promise<SignedIn> {
+  async start(userId: string, network: string): Promise<SignedIn> {
     const session = { id: randomUUID(), userId, expiresAt: nextExpiry() };
     await this.sessions.insert(session);
+    await this.networks.remember(userId, network);
     return this.issueTokens(session, 0);
   }
 
@@ -51,7 +54,7 @@ export class SessionsService {
    * Trades a refresh token for a new one. The old one works until a newer one is used,
    * because only that proves that the reply reached the phone.
    */
-  refresh(refreshToken: string): Promise<SignedIn> {
+  refresh(refreshToken: string, network: string): Promise<SignedIn> {
     return this.db.privileged(async () => {
       const hash = hashToken(refreshToken);
       const token = await this.refreshTokens.findOneBy({ hash });
@@ -69,6 +72,7 @@ export class SessionsService {
         generation: LessThanOrEqual(token.generation),
         hash: Not(hash),
       });
+      await this.networks.remember(session.userId, network);
       return this.issueTokens(session, token.generation + 1);
     });
   }

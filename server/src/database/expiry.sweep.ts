@@ -5,6 +5,7 @@ import { Database } from './database';
 const EXPIRING_TABLES = [
   'sessions',
   'reset_codes',
+  'known_networks',
   'rate_limits',
   'applied_writes',
   'sync_checkpoints',

@@ -76,10 +76,18 @@ export class Accounts1799400000001 extends SqlMigration {
     CREATE TABLE reset_codes (
       user_id uuid PRIMARY KEY REFERENCES accounts ON DELETE CASCADE,
       hash text NOT NULL,
-      tries_left integer NOT NULL,
+      tried_from text[] NOT NULL,
       expires_at timestamptz NOT NULL
     );
     ALTER TABLE reset_codes ENABLE ROW LEVEL SECURITY;
+
+    CREATE TABLE known_networks (
+      user_id uuid REFERENCES accounts ON DELETE CASCADE,
+      hash text,
+      expires_at timestamptz NOT NULL DEFAULT now() + interval '90 days',
+      PRIMARY KEY (user_id, hash)
+    );
+    ALTER TABLE known_networks ENABLE ROW LEVEL SECURITY;
 
     -- Tells a deleted account's phones to wipe it. A mark is random, and has no date or link beside it.
     CREATE TABLE deletion_marks (mark uuid PRIMARY KEY);

@@ -8,8 +8,9 @@ export class ResetCodeEntity {
   @Column('text')
   hash!: string;
 
-  @Column('integer')
-  triesLeft!: number;
+  /** The hashed network of each try. */
+  @Column('text', { array: true })
+  triedFrom!: string[];
 
   @Column('timestamptz')
   expiresAt!: Date;

@@ -5,10 +5,13 @@ import { RateLimitGuard } from './rate-limit.guard';
 interface Rate {
   /** Calls for each cook or, on a public route, each network address. */
   limit: number;
-  /** Calls for each `email` in the body, wherever they come from. */
+  /** Calls for each `email` in the body, from each network address. */
   limitPerEmail?: number;
   minutes: number;
 }
+
+/** All the networks that an e-mail's owner hasn't used get, together, the calls of this many. */
+const STRANGE_NETWORKS = 4;
 
 /** Limits a route across all instances. `RATE_LIMIT_SCALE` multiplies the numbers. */
 export function RateLimit(rate: Rate) {
@@ -16,8 +19,11 @@ export function RateLimit(rate: Rate) {
   return applyDecorators(
     Throttle({ default: { limit: rate.limit, ttl } }),
     rate.limitPerEmail
-      ? Throttle({ email: { limit: rate.limitPerEmail, ttl } })
-      : SkipThrottle({ email: true }),
+      ? Throttle({
+          emailAtNetwork: { limit: rate.limitPerEmail, ttl },
+          email: { limit: rate.limitPerEmail * STRANGE_NETWORKS, ttl },
+        })
+      : SkipThrottle({ emailAtNetwork: true, email: true }),
     UseGuards(RateLimitGuard),
   );
 }
