@@ -17,6 +17,9 @@ export const tooManyFiles = pastLimit(
 export const tooManyRecipes = pastLimit(
   `An import can hold at most 100,000 recipes. ${IN_PARTS}`,
 );
+export const tooManyValues = pastLimit(
+  'This file has too many cells or values. Divide it into several, and import each',
+);
 export const nestedTooDeep = pastLimit(
   'Archives can be nested at most 3 deep. Unpack this one and import what is inside',
 );

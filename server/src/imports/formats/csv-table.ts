@@ -2,7 +2,7 @@ import { Readable } from 'node:stream';
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
 import { CsvError, type Options, Parser } from 'csv-parse';
 import { parse } from 'csv-parse/sync';
-import { cannotImport, tooManyRecipes } from '../import-errors';
+import { cannotImport, tooManyRecipes, tooManyValues } from '../import-errors';
 import { IMPORT_LIMITS } from '../import-limits';
 import { columnOf } from './csv-columns';
 
@@ -17,6 +17,7 @@ const DELIMITERS = [',', ';', '\t', '|'];
 const TOP = { characters: 20_000, rows: 30 };
 
 const MOST_COLUMNS = 20_000;
+const MOST_CELLS_WITH_BLANKS = 2 * IMPORT_LIMITS.valuesInFile;
 const BYTES_BETWEEN_PAUSES = 16_384;
 
 const AS_PEOPLE_SAVE_IT: Options = {
@@ -50,22 +51,25 @@ export async function readCsvTable(csv: string): Promise<CsvTable | undefined> {
   if (rows.length === 0)
     throw cannotImport('This CSV has no recipes under its header');
   const headers = withoutBlankEnd(cells);
-  return {
-    headers,
-    rows: rows.map(row => realigned(row, headers)),
-  };
+  // Later steps visit the blank cells too, and without a pause.
+  if (rows.length * headers.length > MOST_CELLS_WITH_BLANKS)
+    throw tooManyValues();
+  return { headers, rows: realigned(rows, headers) };
 }
 
 const withoutBlankEnd = (cells: string[]) =>
   cells.slice(0, cells.findLastIndex(Boolean) + 1);
 
 /** My Recipe Box gives each category a cell of its own, which pushes the links out of their columns. */
-function realigned(row: string[], headers: string[]): string[] {
-  const surplus = row.length - headers.length;
+function realigned(rows: string[][], headers: string[]) {
   const at = headers.findIndex(header => columnOf(header) === 'categories');
-  if (surplus <= 0 || at < 0 || !headers.includes('originalPicture'))
-    return row;
-  return row.toSpliced(at, surplus + 1, row.slice(at, at + surplus + 1).join());
+  if (at < 0 || !headers.includes('originalPicture')) return rows;
+  return rows.map(row => {
+    const cells = row.length - headers.length + 1;
+    return cells > 1
+      ? row.toSpliced(at, cells, row.slice(at, at + cells).join())
+      : row;
+  });
 }
 
 /** The row and the delimiter that give the most known headers. */
@@ -112,11 +116,9 @@ async function parseAll(csv: string, delimiter: string): Promise<string[][]> {
       const row = withoutBlankEnd(written);
       rows.push(row);
       cells += row.length;
-      if (
-        rows.length > IMPORT_LIMITS.recipes + TOP.rows ||
-        cells > IMPORT_LIMITS.valuesInFile
-      )
+      if (rows.length > IMPORT_LIMITS.recipes + TOP.rows)
         throw tooManyRecipes();
+      if (cells > IMPORT_LIMITS.valuesInFile) throw tooManyValues();
     }
     return rows;
   } catch (error) {

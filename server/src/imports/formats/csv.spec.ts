@@ -201,3 +201,12 @@ test('a long file is read whole', async () => {
   const records = await recordsOf(table([HEADER, ...rows]));
   expect(records.map(({ name }) => name)).toEqual(rows.map(([title]) => title));
 });
+
+test('thousands of blank columns beside thousands of rows are refused, not walked through', async () => {
+  const rows = Array.from({ length: 2000 }, (_, at) => ['Soup', `${at} leeks`]);
+  const csv = table([
+    ['Title', 'Ingredients', ...Array(9000).fill('x')],
+    ...rows,
+  ]);
+  await expect(recordsOf(csv)).rejects.toMatchObject({ status: 413 });
+});

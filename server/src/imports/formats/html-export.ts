@@ -2,8 +2,8 @@ import { compile } from 'css-select';
 import { type AnyNode, type Element, isTag, type ParentNode } from 'domhandler';
 import { parseHtml } from '../../links/html/parse-html';
 import { linesOf, textOf } from '../../links/html/text-lines';
-import { cannotImport } from '../import-errors';
-import { checkRecipeLength } from '../import-limits';
+import { cannotImport, tooManyRecipes } from '../import-errors';
+import { checkRecipeLength, IMPORT_LIMITS } from '../import-limits';
 import type { PackedFile } from '../unpacker';
 import type { ImportedRecipe, RecipeRecord } from './format';
 import { heading } from './values';
@@ -14,7 +14,7 @@ export interface HtmlFormat {
   read(recipe: HtmlRecipe, file: PackedFile): ImportedRecipe;
 }
 
-const EMBEDDED_PHOTO = /src ?= ?"data:[^"]*/g;
+const EMBEDDED_PHOTO = /(?<=src ?= ?")data:[^"]*/g;
 
 export function htmlRecords(
   html: string,
@@ -22,15 +22,16 @@ export function htmlRecords(
   file: PackedFile,
 ): RecipeRecord[] {
   const parts = html.split(format.opening).slice(1);
+  if (parts.length > IMPORT_LIMITS.recipes) throw tooManyRecipes();
   return parts.map((part, at) => ({
     read() {
-      checkRecipeLength(part.replace(EMBEDDED_PHOTO, '').length);
+      const recipe = new HtmlRecipe(part);
       if (
         at === parts.length - 1 &&
         !/<\/(?:body|html)>|<\/div>\s*$/i.test(part)
       )
         throw cannotImport('The file is cut short here. Export it again');
-      return format.read(new HtmlRecipe(part), file);
+      return format.read(recipe, file);
     },
   }));
 }
@@ -38,9 +39,17 @@ export function htmlRecords(
 /** One recipe's part of an HTML export. */
 class HtmlRecipe {
   private readonly root: ParentNode;
+  /** They may be of any size, so they are kept from the parser, each under a short name. */
+  private readonly embeddedPhotos = new Map<string, string>();
 
   constructor(html: string) {
-    this.root = parseHtml(html);
+    const rest = html.replace(EMBEDDED_PHOTO, photo => {
+      const name = `data:${this.embeddedPhotos.size}`;
+      checkRecipeLength(this.embeddedPhotos.set(name, photo).size);
+      return name;
+    });
+    checkRecipeLength(rest.length);
+    this.root = parseHtml(rest);
   }
 
   values(selector: string): string[] {
@@ -62,7 +71,9 @@ class HtmlRecipe {
   }
 
   attributes(selector: string, name: string): string[] {
-    return this.find(selector).flatMap(element => element.attribs[name] ?? []);
+    return this.find(selector)
+      .flatMap(element => element.attribs[name] ?? [])
+      .map(value => this.embeddedPhotos.get(value) ?? value);
   }
 
   /** The lines of a list, with its headings marked as such. */

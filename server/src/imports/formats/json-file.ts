@@ -1,5 +1,5 @@
 import { isObject, listOf } from '../../links/data/json-values';
-import { cannotImport, tooManyRecipes } from '../import-errors';
+import { cannotImport, tooManyRecipes, tooManyValues } from '../import-errors';
 import { checkRecipeLength, IMPORT_LIMITS } from '../import-limits';
 import type { PackedFile } from '../unpacker';
 import type { FileContents, RecipeRecord } from './format';
@@ -49,7 +49,7 @@ function itemsOf(value: unknown) {
 function parseJson(json: string): unknown {
   const valueMark = /[{[,]/g;
   for (let values = 0; valueMark.test(json); values++) {
-    if (values > IMPORT_LIMITS.valuesInFile) throw tooManyRecipes();
+    if (values > IMPORT_LIMITS.valuesInFile) throw tooManyValues();
   }
   try {
     return JSON.parse(json);

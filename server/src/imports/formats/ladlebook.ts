@@ -7,7 +7,8 @@ import {
   PHOTO_FILES,
 } from '../../exports/export-format';
 import { isObject } from '../../links/data/json-values';
-import { cannotImport } from '../import-errors';
+import { cannotImport, tooManyValues } from '../import-errors';
+import { IMPORT_LIMITS } from '../import-limits';
 import type { FileContents, JsonFormat } from './format';
 import { pastDate } from './tidy-import';
 import { objectsIn, text } from './values';
@@ -40,7 +41,9 @@ export function besideRecipes(data: unknown): FileContents | undefined {
   if (!isObject(data) || data.format !== 'ladlebook') return undefined;
   const { menu } = data;
   if (!isObject(menu)) {
-    const categories = objectsIn(data.categories).map(
+    const listed = objectsIn(data.categories);
+    if (listed.length > IMPORT_LIMITS.recipes) throw tooManyValues();
+    const categories = listed.map(
       category => categoryWriteSchema.parse(category).name,
     );
     return { records: [], categories };

@@ -1,6 +1,7 @@
 import { unescape } from 'node:querystring';
 import { cleanLines, joinPresent } from '../../../../shared/text/cleanText';
 import { isObject, listOf } from '../../links/data/json-values';
+import { checkRecipeLength } from '../import-limits';
 import type { PackedFile } from '../unpacker';
 import type { PhotoSource } from './format';
 
@@ -86,6 +87,7 @@ export function photoAt(
 ): PhotoSource | undefined {
   if (!address) return undefined;
   if (address.startsWith('data:')) return base64Photo(address);
+  checkRecipeLength(address.length);
   return file?.beside(address) ?? file?.beside(unescape(address)) ?? address;
 }
 
