@@ -185,6 +185,17 @@ describe('deleting the account', () => {
     expect(a.session.state.get()).toEqual({ account: null, ending: 'deleted' });
   });
 
+  test('tells a phone that was forced out, once it reconnects', async () => {
+    const { a, b, cook } = await phoneFullOfData();
+    await changePassword(b, cook);
+    await a.sync();
+    await b.session.deleteAccount(b.account);
+
+    a.device.connected.set(true);
+    await until(() => a.session.state.get().ending === 'deleted');
+    expect(a.device.contents()).toBe('');
+  });
+
   test('wipes a phone that had been forced out, and spares the cook who uses it now', async () => {
     const { a, b, cook } = await phoneFullOfData();
     const { id } = a.account;

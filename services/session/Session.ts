@@ -43,6 +43,7 @@ export class Session {
   readonly state = new Watched<SessionState>({ account: null, ending: null });
 
   private current: SignInInUse | null = null;
+  private lastAccountId?: string;
   private stopWatching?: () => void;
   private readonly held: HeldAccounts;
   /** For whatever changes the keychain or the open account. No turn waits for the network. */
@@ -175,6 +176,7 @@ export class Session {
   }
 
   private async leave(accountId: string, ending: SessionState['ending']) {
+    this.lastAccountId = accountId;
     await this.closeAccount();
     try {
       if (ending === 'forcedOut') await this.device.keychain.clear();
@@ -201,7 +203,11 @@ export class Session {
   private async wipeDeletedAccounts() {
     for (const held of await this.held.all()) {
       if (held.id === this.current?.account.id) continue;
-      if (await this.wasDeleted(held)) await this.erase(held.id);
+      if (!(await this.wasDeleted(held))) continue;
+      await this.erase(held.id);
+      if (this.state.get().ending && held.id === this.lastAccountId) {
+        this.state.set({ account: null, ending: 'deleted' });
+      }
     }
   }
 
