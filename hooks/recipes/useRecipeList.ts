@@ -2,10 +2,11 @@ import { useMemo } from 'react';
 import { useAccount } from '../../contexts/AccountContext';
 import { queryKeys } from '../../services/queryKeys';
 import {
+  filterAndSort,
   isWholeList,
-  listRecipes,
   type RecipeFilter,
 } from '../../services/search/listRecipes';
+import { searchRecipes } from '../../services/search/searchRecipes';
 import { useCollectionQuery } from './useCollectionQuery';
 
 // The store hands back the same objects for unchanged recipes, so comparing thousands is wasted.
@@ -14,7 +15,7 @@ const AS_GIVEN = { structuralSharing: false };
 /** Filters in the render itself, so a keystroke and its results are one frame. */
 export function useRecipeList(filter: RecipeFilter = {}) {
   const { recipes } = useAccount();
-  const { search, categoryId, favorites, visibility, sort } = filter;
+  const { search = '', categoryId, favorites, visibility, sort } = filter;
   const newest = useCollectionQuery(
     queryKeys.newestRecipes,
     () => recipes.newest(),
@@ -28,11 +29,15 @@ export function useRecipeList(filter: RecipeFilter = {}) {
 
   // While a large collection is still being read, its first screenful is already right.
   const source = all.data ?? (isWholeList(filter) ? newest.data : undefined);
-  const data = useMemo(
+  // Apart from the search, so that a keystroke sorts nothing.
+  const chosen = useMemo(
     () =>
-      source &&
-      listRecipes(source, { search, categoryId, favorites, visibility, sort }),
-    [source, search, categoryId, favorites, visibility, sort],
+      filterAndSort(source ?? [], { categoryId, favorites, visibility, sort }),
+    [source, categoryId, favorites, visibility, sort],
+  );
+  const data = useMemo(
+    () => source && searchRecipes(chosen, search, source),
+    [chosen, search, source],
   );
   const { error, refetch } = all;
   return { data, error, refetch, isPending: !data && !error };

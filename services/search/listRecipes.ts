@@ -21,17 +21,22 @@ const ORDERS = {
 };
 
 /** Takes the recipes newest first. */
-export function listRecipes(recipes: ListedRecipe[], filter: RecipeFilter) {
-  const { search, categoryId, favorites, visibility, sort = 'newest' } = filter;
+export function filterAndSort(
+  recipes: ListedRecipe[],
+  filter: Omit<RecipeFilter, 'search'>,
+) {
+  const { categoryId, favorites, visibility, sort = 'newest' } = filter;
   const chosen = recipes.filter(
     recipe =>
       (!categoryId || recipe.categoryIds.includes(categoryId)) &&
       (!favorites || recipe.favorite) &&
       (!visibility || recipe.visibility === visibility),
   );
-  if (sort !== 'newest') chosen.sort(ORDERS[sort]);
-  return searchRecipes(chosen, search ?? '', recipes);
+  return sort === 'newest' ? chosen : chosen.sort(ORDERS[sort]);
 }
+
+export const listRecipes = (recipes: ListedRecipe[], filter: RecipeFilter) =>
+  searchRecipes(filterAndSort(recipes, filter), filter.search ?? '', recipes);
 
 export const isWholeList = ({ sort = 'newest', ...limits }: RecipeFilter) =>
   sort === 'newest' && !Object.values(limits).some(Boolean);
