@@ -1,15 +1,14 @@
-import { useAccount } from '../../contexts/AccountContext';
-import { queryKeys } from '../../services/queryKeys';
-import { useCollectionQuery } from '../recipes/useCollectionQuery';
+import { useMemo } from 'react';
+import { useCollection } from '../recipes/useCollection';
 
 /** How many recipes each category has, by its id. */
 export function useCategoryCounts() {
-  const { recipes } = useAccount();
-  return useCollectionQuery(queryKeys.categoryCounts, async () => {
+  const { data: all } = useCollection('all');
+  return useMemo(() => {
     const byCategory: Record<string, number> = {};
-    for (const { categoryIds } of await recipes.all()) {
+    for (const { categoryIds } of all ?? []) {
       for (const id of categoryIds) byCategory[id] = (byCategory[id] ?? 0) + 1;
     }
     return byCategory;
-  });
+  }, [all]);
 }

@@ -1,31 +1,17 @@
 import { useMemo } from 'react';
-import { useAccount } from '../../contexts/AccountContext';
-import { queryKeys } from '../../services/queryKeys';
 import {
   filterAndSort,
   isWholeList,
   type RecipeFilter,
 } from '../../services/search/listRecipes';
 import { searchRecipes } from '../../services/search/searchRecipes';
-import { useCollectionQuery } from './useCollectionQuery';
-
-// The store hands back the same objects for unchanged recipes, so comparing thousands is wasted.
-const AS_GIVEN = { structuralSharing: false };
+import { useCollection } from './useCollection';
 
 /** Filters in the render itself, so a keystroke and its results are one frame. */
 export function useRecipeList(filter: RecipeFilter = {}) {
-  const { recipes } = useAccount();
   const { search = '', categoryId, favorites, visibility, sort } = filter;
-  const newest = useCollectionQuery(
-    queryKeys.newestRecipes,
-    () => recipes.newest(),
-    AS_GIVEN,
-  );
-  const all = useCollectionQuery(
-    queryKeys.allRecipes,
-    () => recipes.all(),
-    AS_GIVEN,
-  );
+  const newest = useCollection('newest');
+  const all = useCollection('all');
 
   // While a large collection is still being read, its first screenful is already right.
   const source = all.data ?? (isWholeList(filter) ? newest.data : undefined);

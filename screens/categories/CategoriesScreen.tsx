@@ -26,7 +26,7 @@ import type { Category } from '../../shared/schemas/category';
 
 export function CategoriesScreen() {
   const { data: categories, error } = useCategories();
-  const { data: counts } = useCategoryCounts();
+  const counts = useCategoryCounts();
   const [creating, setCreating] = useState(false);
 
   return (
@@ -55,7 +55,7 @@ export function CategoriesScreen() {
               <CategoryRow
                 key={category.id}
                 category={category}
-                count={counts?.[category.id] ?? 0}
+                count={counts[category.id] ?? 0}
               />
             ))}
           </RowsCard>
