@@ -1,5 +1,6 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
+import { useLargeText } from '../../theme/useLargeText';
 import { IconButton } from '../controls/IconButton';
 import { TextField } from './TextField';
 
@@ -16,9 +17,11 @@ export function SearchField({
   value,
   onChangeText,
 }: Props) {
+  const isTextLarge = useLargeText();
   return (
     <TextField
-      {...{ label, placeholder, value, onChangeText }}
+      {...{ label, value, onChangeText }}
+      placeholder={isTextLarge ? 'Search' : placeholder}
       role="searchbox"
       hideLabel
       icon={Search}

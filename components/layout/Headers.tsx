@@ -39,11 +39,7 @@ export function BackHeader({
       <BackButton closes={closes} />
       <View className="flex-1">
         {title ? (
-          <Text
-            role="heading"
-            variant="barTitle"
-            numberOfLines={subtitle ? 1 : 2}
-          >
+          <Text role="heading" variant="barTitle" numberOfLines={2}>
             {title}
           </Text>
         ) : null}

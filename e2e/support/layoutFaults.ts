@@ -1,4 +1,4 @@
-/** Runs in the page. Lists controls too small for a thumb, and whatever runs off the side. */
+/** Runs in the page. Lists controls too small for a thumb, placeholders cut short, and whatever runs off the side. */
 export function findLayoutFaults() {
   const CONTROLS =
     'button, input, textarea, select, [role=checkbox], [role=radio], [role=switch], [role=tab], [role=link]';
@@ -7,6 +7,19 @@ export function findLayoutFaults() {
     element !== null &&
     (getComputedStyle(element).overflowX === 'auto' ||
       scrollsSideways(element.parentElement));
+
+  // A search field shortens its placeholder by the phone's text size, which a browser doesn't report.
+  function cutsPlaceholder(element: Element) {
+    if (!element.matches('input[placeholder]:not([role=searchbox])'))
+      return false;
+    const { font, paddingLeft, paddingRight } = getComputedStyle(element);
+    const pen = Object.assign(new OffscreenCanvas(1, 1).getContext('2d'), {
+      font,
+    });
+    const room =
+      element.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    return pen.measureText(element.getAttribute('placeholder')).width > room;
+  }
 
   return [...document.querySelectorAll(`${CONTROLS}, [dir=auto]`)]
     .filter(
@@ -29,6 +42,6 @@ export function findLayoutFaults() {
       ) {
         return `"${name}" runs off the side`;
       }
-      return [];
+      return cutsPlaceholder(element) ? `"${name}" cuts its placeholder` : [];
     });
 }

@@ -62,7 +62,7 @@ export function FoodPreferencesScreen() {
       </View>
       <ChipField
         label="Foods to avoid"
-        placeholder="Peanuts, coriander…"
+        placeholder="Such as nuts"
         value={avoided}
         onChange={setAvoided}
       />

@@ -81,7 +81,7 @@ export function LeftoversFields({ form }: { form: LeftoversForm }) {
       </RowsCard>
       <TextField
         label="Note (optional)"
-        placeholder="Vegetarian, quick, no oven…"
+        placeholder="Quick, no oven…"
         value={note}
         error={errors.note?.[0]}
         enterKeyHint="done"

@@ -26,7 +26,7 @@ export function ServingsAndTimes({ form }: Props) {
         control={form.control}
         name="yieldText"
         label="Yield"
-        placeholder="Such as 12 cookies"
+        placeholder="Such as 1 loaf"
       />
     </Card>
   );

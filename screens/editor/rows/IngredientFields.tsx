@@ -85,11 +85,7 @@ export function IngredientFields({
         />
       )}
       <TextField label="Name" {...bound('name')} />
-      <TextField
-        label="Note"
-        placeholder="Such as finely chopped"
-        {...bound('note')}
-      />
+      <TextField label="Note" placeholder="Such as diced" {...bound('note')} />
     </>
   );
 }

@@ -1,17 +1,16 @@
 import { useScrollToTop } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useMemo, useRef, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../../../components/base/Text';
 import { ListBody } from '../../../components/layout/ListBody';
 import { Section } from '../../../components/layout/Section';
 import { useFeed } from '../../../hooks/friends/useFeed';
 import { usePullToRefresh } from '../../../hooks/friends/usePullToRefresh';
 import type { RecipeSummary } from '../../../shared/schemas/recipe';
+import { useLargeText } from '../../../theme/useLargeText';
 import { ListEnd } from '../ListEnd';
 import { FeedTile } from './FeedTile';
-
-const LARGE_TEXT = 1.4;
 
 /** The last row's missing tile stays as a gap, so that all tiles have one width. */
 type Row = (RecipeSummary | undefined)[];
@@ -44,7 +43,7 @@ export function Feed({ shown, children }: Props) {
   const list = useRef<FlashListRef<Row>>(null);
   const feed = useFeed();
   const refresh = usePullToRefresh();
-  const columns = useWindowDimensions().fontScale < LARGE_TEXT ? 2 : 1;
+  const columns = useLargeText() ? 1 : 2;
   const rows = useMemo(
     () => (shown && feed.items ? inRows(feed.items, columns) : []),
     [shown, feed.items, columns],
