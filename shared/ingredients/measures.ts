@@ -32,7 +32,7 @@ const PART_OF_ONE = /^ (?:of |a (?![12] |\d\/|\D))/i;
 // "40 C" is warm water, not forty cups.
 const TEMPERATURE = /[2-9]\d ?C$/;
 const NUMERAL_START = new RegExp(
-  `(?<![${LETTERS}\\d#]|\\d[.,])[\\d${FRACTION_SIGNS}]`,
+  `(?<![${LETTERS}\\d#]|\\d[.,])(?:[\\d${FRACTION_SIGNS}]|(?<![^ (])\\.(?=\\d))`,
   'g',
 );
 

@@ -8,6 +8,7 @@ import {
 import { cutText } from '../text/cutText';
 import { FRACTION_SIGNS } from '../text/numbers';
 import { isCountedFood } from './inflectFood';
+import { findMeasures } from './measures';
 import { inPlainSpelling } from './plainSpelling';
 import { packNote, roleOf } from './qualifiers';
 import { readAmount, type Amount } from './readAmount';
@@ -33,10 +34,14 @@ const BEFORE_LATE_AMOUNT = new RegExp(
   'g',
 );
 
-/** The bracket of "1 cup sugar (200 g)" belongs to the amount. */
+/** The bracket of "1 cup sugar (200 g)" belongs to the amount, unless another stands between them. */
 function withLateMeasure(amount: Amount): Amount {
-  const [all, name, inside = ''] = NAME_AND_BRACKET.exec(amount.rest) ?? [];
-  return all && amount.unit && isOnlyMeasures(inside)
+  const [all, name = '', inside = ''] =
+    NAME_AND_BRACKET.exec(amount.rest) ?? [];
+  return all &&
+    amount.unit &&
+    isOnlyMeasures(inside) &&
+    !findMeasures(name).some(({ unit }) => unit && unit.kind !== 'length')
     ? {
         ...amount,
         qualifiers: [...amount.qualifiers, inside],

@@ -1,5 +1,5 @@
 import { withoutEmojiBullet } from '../text/cleanText';
-import { NUMBER, numberValue, NUMERAL } from '../text/numbers';
+import { FRACTION_SIGNS, NUMBER, numberValue, NUMERAL } from '../text/numbers';
 import { AND_A_HALF } from '../text/numberWords';
 import { anyOf, LETTERS, pattern, WORD_END } from '../text/patterns';
 import { inflectFood, isCountedFood } from './inflectFood';
@@ -12,6 +12,8 @@ const WIDE_DIGITS = /[０-９][０-９．／]*/g;
 const SYMBOL_FIRST = pattern`(?<=^|^\D{2,60} )(k?g|gr|[mcd]l)\.? (${NUMERAL})(?=$| [${LETTERS}(])`;
 const COUNT = pattern`^(${NUMBER}) ?`;
 const A_HALF_MORE = pattern`^ ?(?:${anyOf(AND_A_HALF)}(?!-)${WORD_END}|(?:(?:e|et|y) )?(?:1/2|½)(?= d[ei'’]))`;
+const SUM = pattern`^(?!\d ?\+ ?(?:\d[/⁄]|[${FRACTION_SIGNS}]))(${NUMERAL}) ?\+ ?${NUMERAL} ?`;
+const SIZE_TIMES_COUNT = pattern`^(${NUMERAL} ?(?:k?g|gr|[mc]?l|oz|lbs?)\.?) ?[x×] ?(\d{1,2})(?= )`;
 const COOKS_FRACTION = /^(?:2\/3|3\/4|[357]\/8|\d?[13579]\/16)(?!\d)/;
 /** They are often used in part, and then misspelt: "3/4 sticks butter". */
 const SPLIT_UNITS = ['stick', 'mug', 'glass', 'spoon'];
@@ -76,11 +78,13 @@ const sizeInFull: Rewrite = line =>
 
 /** "100 + 20 g sugar" and "1/4 + 1/8 tsp salt", but not "1 + 1/2 cups". */
 const unitTwice: Rewrite = line => {
-  const [start, first] =
-    /^(\d+\/\d|\d{2,4}|\d(?= ?\+ ?\d+ (?!\d))) ?\+ ?[\d/]+ ?/.exec(line) ?? [];
+  const [start, first] = SUM.exec(line) ?? [];
   const unit = start && readUnit(line.slice(start.length))?.written;
   return unit ? line.replace(/^[^+]+\+ ?/, `${first} ${unit} + `) : line;
 };
+
+/** "400 g x 2 tins" */
+const countFirst: Rewrite = line => line.replace(SIZE_TIMES_COUNT, '$2 x $1');
 
 /** "un demi-citron" */
 const halfApart: Rewrite = line =>
@@ -148,6 +152,7 @@ export const inPlainSpelling: Rewrite = line =>
     unitLast,
     sizeInFull,
     unitTwice,
+    countFirst,
     halfApart,
     halfInTheNumber,
     timesForDash,

@@ -21,6 +21,7 @@ import {
   HEDGES,
   IN_TOTAL,
   MINUS,
+  OR,
   PLUS,
   SIZES,
   VAGUE_COUNTS,
@@ -55,11 +56,12 @@ export const SIZE = `${ONE_SIZE}(?:(?:,? |-|[ -](?:to|or)[ -])${ONE_SIZE}){0,2}`
 export const LEAD_IN = `(?:${HEDGE}|je|jeweils|${anyOf(VAGUE_COUNTS)}|(?:[${LETTERS}&]{1,20} ){0,5}${anyOf(FRUIT_PARTS)} ${anyOf(FROM)}(?: ${HEDGE})?|(?:grated )?(?:juice|zest)(?: and (?:juice|zest))?)`;
 /** What an adjustment begins with. After "or" comes the same amount again. */
 export const ADJUSTING = pattern`^(?:${anyOf([...MINUS, 'to', 'bis', 'tot', 'até'])} |[-–] ?)`;
+export const OR_ELSE = pattern`^${anyOf(OR)} `;
 
 const LEADING_HEDGE = pattern`^${HEDGE}(?: |(?=\d))`;
 const IS_LEAD_IN = pattern`^${LEAD_IN}$`;
 const IS_SIZE = pattern`^${SIZE}$`;
-const BEFORE_MEASURE = pattern`^(?:(${anyOf(PLUS)}) ?|(?:or |each |from |à |je )?(?:${HEDGE} ?)?)`;
+const BEFORE_MEASURE = pattern`^(?:(${anyOf(PLUS)}) ?|(?:${anyOf(OR)} |each |from |à |je )?(?:${HEDGE} ?)?)`;
 const SAYS_EACH = pattern`${WORD_START}${anyOf(EACH)}${WORD_END}|^ ?${anyOf(WEIGHING)} `;
 const SAYS_TOTAL = pattern`${WORD_START}${anyOf(IN_TOTAL)}${WORD_END}`;
 
@@ -87,7 +89,8 @@ export function roleOf(text: string, unit: Unit | null): QualifierRole | null {
   if (BEFORE_MEASURE.exec(text)?.[1]) {
     return text.endsWith(measure.text) ? 'addition' : null;
   }
-  if (saysTotal(text) || (unit && isMeasured(unit))) return 'secondMeasure';
+  if (saysTotal(text) || OR_ELSE.test(text) || (unit && isMeasured(unit)))
+    return 'secondMeasure';
   const isOfOneItem =
     unit?.kind !== 'count' ||
     measure.unit?.kind === 'length' ||

@@ -33,7 +33,7 @@ const OPENING = pattern`^(?:(${LEAD_IN})(?: |(?<=[.~±'’]))|(?:an? )?(${SIZE})
 const ARTICLE = pattern`^${anyOf(ARTICLES)}$`;
 const LINK = pattern`^${anyOf(LINKS)}(?: |(?<=['’]))`;
 /** What follows a word that is no unit after all: "T-bone", "can or jar". */
-const RUNS_ON = /^(?:[-'’]| or )/;
+const RUNS_ON = /^(?:[-'’]| or (?!\d))/;
 /** What follows a number that is no count after all: "70%", "5-spice", "7up". */
 const PART_OF_A_NAME = pattern`^(?: ?[%°]|[-/:.,]\d|-[${LETTERS}]|(?!x )[${LETTERS}]{1,2}(?: |$))`;
 
@@ -163,9 +163,9 @@ export function readAmount(line: string): Amount | null {
   });
   if (!counted) return null;
 
-  const { unit } = counted;
+  const { unit, quantity } = counted;
   const amount = unit
-    ? withQualifiers(counted, text => readAfterUnit(text, unit))
+    ? withQualifiers(counted, text => readAfterUnit(text, unit, quantity ?? 0))
     : counted;
   return {
     ...amount,

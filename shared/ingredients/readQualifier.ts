@@ -3,9 +3,16 @@ import { after } from '../text/cleanText';
 import { NUMERAL } from '../text/numbers';
 import { anyOf, LETTERS, pattern } from '../text/patterns';
 import { findMeasures, readMeasure } from './measures';
-import { ADJUSTING, HEDGE, roleOf, SIZE, withoutHedge } from './qualifiers';
-import { isMeasured, type Unit } from './units';
-import { PLUS, WEIGHING } from './vocabulary/amountWords';
+import {
+  ADJUSTING,
+  HEDGE,
+  OR_ELSE,
+  roleOf,
+  SIZE,
+  withoutHedge,
+} from './qualifiers';
+import { inflectUnit, isMeasured, readUnit, type Unit } from './units';
+import { OR, PLUS, WEIGHING } from './vocabulary/amountWords';
 
 /** A qualifier, and the text that follows it. */
 export type Reading = { text: string; rest: string } | null;
@@ -19,7 +26,7 @@ const STARTS_WITH_NUMERAL = pattern`^${NUMERAL}`;
 const FURTHER_COUNT = pattern`^\+ ?\d{1,2}(?= [${LETTERS}])`;
 const SIZE_WORDS = pattern`^(${SIZE}),? `;
 const DIMENSION = /^[ -](?:thick|long|wide|diameter|square|round|deep)\b/i;
-const ALTERNATIVE = pattern`^ ?(?:[/|=x×]|or |by |-by-) ?(?:${HEDGE} ?)?`;
+const ALTERNATIVE = pattern`^ ?(?:[/|=x×]|${anyOf(OR)} |by |-by-) ?(?:${HEDGE} ?)?`;
 const ADDITION = pattern`^(?:, )?${anyOf(PLUS)} ?`;
 /** "2 Dosen à 400 g", "1 lata de 400 g", "1 cup - 125 g" */
 const HOLDING = pattern`^${anyOf([...WEIGHING, '-', '–'])} (?=\d)`;
@@ -94,34 +101,59 @@ function readAdjustment(text: string, unit: Unit): Reading {
     : null;
 }
 
-/** The count in "1 cup 2 sticks butter" and in "200 g or 1 large onion". */
+/** "2 (4 oz) sticks", in the spelling that scales its count and not its size. */
+function readSizedItems(count: string, text: string): Reading {
+  const size = readBeforeUnit(text);
+  const item = size && readUnit(size.rest)?.written;
+  if (!item) return null;
+  const times = roleOf(size.text, null) === 'itemSize' ? ' x' : '';
+  return {
+    text: `${count}${times} ${size.text} ${item}`,
+    rest: after(size.rest, item),
+  };
+}
+
+/** The count in "1 cup 2 sticks butter" and "200 g or 1 onion", but not in "2 lb 8 piece chicken". */
 function readCount(text: string, followsOr: boolean): Reading {
   const count = STARTS_WITH_NUMERAL.test(text) ? readMeasure(text) : null;
   if (!count || count.hyphenated || text[count.text.length] !== ' ')
     return null;
-  return (count.unit ? !isMeasured(count.unit) : followsOr)
-    ? { text: count.text, rest: after(text, count.text) }
+  const reading = { text: count.text, rest: after(text, count.text) };
+  const { writtenUnit, quantity, quantityMax } = count;
+  if (!writtenUnit)
+    return followsOr
+      ? (readSizedItems(count.text, reading.rest) ?? reading)
+      : null;
+  return inflectUnit(writtenUnit, quantityMax ?? quantity) === writtenUnit
+    ? reading
     : null;
 }
 
 /** The amount once more, in other terms: "/10oz", "or 4 cloves". */
 function readSameAmount(text: string, unit: Unit): Reading {
-  const or = /^or /i.exec(text)?.[0] ?? '';
+  const or = OR_ELSE.exec(text)?.[0] ?? '';
   const rest = text.replace(ALTERNATIVE, '').replace(HOLDING, '');
+  const mayBeCounted = isMeasured(unit) && !/^[x×]/i.test(text);
   const same =
-    readMeasures(rest) ??
-    (isMeasured(unit) ? readCount(rest, or !== '') : null);
+    readMeasures(rest) ?? (mayBeCounted ? readCount(rest, or !== '') : null);
   return same && { ...same, text: or + same.text };
 }
 
 /** Between a unit and its food: "(180 g)", "/10oz", "plus 2 tbsp", the "2oz" of "1lb 2oz". */
-export function readAfterUnit(text: string, unit: Unit): Reading {
+export function readAfterUnit(
+  text: string,
+  unit: Unit,
+  quantity: number,
+): Reading {
   const plus = ADDITION.exec(text)?.[0] ?? '';
   const added = readMeasure(text.slice(plus.length));
+  // Spoons go with any system: "1 cup 2 tbsp" adds up, while "¼ cup 4 tbsp" says the same twice.
   const isSmallerPart =
     added?.unit?.kind === unit.kind &&
-    added.unit.system === unit.system &&
-    added.unit.factor < unit.factor;
+    added.unit.factor < unit.factor &&
+    (added.unit.system === unit.system ||
+      (!added.unit.system &&
+        2 * added.quantity * added.unit.factor <= quantity * unit.factor));
   if (added?.unit && (plus || isSmallerPart)) {
     const word = plus.replace(',', '').trim() || '+';
     return {

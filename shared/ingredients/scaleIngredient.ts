@@ -1,22 +1,48 @@
 import type { Ingredient } from '../schemas/recipe';
-import { NUMERAL } from '../text/numbers';
-import { anyOf, pattern, WORD_END, WORD_START } from '../text/patterns';
+import { NUMERAL, RANGE_JOINER } from '../text/numbers';
+import {
+  anyOf,
+  LETTERS,
+  pattern,
+  WORD_END,
+  WORD_START,
+} from '../text/patterns';
 import { TIME_WORDS } from '../text/timeWords';
 import { formatAmount } from './formatIngredient';
 import { inflectFood, withNounAgreeing } from './inflectFood';
-import { replaceMeasures, type Measure } from './measures';
-import { HEDGE, packNote, saysEach, saysTotal, unpackNote } from './qualifiers';
+import { findMeasures, replaceMeasures, type Measure } from './measures';
+import {
+  HEDGE,
+  OR_ELSE,
+  packNote,
+  saysEach,
+  saysTotal,
+  SIZE,
+  unpackNote,
+} from './qualifiers';
 import { findUnit, inflectUnit, isMeasured, readUnit } from './units';
-import { NOT_THINGS, PLUS, WEIGHING } from './vocabulary/amountWords';
+import {
+  FROM,
+  FRUIT_PARTS,
+  NOT_THINGS,
+  OR,
+  PLUS,
+  WEIGHING,
+} from './vocabulary/amountWords';
 import { BEFORE_MORE } from './vocabulary/noteWords';
 
 /** Turns a quantity as written into the quantity wanted. */
 export type Scale = (quantity: number) => number;
 
 const CLAUSE = /(?:[^,;()]|,(?=\d))+/g;
-const BEFORE_A_COUNT = pattern`^ ?(?:${anyOf([...BEFORE_MORE, ...PLUS])} )?(?:${HEDGE} ?)?$`;
+const BEFORE_A_COUNT = pattern`(?:^ ?(?:${anyOf([...BEFORE_MORE, ...PLUS])} )?|${anyOf(FRUIT_PARTS)} ${anyOf(FROM)} )(?:${HEDGE} ?)?$`;
+/** After another food, "or 2 peaches" is a count, but "or 550 flour" is a grade. */
+const AFTER_A_FOOD = pattern`[${LETTERS}] ${anyOf(OR)} $`;
+const LARGEST_CHOICE = 12;
 /** In "200 g (or 2) onions" and "4 + 1 eggs". A number all alone may be a footnote's. */
-const FURTHER_COUNT = pattern`^(?:or |\+ ?)${NUMERAL}$`;
+const FURTHER_COUNT = pattern`^(?:${anyOf(OR)} |\+ ?)${NUMERAL}(?:${RANGE_JOINER}${NUMERAL})?$`;
+/** The second count of "1 large or 2 small onions" stands in the name. */
+const OTHER_SIZE = pattern`^${SIZE} ${anyOf(OR)} ${NUMERAL}(?:${RANGE_JOINER}${NUMERAL})? ${SIZE}${WORD_END}`;
 const NOT_COUNTED = pattern`^(?:$|\S| [%°x×] ?| ${anyOf([...TIME_WORDS.keys(), ...NOT_THINGS])}${WORD_END})`;
 /** The 2 of "2 x 400 g" and of "2 x 20 cm cakes" counts, unlike the 9 of "9 x 13 inch". */
 const TIMES_A_SIZE = pattern`^(?:${NUMERAL} ?[x×] ?${NUMERAL}[ -]?(?:k?g|m?l|oz|ounce|lb|pound)|[1-4] ?[x×] ?\d\d ?cm)`;
@@ -46,6 +72,10 @@ export function isAmountOfFood(
   return !next || isMeasured(next.unit);
 }
 
+const isCountAfter = (before: string, { quantity }: Measure) =>
+  BEFORE_A_COUNT.test(before) ||
+  (quantity <= LARGEST_CHOICE && AFTER_A_FOOD.test(before));
+
 /** Scales "plus 2 tbsp for the tin" and "about 3 lemons", but not "150 g each". */
 function scaleWords(text: string, scale: Scale, isPackaged = false) {
   return text.replace(CLAUSE, clause => {
@@ -55,12 +85,22 @@ function scaleWords(text: string, scale: Scale, isPackaged = false) {
       const scales =
         FURTHER_COUNT.test(clause) ||
         (isAmountOfFood(measure, before, after) &&
-          (measure.unit !== null || BEFORE_A_COUNT.test(before)));
+          (measure.unit !== null || isCountAfter(before, measure)));
       isCount ||= scales && !measure.unit && !measure.quantityMax;
       return scales ? scaleMeasure(measure, scale) : null;
     });
     return isCount ? withNounAgreeing(scaled) : scaled;
   });
+}
+
+/** The name of a counted food, in agreement with the count that stands last before it. */
+function scaleName(name: string, count: number, scale: Scale) {
+  const [other] = OTHER_SIZE.test(name) ? findMeasures(name) : [];
+  if (!other) return inflectFood(name, count);
+  return inflectFood(
+    name.replace(other.text, scaleMeasure(other, scale)),
+    scale(other.quantityMax ?? other.quantity),
+  );
 }
 
 /** Scales the quantity, a range and second measures. Package sizes stay. */
@@ -73,6 +113,7 @@ export function scaleIngredient(
   const quantity = ingredient.quantity && scale(ingredient.quantity);
   const quantityMax = ingredient.quantityMax && scale(ingredient.quantityMax);
   const most = quantityMax ?? quantity;
+  const describesPackage = unit?.kind === 'package' && !OR_ELSE.test(remark);
 
   return {
     ...ingredient,
@@ -84,13 +125,13 @@ export function scaleIngredient(
         : ingredient.unit,
     name:
       most && !ingredient.unit
-        ? inflectFood(ingredient.name, most)
+        ? scaleName(ingredient.name, most, scale)
         : ingredient.name,
     note: packNote(
       qualifiers.map(({ role, text }) =>
         role === 'itemSize' ? text : scaleWords(text, scale),
       ),
-      scaleWords(remark, scale, unit?.kind === 'package'),
+      scaleWords(remark, scale, describesPackage),
     ),
   };
 }

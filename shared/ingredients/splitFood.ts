@@ -31,7 +31,7 @@ const NOT_A_FOOD = new Set([
 const TRAILING_PREPARATION = `(?:${anyOf(MANNERS)} ){0,2}${anyOf(PREPARATIONS)}(?=$|[,;.]| \\(| (?:and|in|into|with|to|for|then|fine|thin|\\w{1,12}(?:ly|wise))\\b)`;
 
 // A further amount goes to the note, where it is scaled: "or 1 tsp dried", "45 ml".
-const FURTHER_AMOUNT = `${anyOf(BEFORE_MORE)} (?:an? )?(?:${NUMERAL}|one|two)(?![\\d%]| %)|(?:${anyOf(WEIGHING)} (?:ca\\. )?)?${NUMERAL} ?(?:k?g|gr|ml|oz|lbs?)\\b`;
+const FURTHER_AMOUNT = `${anyOf(BEFORE_MORE)} (?:an? )?(?:${NUMERAL}|one|two)(?![\\d%]| %| ?[cm]m\\b)|(?:${anyOf(WEIGHING)} |\\+(?:/- ?)?)?(?:je )?(?:ca\\. )?${NUMERAL} ?(?:k?g|gr|ml|oz|lbs?|tb?sp)\\b`;
 
 // The first comma of "chicken, beef or vegetable stock".
 const CHOICE = `(?!${anyOf([...PREPARATIONS, ...MANNERS, ...NOTE_OPENERS, ...DESCRIPTIONS, ...NOT_CHOICES])}${WORD_END})[${LETTERS}'’-]{1,20}`;

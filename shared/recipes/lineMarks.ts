@@ -5,6 +5,7 @@ import {
   FOR_THE,
   PART_HEADINGS,
   SECTION_NAMES,
+  SECTIONS_OR_FOODS,
   STEP_WORDS,
 } from './vocabulary/headings';
 
@@ -16,7 +17,7 @@ const MOST_HEADING_WORDS = 7;
 const STEP_NUMBER = pattern`^(?:${anyOf(STEP_WORDS)} ?\d{1,3}(?!\d) ?[.):–—-]?|\(?\d{1,3}(?:\.?\)|\.-|- (?!\d|to )|[.:](?!\d)| [–—-] (?!\d))|\d\ufe0f?\u20e3|[①-⑳]) ?`;
 const MARKED_HEADING =
   /^(?:#{1,6} ?(.+)|(?:\*{1,2}|_{1,2}|={2,}|-{2,}) ?([^*_=]+?) ?(?:\*{1,2}|_{1,2}|={2,}|-{2,}):?|\[([^\];]{2,})\])$/;
-const NAMES_A_SECTION = pattern`^(?:${anyOf(FOR_THE)}(?: |(?<=['’]))[^,.:;\d]+|${anyOf(SECTION_NAMES)})$`;
+const NAMES_A_SECTION = pattern`^(?:${anyOf(FOR_THE)}(?: |(?<=['’]))[^,.:;\d]+|${anyOf([...SECTION_NAMES, ...SECTIONS_OR_FOODS])})$`;
 const STARTS_WITH_NUMBER = pattern`^[\d${FRACTION_SIGNS}]`;
 const PARTS = Object.entries(PART_HEADINGS).map(
   ([part, headings]) =>

@@ -7,6 +7,7 @@ import {
   joinPresent,
 } from '../text/cleanText';
 import { cutText } from '../text/cutText';
+import { NUMERAL } from '../text/numbers';
 import {
   markedHeading,
   partOpenedBy,
@@ -16,6 +17,9 @@ import {
 } from './lineMarks';
 import type { RawIngredient, RawLine } from './rawRecipe';
 import { fewEnoughLines } from './RecipeTooLongError';
+import { SECTIONS_OR_FOODS } from './vocabulary/headings';
+
+const HAS_NUMERAL = new RegExp(NUMERAL);
 
 type ParsedBySource = Exclude<RawIngredient, RawLine>;
 
@@ -30,13 +34,20 @@ function sectionTitle(heading: string | null | undefined, part: Part) {
   return partOpenedBy(title) === part || !withoutStepMark(title) ? null : title;
 }
 
+/** With no amounts below it to make it from, "sauce" is an ingredient. */
+const isReadyMade = (line: string, below: { text?: string }[]) =>
+  SECTIONS_OR_FOODS.includes(line.toLowerCase()) &&
+  !below.some(({ text }) => text === undefined || HAS_NUMERAL.test(text));
+
 /** Takes the headings out of a list, and gives each row the section that it stands in. */
 function underHeadings<Row extends { text?: string; section?: string | null }>(
   rows: Row[],
   part: Part,
 ) {
-  const headings = fewEnoughLines(rows).map(({ text = '' }) => {
+  const headings = fewEnoughLines(rows).map(({ text = '' }, at) => {
     const line = cleanLine(text);
+    if (part === 'ingredients' && isReadyMade(line, rows.slice(at + 1)))
+      return null;
     const words = part === 'steps' ? withoutStepMark(line) : line;
     return partOpenedBy(words) === part ? words : sectionOpenedBy(line);
   });

@@ -222,3 +222,24 @@ describe('headings among the steps', () => {
     ]);
   });
 });
+
+test.each([
+  [
+    ['1 flatbread', 'sauce', 'cheese'],
+    ['flatbread', 'sauce', 'cheese'],
+  ],
+  [
+    ['1 flatbread', 'Sauce', '2 tomatoes'],
+    ['flatbread', 'tomatoes'],
+  ],
+])(
+  'a sauce is a heading only above what it is made from: %j',
+  (lines, names) => {
+    const { ingredients } = tidyRecipe({ ingredients: lines });
+    expect(ingredients.map(({ name }) => name)).toEqual(names);
+  },
+);
+
+test.each(['PTNaNM', 'PTHM'])('the empty time code %s is no tip', prepTime => {
+  expect(tidyRecipe({ prepTime })).toMatchObject({ prepMin: null, tips: null });
+});

@@ -25,7 +25,8 @@ function tidyYield({ servings, yieldText }: RawRecipe) {
 /** A time that minutes can't hold, such as "overnight" or "20 min plus chilling", as a tip. */
 function timeInWords(label: string, time: RawRecipe['prepTime']) {
   const text = typeof time === 'string' ? cleanLine(time) : '';
-  if (!/[a-z]{4}/i.test(text)) return null;
+  // A time code that a site failed to fill in, "PTNaNM", says nothing.
+  if (!/[a-z]{4}/i.test(text) || /^PT\w*$/.test(text)) return null;
   const [duration] = findDurations(text);
   return duration && text.length - duration.text.length <= FILLER
     ? null

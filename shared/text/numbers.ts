@@ -4,7 +4,7 @@ import { anyOf, WORD_END } from './patterns';
 export const FRACTION_SIGNS = '¼½¾⅐-⅞';
 
 const FRACTION = String.raw`(?:\d{1,2} ?[/⁄] ?[1-9]\d?(?!\d)|[${FRACTION_SIGNS}])`;
-const MIXED = String.raw`\d{1,4}(?:(?: (?:and|und|et|en|e|y) | ?& ?| ?\+ ?|[ –-])${FRACTION}|[${FRACTION_SIGNS}])`;
+const MIXED = String.raw`\d{1,4}(?:(?: (?:and|und|et|en|e|y|i) | ?& ?| ?\+ ?|[ –-])${FRACTION}|[${FRACTION_SIGNS}])`;
 const DECIMAL = String.raw`(?:\d{1,7}(?:[.,]\d{1,20})?|\.\d{1,20})(?!\d)`;
 
 /** A pattern for "2", "0,75", "2/3", "½", "1½" or "2 1/4". */

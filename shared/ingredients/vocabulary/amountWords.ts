@@ -42,6 +42,9 @@ export const LINKS = list("of, de, d', di");
 /** Between two amounts that add up: "1 cup plus 2 tbsp". */
 export const PLUS = list('plus, and, +, und, et, más, più, mais');
 
+/** Before the same amount in other terms: "1 can or 400 g". */
+export const OR = list('or, oder, ou, o');
+
 /** Before an amount that is taken off: "1 cup minus 2 tbsp". */
 export const MINUS = list('minus, less, moins, menos, meno');
 

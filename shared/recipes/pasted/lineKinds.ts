@@ -11,9 +11,11 @@ const MOST_WORDS_IN_A_FOOD = 8;
 const MOST_WORDS_IN_AN_INGREDIENT = 30;
 
 const VERB = `${WORD_START}${anyOf(COOKING_VERBS)}${WORD_END}`;
-const HAS_VERB = pattern`${VERB}`;
+/** "In a bowl, …". Later in a sentence, any prose has these words. */
+const IN_A_VESSEL = 'in (?:a|the) ';
+const HAS_VERB = pattern`^${IN_A_VESSEL}|${VERB}`;
 // German puts the verb last: "Zwiebeln schälen", unlike "Öl zum Braten".
-const COMMAND = pattern`^(?:then |now |first |next |finally )?${VERB}(?! of )|(?<!zum|to) ${VERB}(?<=[el]n)\.?$`;
+const COMMAND = pattern`^(?:then |now |first |next |finally )?(?:${IN_A_VESSEL}|${VERB}(?! of ))|(?<!zum|to) ${VERB}(?<=[el]n)\.?$`;
 const SENTENCE_END = /[.!?。]$/;
 
 export const mentionsCooking = (line: string) => HAS_VERB.test(line);

@@ -6,7 +6,7 @@ export const COOKING_VERBS = list(`
   drain, fold, fry, grate, grease, grill, heat, knead, leave, let, marinate, mash, melt, mix, peel, place, pour,
   preheat, put, reduce, refrigerate, remove, rinse, roast, roll, rub, sauté, saute, season, serve, shake, sift, simmer, soak,
   soften, spread, sprinkle, steam, stir, strain, toss, transfer, wash, whisk,
-  drizzle, drop, pack, pat, pound, scoop, slice, spoon, line, make, prepare, set, take, toast, turn, use, using, in a, in the,
+  drizzle, drop, pack, pat, pound, scoop, slice, spoon, line, make, prepare, set, take, toast, turn, use, using,
 
   backen, braten, anbraten, erhitzen, geben, dazugeben, hinzufügen, kneten, kochen, aufkochen, köcheln, lassen, mischen,
   vermischen, rühren, verrühren, unterheben, schälen, schneiden, servieren, vorheizen, würzen, pürieren,

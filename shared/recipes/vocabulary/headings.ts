@@ -24,9 +24,12 @@ export const FOR_THE = list(`
 /** Whole lines that head a section of ingredients, even with no colon. */
 export const SECTION_NAMES = list(`
   to serve, for serving, to garnish, for garnish, to decorate, to finish, to assemble,
-  filling, topping, toppings, dough, batter, sauce, marinade, garnish, garnishes,
+  filling, topping, toppings, garnish, garnishes,
   dry ingredients, wet ingredients, main ingredients, other ingredients, remaining ingredients,
-  außerdem, teig, füllung, belag`);
+  außerdem, füllung, belag`);
+
+/** These head a section too, but may also be a food that is bought ready-made. */
+export const SECTIONS_OR_FOODS = list('dough, batter, sauce, marinade, teig');
 
 export const STEP_WORDS = list(
   'step, schritt, étape, etape, paso, passo, passaggio, stap',
