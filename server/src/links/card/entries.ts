@@ -1,4 +1,4 @@
-import { findMeasures } from '../../../../shared/ingredients/measures';
+import { parseIngredient } from '../../../../shared/ingredients/parseIngredient';
 import { readFacts } from '../../../../shared/recipes/pasted/facts';
 import {
   mentionsCooking,
@@ -43,10 +43,7 @@ const readsAsName = ({ text, block }: Line) =>
 
 /** A row such as "Flour 200 g" is an ingredient, even in bold. */
 const endsInAMeasure = ({ text, isListItem }: Line) =>
-  isListItem &&
-  findMeasures(text).some(
-    ({ unit, end }) => end === text.length && unit && unit.kind !== 'length',
-  );
+  isListItem && /\p{N}[^):]*$/u.test(text) && parseIngredient(text).unit;
 
 export const canNameSection = (line: Line) =>
   readsAsName(line) &&

@@ -10,8 +10,8 @@ export type Part = keyof typeof PART_HEADINGS | 'other';
 /** Pages come in more languages, and head their lists more freely, than pasted text. */
 const PAGE_HEADINGS = {
   ingredients: list(`
-    ingredients needed, list of ingredients,
-    zutatenliste, du brauchst, ingrediëntenlijst, dit heb je nodig, wat heb je nodig,
+    ingredients needed, list of ingredients, ingredients you'll need,
+    zutatenliste, zutatenübersicht, du brauchst, ingrediëntenlijst, dit heb je nodig, wat heb je nodig,
     ingredienser, ingredience, ingrediente, składniki, hozzávalók, suroviny, sastojci, sestavine,
     ainekset, malzemeler, υλικά, ингредиенты, продукты, інгредієнти, 材料, 食材, 用料, 재료`),
   steps: list(`
@@ -82,6 +82,7 @@ export const OPENS_A_TIP = pattern`^\*|^\W*(?:\S+ )?${anyOf(PART_HEADINGS.tips)}
 const CONTROL_LABELS = list(`
   recipe, 1/2x, 0.5x, 1x, 2x, 3x, 4x, us, customary, imperial, metric, units, scale, original, print,
   print recipe, save, save recipe, pin it, cook mode, keep screen awake, mark as complete,
+  scale to, adjust servings, edit, edit source,
   prevent your screen from going dark, add to shopping list, add to grocery list`);
 
 /** A line that belongs to the page's controls, not to the recipe. */

@@ -9,8 +9,8 @@ import {
   withoutBullet,
 } from '../../../../shared/text/cleanText';
 import type { Line } from '../html/text-lines';
-import { closest, kindOf } from '../html/tree';
-import { isInHeadingTag } from './entries';
+import { closest, kindOf, parentOf } from '../html/tree';
+import { isAboutCooking, isInHeadingTag } from './entries';
 import { type Part, partHeadedBy, partMentionedBy } from './page-words';
 
 const MAX_RUNS = 20;
@@ -37,7 +37,7 @@ function partOpenedBy({ text, element, standsOut, isListItem }: Line) {
 }
 
 /** The line at `start` and those that belong under it. */
-export function runFrom(start: number, lines: Line[]): Line[] {
+function runFrom(start: number, lines: Line[]): Line[] {
   const [heading, ...below] = lines.slice(start, start + LONGEST_LIST);
   if (!heading) return [];
   const holds = (box: unknown, line = heading) =>
@@ -49,6 +49,23 @@ export function runFrom(start: number, lines: Line[]): Line[] {
       (box && !holds(box, line)),
   );
   return [heading, ...(end < 0 ? below : below.slice(0, end))];
+}
+
+/** The text that follows a list. A page builder may spread it over several boxes of a kind. */
+export function runBelow(rows: Line[], lines: Line[]): Line[] {
+  const { element } = rows.at(-1) ?? {};
+  const start = lines.findLastIndex(line => line.element === element) + 1;
+  if (start === 0) return [];
+  const run = runFrom(start, lines);
+  const box = parentOf(run.at(-1)?.block);
+  const goesOn = (line: Line) =>
+    parentOf(line.block) !== box &&
+    kindOf(parentOf(line.block)) === kindOf(box) &&
+    !partHeadedBy(line.text) &&
+    (isInHeadingTag(line) || isAboutCooking(line));
+  const rest = lines.slice(start + run.length, start + LONGEST_LIST);
+  const end = rest.findIndex(line => !goesOn(line));
+  return [...run, ...(end < 0 ? rest : rest.slice(0, end))];
 }
 
 /** A recipe in parts heads each alike: "How to make the base", "How to make the icing". */

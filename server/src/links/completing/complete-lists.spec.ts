@@ -102,40 +102,59 @@ describe('what the page shows completes its data', () => {
     });
   });
 
-  test('long advice beside a food becomes a tip, while how to prepare it stays', () => {
-    const advice =
-      'I like the cultured kind from the market, but any will do if it is not the spreadable sort';
-    const preparation =
-      'lightly beaten with a fork in a wide bowl until no streaks of white are left to be seen';
-    const rows = LINES.with(1, `100 g butter (${advice})`).with(
-      2,
-      `3 eggs, ${preparation}`,
+  test('a long remark stays beside its food, where its amounts are scaled', () => {
+    const rows = LINES.with(
+      1,
+      '100 g butter, or 80 g of lard if you can find the good kind that is sold on the market',
     );
-    const draft = read(
-      `${script(TART)}${card(rows)}<p class="recipe-notes">Best warm.</p>`,
-    );
-    expect(draft.ingredients.map(({ note }) => note)).toEqual([
-      null,
-      'see tips',
-      preparation,
-      null,
-    ]);
-    expect(draft.tips).toBe(`Butter: ${advice}\nBest warm.`);
+    expect(linesOf(read(script(TART) + card(rows)))).toEqual(rows);
   });
 
-  test('advice that the tips have no room for stays beside its food', () => {
-    const lines = [...'abcdefhijklmnopqrstu'].map(
-      letter => `2 g spice ${letter}`,
+  test.each([
+    ['with no zero', '0.5 tsp salt', ['.5 tsp salt'], '½ tsp salt'],
+    ['with more words', '.5 tsp salt', ['▢ .5 tsp sea salt'], '½ tsp sea salt'],
+    [
+      'with no slash',
+      '1 1/2 tsp salt',
+      ['1<sup>1</sup><sub>2</sub> tsp salt'],
+      '1½ tsp salt',
+    ],
+    ['as a product', '800 g plums', ['400 g plums x 2'], '800 g plums'],
+    [
+      'in two parts',
+      '150 g fine sugar',
+      ['100 g fine sugar', '50 g fine sugar'],
+      '150 g fine sugar',
+    ],
+  ])(
+    'an amount that the page shows %s keeps its value',
+    (_how, line, rows, expected) => {
+      const draft = read(
+        tartWith({ recipeIngredient: [...LINES, line] }) +
+          card([...LINES, ...rows]),
+      );
+      expect(linesOf(draft)).toEqual([...LINES, expected]);
+    },
+  );
+
+  test('no row is taken from a page that shows half the recipe', () => {
+    const lines = ['5 g dried yeast', '200 g rye flour', '100 ml warm milk'];
+    const halves = ['2.5 g dried yeast', '100 g rye flour', '50 ml warm milk'];
+    const draft = read(tartWith({ recipeIngredient: lines }) + card(halves));
+    expect(linesOf(draft)).toEqual(lines);
+  });
+
+  test.each([
+    ['{Base}', 'Base'],
+    ['— Base —', 'Base'],
+    ['Base-', 'Base'],
+    ['Adjust servings', null],
+    ['[edit]', null],
+  ])('the heading %s names the group %s', (heading, name) => {
+    const { ingredients } = expectTart(
+      `${script(TART)}<h2>Ingredients</h2><h3>${heading}</h3>${card()}`,
     );
-    const advice =
-      'or else whatever you happen to find at the very back of your kitchen cupboard';
-    const draft = read(
-      tartWith({ recipeIngredient: lines }) +
-        card(lines.map(line => `${line}, ${advice}`)),
-    );
-    const everything = [draft.tips, ...linesOf(draft)].join('\n');
-    expect(everything.split(advice)).toHaveLength(lines.length + 1);
-    expect(stepsOf(draft)).toEqual(STEPS);
+    expect(ingredients[0].section).toBe(name);
   });
 
   test('an amount that the data rounds is taken from the page', () => {
@@ -203,6 +222,13 @@ describe('what the page shows completes its data', () => {
 
   test('ingredients in one string are parted at their semicolons', () => {
     expectTart(tartWith({ recipeIngredient: LINES.join(' ; ') }));
+  });
+
+  test('remarks after semicolons are no further ingredients', () => {
+    const draft = read(
+      tartWith({ recipeIngredient: '1 kg plums; halved; stoned' }),
+    );
+    expect(linesOf(draft)).toEqual(['1 kg plums, halved; stoned']);
   });
 
   test.each(['0', '0.00', 'null'])(

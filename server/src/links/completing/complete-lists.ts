@@ -2,32 +2,40 @@ import { partHeadedBy } from '../card/page-words';
 import type { Line } from '../html/text-lines';
 import type { Entry, PageRecipe } from '../page/page-recipe';
 import { EntryLocator } from './locate-entries';
-import { placeRemarks } from './remarks';
 import { withSections } from './sections';
 import { asShown } from './shown-rows';
 
 const MAX_ENTRIES = 300;
+/** Around a heading: "{Pastry}", "— Pastry —", "→ Pastry". */
+const ORNAMENTS = /^[{→~–— -]{1,9}(?=\p{L})|(?<=\p{L})[}~–— -]{1,9}:?$/gu;
 
 /** Adds the groups, sections and remarks that the page shows around the entries. */
 export function completeLists(
   { ingredients: listed, steps }: PageRecipe,
   lines: Line[],
-) {
+): PageRecipe {
   const ingredients = withoutOwnHeading(listed);
   if (ingredients.length + steps.length > MAX_ENTRIES)
-    return { ingredients, steps, advice: [] };
+    return { ingredients, steps };
 
   const locator = new EntryLocator(lines, [...ingredients, ...steps]);
   const places = locator.locate(ingredients);
-  const shown = placeRemarks(asShown(ingredients, places, lines));
   return {
-    advice: shown.advice,
-    ingredients: withSections(shown.ingredients, places, lines),
+    ingredients: withSections(
+      asShown(ingredients, places, lines),
+      places,
+      lines,
+    ).map(withPlainSection),
     steps: withoutLoneSection(
       withSections(steps, locator.locate(steps), lines),
-    ),
+    ).map(withPlainSection),
   };
 }
+
+const withPlainSection = ({ text, section }: Entry): Entry => ({
+  text,
+  section: section && section.replace(ORNAMENTS, ''),
+});
 
 const withoutOwnHeading = (ingredients: Entry[]) =>
   ingredients.filter(

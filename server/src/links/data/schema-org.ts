@@ -75,7 +75,10 @@ function ingredientsOf(field: unknown): Entry[] {
 function listedInOne(field: string): string[] {
   const lines = plainLines(field);
   const pieces = lines.flatMap(line => line.split(/ ?[;|•] /));
-  return lines.length === 1 && pieces.length > 2 ? pieces : lines;
+  const amounts = pieces.filter(piece => /\p{N}/u.test(piece));
+  // "1 kg plums; halved; stoned" is one ingredient.
+  const isOne = amounts.length === 1 && amounts[0] === pieces[0];
+  return lines.length === 1 && pieces.length > 2 && !isOne ? pieces : lines;
 }
 
 function methodOf(recipe: JsonObject, ingredients: Entry[]): Entry[] {
@@ -108,10 +111,18 @@ function stepsOf(
         return stepsOf(asHeading(name ?? firstText(item.text)), section);
     }
     const content =
-      children.length > 0 ? children : item.text || item.description || name;
+      children.length > 0
+        ? children
+        : withCommas(item.text) || item.description || name;
     return withName(stepsOf(content, section, depth + 1), name);
   });
 }
+
+/** Some sites turn a step's text into a list by parting it at its commas. */
+const withCommas = (text: unknown) =>
+  Array.isArray(text) && text.every(piece => typeof piece === 'string')
+    ? text.join('\n').replace(/(?<=[\p{L}\d])\n(?=\p{Ll})/gu, ', ')
+    : text;
 
 const asHeading = (words?: string) =>
   words?.replace(/^\[? ?(.*?) ?\]?$/, '[$1]');
@@ -125,6 +136,7 @@ function withName(steps: Entry[], name = ''): Entry[] {
     !first ||
     name.length > LONGEST_STEP_NAME ||
     start(first.text).startsWith(start(name)) ||
+    name.endsWith('…') ||
     /\d\W*$/.test(name)
   )
     return steps;

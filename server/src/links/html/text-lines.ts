@@ -48,7 +48,7 @@ const INTERRUPTION = pattern`^\W*${anyOf(
   list(`
     advertisement, article continues below this ad, advertisement - continue reading below, anzeige, werbung,
     publicité, la suite après la publicité, publicidad, publicidade, pubblicità, advertentie, annons, reklama`),
-)}\W*$|^(?:ph|f)oto(?:['’]?s| credits?)? ?:`;
+)}\W*$|^(?:ph|f)oto(?:['’]?s| credits?)? ?:\S*(?: \S+){0,6}$`;
 const BARE_AMOUNT = /^(?!\d+\.$)\p{N}[\p{N} .,/⁄–-]{0,12}[\p{L}.()]{0,14}$/u;
 
 /** A list item or table row in more pieces than this is layout, not one line. */

@@ -5,6 +5,7 @@ import { cardNotes } from '../card/card-notes';
 import { namedRuns } from '../card/named-runs';
 import { completeLists } from '../completing/complete-lists';
 import { fullerLists } from '../completing/fuller-lists';
+import { mendSteps } from '../completing/mend-steps';
 import { completeFacts } from '../completing/page-facts';
 import { readJsonLd } from '../data/json-ld';
 import { readMicrodata } from '../data/microdata';
@@ -28,11 +29,12 @@ export function readPage(page: Page): Reading {
   const data = mergeRecipes(readJsonLd(page), readMicrodata(page));
   const named = namedRuns(lines);
   const { lists, ...certainty } = fullerLists(data, lines, named);
-  const { advice, ...completed } = completeLists(lists, lines);
+  const { ingredients, steps } = completeLists(lists, lines);
   const recipe = {
     ...completeFacts(data, page),
-    ...completed,
-    tips: cardNotes(advice, named.tips[0]),
+    ingredients,
+    steps: mendSteps(steps),
+    tips: cardNotes(named.tips[0]),
   };
   return {
     recipe,

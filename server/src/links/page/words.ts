@@ -16,11 +16,13 @@ type Worded = Pick<Entry, 'text'>;
 const stemsOf = ({ text }: Worded) =>
   text.toLowerCase().match(/(?<!\p{L})\p{L}{4}/gu) ?? [];
 
-/** Tells a method from other prose, in any language. */
-export function usesMostOf(ingredients: Worded[], prose: Worded[]) {
+/** How many of the ingredients the prose speaks of. */
+export function countUsed(ingredients: Worded[], prose: Worded[]) {
   const said = new Set(prose.flatMap(stemsOf));
-  const used = ingredients.filter(row =>
-    stemsOf(row).some(stem => said.has(stem)),
-  );
-  return used.length >= Math.max(2, 0.6 * ingredients.length);
+  return ingredients.filter(row => stemsOf(row).some(stem => said.has(stem)))
+    .length;
 }
+
+/** Tells a method from other prose, in any language. */
+export const usesMostOf = (ingredients: Worded[], prose: Worded[]) =>
+  countUsed(ingredients, prose) >= Math.max(2, 0.6 * ingredients.length);
