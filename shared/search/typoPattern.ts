@@ -30,3 +30,22 @@ export function typoPattern(needle: string): string | null {
     !/\d/.test(needle);
   return forgivable ? ` ${withOneSlip(letters)}` : null;
 }
+
+/**
+ * Where an index finds what a needle's pattern matches. Such a word has one of these beginnings:
+ * as it is, without its first letter, or without its second.
+ */
+export function typoBeginnings(needle: string) {
+  const [, first = '', second = '', third = '', ...others] = needle;
+  const rest = third + others.join('');
+  return {
+    whole: [
+      ` ${first}${second}`,
+      ` ${first}${third}`,
+      ` ${second}${first}${rest}`,
+      ` ${second}${rest}`,
+    ],
+    withoutFirst: [needle, ` ${second}${rest}`],
+    withoutSecond: [needle, ` ${first}${rest}`],
+  };
+}

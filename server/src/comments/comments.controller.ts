@@ -12,6 +12,7 @@ import { CurrentUserId } from '../common/caller.decorator';
 import { IdParam } from '../common/id-param.decorator';
 import { PageQueryDto } from '../common/paging';
 import { RateLimit } from '../common/rate-limit/rate-limit.decorator';
+import { JsonTextResponse } from '../recipes/reading/json-text';
 import { CommentsService } from './comments.service';
 import {
   CommentDto,
@@ -24,7 +25,7 @@ export class CommentsController {
   constructor(private readonly comments: CommentsService) {}
 
   @Get('recipes/:id/comments')
-  @ZodResponse({ status: 200, type: CommentPageDto })
+  @JsonTextResponse(CommentPageDto)
   list(@IdParam() recipeId: string, @Query() query: PageQueryDto) {
     return this.comments.page(recipeId, query);
   }

@@ -3,10 +3,23 @@ import { Injectable } from '@nestjs/common';
 import type { Comment, CommentWrite } from '../../../shared/schemas/comment';
 import type { Page, PageQuery } from '../../../shared/schemas/common';
 import { ApiError } from '../common/api-error';
-import { newestFirst } from '../common/newest-first';
+import { placeBefore } from '../common/newest-first';
 import { Database } from '../database/database';
+import { isoTime } from '../database/sql';
+import {
+  jsonColumn,
+  type JsonRow,
+  type JsonText,
+  parseRow,
+  timeAndIdOf,
+  toJsonPage,
+} from '../recipes/reading/json-text';
 import { RecipeReader } from '../recipes/reading/recipe-reader.service';
 import { CommentEntity } from './entities/comment.entity';
+
+const SELECT_COMMENTS = `SELECT ${jsonColumn(`
+  id, recipe_id AS "recipeId", author_id AS "authorId", public_profile(author_id) AS author,
+  text, deleted, ${isoTime('created_at')} AS "createdAt"`)} FROM comments`;
 
 /** Who may write and remove a comment is left to the policies. */
 @Injectable()
@@ -20,12 +33,17 @@ export class CommentsService {
     return this.db.repository(CommentEntity);
   }
 
-  async page(recipeId: string, query: PageQuery): Promise<Page<Comment>> {
+  async page(
+    recipeId: string,
+    { limit, cursor }: PageQuery,
+  ): Promise<JsonText<Page<Comment>>> {
     await this.requireRecipe(recipeId);
-    const onRecipe = this.comments
-      .createQueryBuilder('comment')
-      .where({ recipeId });
-    return newestFirst(onRecipe, query, toComment);
+    const rows = await this.db.prepared<JsonRow<Comment>>(
+      `${SELECT_COMMENTS} WHERE recipe_id = $1 AND (created_at, id) < ($2, $3)
+       ORDER BY created_at DESC, id DESC LIMIT $4`,
+      [recipeId, ...placeBefore(cursor), limit + 1],
+    );
+    return toJsonPage(rows, limit, timeAndIdOf);
   }
 
   async add(
@@ -37,7 +55,11 @@ export class CommentsService {
     const key = { id, recipeId, authorId };
     if (!(await this.comments.existsBy(key)))
       await this.comments.insert({ ...key, text });
-    return toComment(await this.comments.findOneByOrFail(key));
+    return parseRow(
+      await this.db.one<JsonRow<Comment>>(`${SELECT_COMMENTS} WHERE id = $1`, [
+        id,
+      ]),
+    );
   }
 
   async remove(id: string) {
@@ -49,8 +71,3 @@ export class CommentsService {
     if (!(await this.recipes.canRead(id))) throw ApiError.notFound('Recipe');
   }
 }
-
-const toComment = (row: CommentEntity): Comment => ({
-  ...row,
-  createdAt: row.createdAt.toISOString(),
-});

@@ -1,7 +1,7 @@
 import { Controller, Get, Query } from '@nestjs/common';
-import { ZodResponse } from 'nestjs-zod';
 import { PageQueryDto } from '../common/paging';
 import { RecipePageDto } from '../recipes/dto/recipes.dto';
+import { JsonTextResponse } from '../recipes/reading/json-text';
 import { FeedService } from './feed.service';
 
 @Controller('feed')
@@ -9,13 +9,13 @@ export class FeedController {
   constructor(private readonly feed: FeedService) {}
 
   @Get()
-  @ZodResponse({ status: 200, type: RecipePageDto })
+  @JsonTextResponse(RecipePageDto)
   newest(@Query() query: PageQueryDto) {
     return this.feed.newest(query);
   }
 
   @Get('favorites')
-  @ZodResponse({ status: 200, type: RecipePageDto })
+  @JsonTextResponse(RecipePageDto)
   favorites(@Query() query: PageQueryDto) {
     return this.feed.favorites(query);
   }

@@ -3,6 +3,7 @@ import { ZodResponse } from 'nestjs-zod';
 import { CurrentUserId } from '../common/caller.decorator';
 import { RateLimit } from '../common/rate-limit/rate-limit.decorator';
 import { RecipePageDto, RecipeQueryDto } from '../recipes/dto/recipes.dto';
+import { JsonTextResponse } from '../recipes/reading/json-text';
 import { CookProfileDto, UsernameDto } from './dto/friends.dto';
 import { ProfilesService } from './profiles.service';
 
@@ -19,7 +20,7 @@ export class ProfilesController {
   }
 
   @Get('recipes')
-  @ZodResponse({ status: 200, type: RecipePageDto })
+  @JsonTextResponse(RecipePageDto)
   collection(
     @Param() { username }: UsernameDto,
     @Query() query: RecipeQueryDto,

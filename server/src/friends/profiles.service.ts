@@ -7,6 +7,7 @@ import { ApiError } from '../common/api-error';
 import { Database } from '../database/database';
 import type { RecipeQueryDto } from '../recipes/dto/recipes.dto';
 import { RecipeEntity } from '../recipes/entities/recipe.entity';
+import { type JsonText, jsonWithList } from '../recipes/reading/json-text';
 import { RecipeList } from '../recipes/reading/recipe-list.service';
 import { FriendshipsService } from './friendships.service';
 
@@ -47,16 +48,14 @@ export class ProfilesService {
   async collection(
     username: string,
     query: RecipeQueryDto,
-  ): Promise<Page<RecipeSummary>> {
-    const [readable] = await this.db.prepared<{ owner: PublicProfile }>(
-      `SELECT public_profile(id) AS owner FROM cook_named($1) id
+  ): Promise<JsonText<Page<RecipeSummary>>> {
+    const [owner] = await this.db.prepared<{ id: string }>(
+      `SELECT id FROM cook_named($1) id
        WHERE id = current_user_id() OR id IN (SELECT friend_ids())`,
       [username],
     );
-    if (!readable) return { items: [], nextCursor: null };
-
-    const { owner } = readable;
-    const page = await this.recipes.page(owner.id, query);
-    return { ...page, items: page.items.map(recipe => ({ ...recipe, owner })) };
+    return owner
+      ? this.recipes.page(owner.id, query, { withOwner: true })
+      : jsonWithList('items', [], { nextCursor: null });
   }
 }

@@ -1,6 +1,12 @@
+import { renderedParts } from './recipes/rendered-parts.sql';
+import { searchWords } from './recipes/search-words.sql';
 import { AS_OWNER, SqlMigration } from './sql-migration';
 
 const OWN = 'owner_id = (SELECT current_user_id())';
+/** CASE spares a cook's own rows the look-up of friends. */
+const OWN_OR_SHARED = `CASE WHEN ${OWN} THEN true
+  ELSE visibility = 'public' AND owner_id IN (SELECT friend_ids()) END`;
+const WITH_RECIPE = `${OWN} OR can_read_recipe(recipe_id)`;
 
 const onlyOwnerWrites = (table: string) => `
   ALTER TABLE ${table} ENABLE ROW LEVEL SECURITY;
@@ -23,6 +29,9 @@ export class Recipes1799400000005 extends SqlMigration {
       visibility text NOT NULL DEFAULT 'private' CHECK (visibility IN ('private', 'public')),
       search_title text COLLATE "C" NOT NULL DEFAULT '',
       search_text text COLLATE "C" NOT NULL DEFAULT '',
+      -- The same, unless it is too long for an index entry.
+      short_search_text text COLLATE "C" GENERATED ALWAYS AS
+        (CASE WHEN octet_length(search_text) <= 1000 THEN search_text END) STORED,
       title text NOT NULL CHECK (length(title) BETWEEN 1 AND 120),
       status text NOT NULL DEFAULT 'saved' CHECK (status IN ('draft', 'saved')),
       source_type text NOT NULL DEFAULT 'manual'
@@ -43,18 +52,15 @@ export class Recipes1799400000005 extends SqlMigration {
       CONSTRAINT recipes_source_image_fkey
         FOREIGN KEY (owner_id, source_image_id) REFERENCES media (owner_id, id)
     );
-    -- Also holds what a search of titles and the policy look at.
+    -- Also holds what a search and the policy look at.
     CREATE INDEX recipes_newest ON recipes (owner_id, created_at DESC, id DESC)
-      INCLUDE (visibility, search_title);
+      INCLUDE (visibility, search_title, short_search_text);
     CREATE INDEX ON recipes (photo_id) WHERE photo_id IS NOT NULL;
     CREATE INDEX ON recipes (source_image_id) WHERE source_image_id IS NOT NULL;
     CREATE INDEX ON recipes (copied_from_id) WHERE copied_from_id IS NOT NULL;
 
     ${onlyOwnerWrites('recipes')}
-    -- CASE spares a cook's own rows the look-up of friends.
-    CREATE POLICY read_own_or_shared ON recipes FOR SELECT USING (
-      CASE WHEN ${OWN} THEN true
-      ELSE visibility = 'public' AND owner_id IN (SELECT friend_ids()) END);
+    CREATE POLICY read_own_or_shared ON recipes FOR SELECT USING (${OWN_OR_SHARED});
 
     -- Runs as its caller, so the policy above stays the one rule of who reads a recipe.
     CREATE FUNCTION can_read_recipe(recipe_id uuid) RETURNS boolean LANGUAGE plpgsql STABLE AS $$
@@ -82,8 +88,7 @@ export class Recipes1799400000005 extends SqlMigration {
       FOREIGN KEY (recipe_id, owner_id) REFERENCES recipes (id, owner_id) ON DELETE CASCADE
     );
     ${onlyOwnerWrites('ingredients')}
-    CREATE POLICY read_with_recipe ON ingredients FOR SELECT
-      USING (${OWN} OR can_read_recipe(recipe_id));
+    CREATE POLICY read_with_recipe ON ingredients FOR SELECT USING (${WITH_RECIPE});
 
     CREATE TABLE steps (
       id uuid NOT NULL DEFAULT gen_random_uuid(),
@@ -96,8 +101,10 @@ export class Recipes1799400000005 extends SqlMigration {
       FOREIGN KEY (recipe_id, owner_id) REFERENCES recipes (id, owner_id) ON DELETE CASCADE
     );
     ${onlyOwnerWrites('steps')}
-    CREATE POLICY read_with_recipe ON steps FOR SELECT
-      USING (${OWN} OR can_read_recipe(recipe_id));
+    CREATE POLICY read_with_recipe ON steps FOR SELECT USING (${WITH_RECIPE});
+
+    ${renderedParts(WITH_RECIPE)}
+    ${searchWords(OWN_OR_SHARED)}
 
     CREATE TABLE lost_versions (
       id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

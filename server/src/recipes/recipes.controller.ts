@@ -23,6 +23,7 @@ import {
   RecipeWriteDto,
   VisibilityWriteDto,
 } from './dto/recipes.dto';
+import { JsonTextResponse } from './reading/json-text';
 import { RecipeList } from './reading/recipe-list.service';
 import { RecipeReader } from './reading/recipe-reader.service';
 import { DeleteRecipeService } from './writing/delete-recipe.service';
@@ -42,7 +43,7 @@ export class RecipesController {
   ) {}
 
   @Get()
-  @ZodResponse({ status: 200, type: RecipePageDto })
+  @JsonTextResponse(RecipePageDto)
   list(@CurrentUserId() userId: string, @Query() query: RecipeQueryDto) {
     return this.recipes.page(userId, query);
   }

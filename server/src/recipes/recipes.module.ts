@@ -11,6 +11,7 @@ import { ReactionsController } from './reactions.controller';
 import { RecipeList } from './reading/recipe-list.service';
 import { RecipeReader } from './reading/recipe-reader.service';
 import { RecipeSearch } from './reading/recipe-search.service';
+import { Vocabulary } from './reading/vocabulary.service';
 import { RecipesController } from './recipes.controller';
 import { DeleteRecipeService } from './writing/delete-recipe.service';
 import { LostVersionsService } from './writing/lost-versions.service';
@@ -36,6 +37,7 @@ import { VisibilityService } from './writing/visibility.service';
     RecipeReader,
     RecipeList,
     RecipeSearch,
+    Vocabulary,
     RecipeStore,
     SaveRecipeService,
     DeleteRecipeService,

@@ -1,6 +1,6 @@
 import { Controller, Get, Query } from '@nestjs/common';
-import { ZodResponse } from 'nestjs-zod';
 import { CurrentUserId } from '../common/caller.decorator';
+import { JsonTextResponse } from '../recipes/reading/json-text';
 import { SyncPageDto, SyncQueryDto } from './dto/sync.dto';
 import { SyncService } from './sync.service';
 
@@ -9,7 +9,7 @@ export class SyncController {
   constructor(private readonly sync: SyncService) {}
 
   @Get()
-  @ZodResponse({ status: 200, type: SyncPageDto })
+  @JsonTextResponse(SyncPageDto)
   pull(@CurrentUserId() userId: string, @Query() query: SyncQueryDto) {
     return this.sync.page(userId, query);
   }

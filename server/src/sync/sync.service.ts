@@ -9,6 +9,7 @@ import { ApiError } from '../common/api-error';
 import { decodeCursor, encodeCursor } from '../common/paging';
 import { Database } from '../database/database';
 import { MenusService } from '../menus/menus.service';
+import { type JsonText, jsonWithList } from '../recipes/reading/json-text';
 import { RecipeReader } from '../recipes/reading/recipe-reader.service';
 import type { SyncQueryDto } from './dto/sync.dto';
 import type { SyncKind } from './entities/sync-change.entity';
@@ -43,7 +44,7 @@ export class SyncService {
   async page(
     ownerId: string,
     { cursor, limit }: SyncQueryDto,
-  ): Promise<SyncPage> {
+  ): Promise<JsonText<SyncPage>> {
     const [seenVersion = 0, seenCheckpointId] =
       decodeCursor(cursor, cursorSchema) ?? [];
     const head = await this.head(ownerId, seenCheckpointId);
@@ -60,17 +61,21 @@ export class SyncService {
 
     const load = <Row>(
       kind: SyncKind,
-      source: { own(ownerId: string, ids: string[]): Promise<Row[]> },
+      read: (ids: string[]) => Promise<Row[]>,
     ) => {
       const ids = changes
         .filter(change => change.kind === kind && !change.deleted)
         .map(({ id }) => id);
-      return ids.length > 0 ? source.own(ownerId, ids) : [];
+      return ids.length > 0 ? read(ids) : [];
     };
-    return {
-      recipes: await load('recipe', this.recipes),
-      categories: await load('category', this.categories),
-      menus: await load('menu', this.menus),
+    const recipes = await load('recipe', ids =>
+      this.recipes.ownAsJson(ownerId, ids),
+    );
+    return jsonWithList('recipes', recipes, {
+      categories: await load('category', ids =>
+        this.categories.own(ownerId, ids),
+      ),
+      menus: await load('menu', ids => this.menus.own(ownerId, ids)),
       deleted: changes
         .filter(({ deleted }) => deleted)
         .map(({ kind, id }) => ({ kind, id })),
@@ -79,7 +84,7 @@ export class SyncService {
       more,
       restarted: seenCheckpointId !== undefined && !head.knowsCursor,
       now: new Date().toISOString(),
-    };
+    });
   }
 
   private async head(

@@ -60,6 +60,20 @@ export const TABLES: Record<string, Table> = {
   recipes: likeItsRecipe("visibility = 'public'", 'id'),
   ingredients: likeItsRecipe("name = 'x'"),
   steps: likeItsRecipe("text = 'x'"),
+  rendered_parts: {
+    change: "steps = '[]'",
+    rows: {
+      "recipe_id = '<shared>'": only(NOBODY, { select: FRIENDS }),
+      "recipe_id = '<hidden>'": only(NOBODY, { select: OWNER }),
+    },
+  },
+  search_words: {
+    change: 'uses = 9',
+    rows: {
+      "'<shared>' = ANY (recipe_ids)": only(NOBODY, { select: FRIENDS }),
+      "'<hidden>' = ANY (recipe_ids)": only(NOBODY, { select: OWNER }),
+    },
+  },
 
   accounts: {
     change: "password_hash = 'x'",

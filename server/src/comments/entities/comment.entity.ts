@@ -1,5 +1,4 @@
-import { Column, Entity, PrimaryColumn, VirtualColumn } from 'typeorm';
-import type { PublicProfile } from '../../../../shared/schemas/profile';
+import { Column, Entity, PrimaryColumn } from 'typeorm';
 
 @Entity('comments')
 export class CommentEntity {
@@ -11,11 +10,6 @@ export class CommentEntity {
 
   @Column('uuid')
   authorId!: string;
-
-  @VirtualColumn('json', {
-    query: comment => `public_profile(${comment}.author_id)`,
-  })
-  author!: PublicProfile;
 
   /** Null once the comment is removed. */
   @Column('text', { nullable: true })

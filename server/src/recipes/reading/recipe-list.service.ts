@@ -2,10 +2,15 @@ import { Injectable } from '@nestjs/common';
 import type { Page } from '../../../../shared/schemas/common';
 import type { RecipeSummary } from '../../../../shared/schemas/recipe';
 import { placeBefore } from '../../common/newest-first';
-import { toPage } from '../../common/paging';
 import { Database } from '../../database/database';
 import type { RecipeQueryDto } from '../dto/recipes.dto';
-import { SUMMARY_COLUMNS } from './recipe-columns';
+import {
+  type JsonRow,
+  type JsonText,
+  timeAndIdOf,
+  toJsonPage,
+} from './json-text';
+import { summaryColumn } from './recipe-columns';
 import { RecipeSearch } from './recipe-search.service';
 
 @Injectable()
@@ -19,15 +24,16 @@ export class RecipeList {
   async page(
     ownerId: string,
     { q, limit, cursor }: RecipeQueryDto,
-  ): Promise<Page<RecipeSummary>> {
-    if (q) return this.search.page(ownerId, q, { limit, cursor });
+    { withOwner = false } = {},
+  ): Promise<JsonText<Page<RecipeSummary>>> {
+    if (q) return this.search.page(ownerId, q, { limit, cursor, withOwner });
     // One plan suits every cook here: reading `recipes_newest` in order.
-    const rows = await this.db.prepared<RecipeSummary>(
-      `SELECT ${SUMMARY_COLUMNS} FROM recipes r
+    const rows = await this.db.prepared<JsonRow<RecipeSummary>>(
+      `SELECT ${summaryColumn(withOwner ? '$1' : undefined)} FROM recipes r
        WHERE r.owner_id = $1 AND (r.created_at, r.id) < ($2, $3)
        ORDER BY r.created_at DESC, r.id DESC LIMIT $4`,
       [ownerId, ...placeBefore(cursor), limit + 1],
     );
-    return toPage(rows, limit, last => [last.createdAt, last.id]);
+    return toJsonPage(rows, limit, timeAndIdOf);
   }
 }

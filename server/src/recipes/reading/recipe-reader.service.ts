@@ -3,8 +3,8 @@ import type { PublicProfile } from '../../../../shared/schemas/profile';
 import type { Recipe } from '../../../../shared/schemas/recipe';
 import { ApiError } from '../../common/api-error';
 import { Database } from '../../database/database';
-import { RecipeEntity } from '../entities/recipe.entity';
-import { RECIPE_COLUMNS } from './recipe-columns';
+import { type JsonRow, parseRow } from './json-text';
+import { SELECT_RECIPES } from './recipe-columns';
 
 const BATCH_SIZE = 200;
 
@@ -14,11 +14,12 @@ export class RecipeReader {
 
   /** A recipe of the reader's own or a friend's. What may not be read is a 404. */
   async get(readerId: string, id: string): Promise<Recipe> {
-    const [recipe] = await this.db.prepared<Recipe>(
-      `SELECT ${RECIPE_COLUMNS} FROM recipes r WHERE r.id = $1`,
+    const [row] = await this.db.prepared<JsonRow<Recipe>>(
+      `${SELECT_RECIPES} WHERE r.id = $1`,
       [id],
     );
-    if (!recipe) throw ApiError.notFound('Recipe');
+    if (!row) throw ApiError.notFound('Recipe');
+    const recipe = parseRow(row);
     if (recipe.ownerId !== readerId)
       recipe.owner = await this.profileOf(recipe.ownerId);
     if (recipe.copiedFromId && !(await this.canRead(recipe.copiedFromId))) {
@@ -27,17 +28,23 @@ export class RecipeReader {
     return recipe;
   }
 
-  canRead(id: string): Promise<boolean> {
-    return this.db.repository(RecipeEntity).existsBy({ id });
+  async canRead(id: string): Promise<boolean> {
+    const rows = await this.db.prepared('SELECT FROM recipes WHERE id = $1', [
+      id,
+    ]);
+    return rows.length > 0;
   }
 
   /** The owner's recipes of these ids, in the same order. */
-  own(ownerId: string, ids: string[]): Promise<Recipe[]> {
+  async own(ownerId: string, ids: string[]): Promise<Recipe[]> {
+    return (await this.ownAsJson(ownerId, ids)).map(parseRow);
+  }
+
+  ownAsJson(ownerId: string, ids: string[]) {
     // LIMIT keeps this a look-up for each id: a join would read the whole collection.
-    return this.db.prepared<Recipe>(
+    return this.db.prepared<JsonRow<Recipe>>(
       `SELECT recipe.* FROM unnest($2::uuid[]) wanted, LATERAL (
-         SELECT ${RECIPE_COLUMNS} FROM recipes r
-         WHERE r.id = wanted AND r.owner_id = $1 LIMIT 1) recipe`,
+         ${SELECT_RECIPES} WHERE r.id = wanted AND r.owner_id = $1 LIMIT 1) recipe`,
       [ownerId, ids],
     );
   }

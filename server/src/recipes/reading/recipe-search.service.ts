@@ -8,103 +8,100 @@ import {
 } from '../../../../shared/schemas/common';
 import type { RecipeSummary } from '../../../../shared/schemas/recipe';
 import { searchNeedles } from '../../../../shared/search/searchText';
-import { typoPattern } from '../../../../shared/search/typoPattern';
-import { decodeCursor, toPage } from '../../common/paging';
+import { decodeCursor } from '../../common/paging';
 import { Database } from '../../database/database';
 import { SqlParameters } from '../../database/sql';
-import { SUMMARY_COLUMNS } from './recipe-columns';
-import { contains, type Term } from './search-term';
+import {
+  type JsonRow,
+  type JsonText,
+  timeAndIdOf,
+  toJsonPage,
+} from './json-text';
+import { summaryColumn } from './recipe-columns';
+import { contains } from './search-term';
+import { type KnownTerm, Vocabulary } from './vocabulary.service';
 
-/** Compiling a pattern is slow, and more slips than this are no longer a typo. */
-const MAX_TYPOS = 3;
 /** Each number of words is another statement, and a connection keeps all that it prepares. */
 const MAX_PREPARED_WORDS = 2;
+
+/** `search_text`, from the index wherever it fits there. */
+const INDEXED_TEXT =
+  'coalesce(short_search_text, (SELECT search_text FROM recipes WHERE id = scanned.id))';
 
 /** Whether the last recipe matched by its title, then its time and id. */
 const placeSchema = z.tuple([z.boolean(), timestampSchema, idSchema]);
 
 interface Scope {
   ownerId: string;
+  withOwner: boolean;
   limit: number;
   after: z.infer<typeof placeSchema> | null;
 }
 
-type Match = RecipeSummary & { inTitle: boolean };
+type Match = JsonRow<RecipeSummary> & { inTitle: boolean };
 
 @Injectable()
 export class RecipeSearch {
-  constructor(private readonly db: Database) {}
+  constructor(
+    private readonly db: Database,
+    private readonly vocabulary: Vocabulary,
+  ) {}
 
   /** Title matches come first, and within each group the newest. */
   async page(
     ownerId: string,
     text: string,
-    { limit, cursor }: PageQuery,
-  ): Promise<Page<RecipeSummary>> {
-    const scope = { ownerId, limit, after: decodeCursor(cursor, placeSchema) };
-    const matches = await this.find(scope, searchNeedles(text));
-    const { items, nextCursor } = toPage(matches, limit, last => [
+    { limit, cursor, withOwner }: PageQuery & Pick<Scope, 'withOwner'>,
+  ): Promise<JsonText<Page<RecipeSummary>>> {
+    const after = decodeCursor(cursor, placeSchema);
+    const terms = await this.vocabulary.termsFor(ownerId, searchNeedles(text));
+    const matches =
+      terms.length > 0
+        ? await this.select({ ownerId, withOwner, limit, after }, terms)
+        : [];
+    return toJsonPage(matches, limit, last => [
       last.inTitle,
-      last.createdAt,
-      last.id,
+      ...timeAndIdOf(last),
     ]);
-    return {
-      items: items.map(({ inTitle, ...summary }) => summary),
-      nextCursor,
-    };
   }
 
-  /** A word counts as a typo only if no recipe has it as typed. */
-  private async find(scope: Scope, needles: string[]): Promise<Match[]> {
-    if (needles.length === 0) return [];
-    const matches = await this.select(
-      scope,
-      needles.map(needle => ({ needle })),
-    );
-    if (matches.length > 0) return matches;
-
-    const typos =
-      needles.length === 1
-        ? needles
-        : await this.unknownAmong(scope.ownerId, needles);
-    const isForgivable =
-      typos.length > 0 && typos.length <= MAX_TYPOS && typos.every(typoPattern);
-    if (!isForgivable) return [];
-    return this.select(
-      scope,
-      needles.map(needle => ({
-        needle,
-        pattern: typos.includes(needle) ? typoPattern(needle) : null,
-      })),
-    );
-  }
-
-  private async unknownAmong(ownerId: string, needles: string[]) {
-    const rows = await this.db.rows<{ needle: string }>(
-      `SELECT needle FROM unnest($2::text[]) needle WHERE (
-         SELECT true FROM recipes
-         WHERE owner_id = $1 AND strpos(search_text, needle) > 0 LIMIT 1) IS NULL`,
-      [ownerId, needles],
-    );
-    return rows.map(({ needle }) => needle);
-  }
-
-  private select({ ownerId, limit, after }: Scope, terms: Term[]) {
+  private select(
+    { ownerId, withOwner, limit, after }: Scope,
+    terms: KnownTerm[],
+  ) {
     const { bind, values } = new SqlParameters();
+    const owner = bind(ownerId);
+    const count = bind(limit + 1);
     const allIn = (column: string) =>
       terms.map(term => contains(column, term, bind)).join(' AND ');
+    const [rarest] = terms
+      .flatMap(({ rare }) => rare ?? [])
+      .sort((a, b) => a.uses - b.uses);
+
+    // LIMIT keeps this a look-up for each id: a join would read the whole collection.
+    const amongListed = (words: string[]) => `
+      SELECT id, in_title FROM (
+        SELECT DISTINCT unnest(recipe_ids) AS listed_id FROM search_words
+        WHERE owner_id = ${owner} AND word = ANY (${bind(words)})) listed,
+      LATERAL (
+        SELECT id, created_at, ${allIn('search_title')} AS in_title FROM recipes
+        WHERE id = listed_id AND ${allIn('search_text')} LIMIT 1) found
+      ${after ? `WHERE (in_title, created_at, id) < (${after.map(bind).join()})` : ''}
+      ORDER BY in_title DESC, created_at DESC, id DESC`;
 
     // Each group reads the index in order, and so stops as soon as the page is full.
     const group = (inTitle: boolean) => `(
-      SELECT id, ${inTitle} AS in_title FROM recipes WHERE owner_id = ${bind(ownerId)}
-        AND ${inTitle ? '' : `${allIn('search_text')} AND NOT`} (${allIn('search_title')})
+      SELECT id, ${inTitle} AS in_title FROM recipes scanned WHERE owner_id = ${owner}
+        AND ${inTitle ? '' : `${allIn(INDEXED_TEXT)} AND NOT`} (${allIn('search_title')})
         ${after?.[0] === inTitle ? `AND (created_at, id) < (${bind(after[1])}, ${bind(after[2])})` : ''}
-      ORDER BY created_at DESC, id DESC LIMIT ${bind(limit + 1)})`;
+      ORDER BY created_at DESC, id DESC LIMIT ${count})`;
     const groupsLeft = after?.[0] === false ? [false] : [true, false];
 
-    const sql = `SELECT ${SUMMARY_COLUMNS}, in_title AS "inTitle"
-       FROM (SELECT * FROM (${groupsLeft.map(group).join(' UNION ALL ')}) found
-             LIMIT ${bind(limit + 1)}) page
+    const matches = rarest
+      ? amongListed(rarest.words)
+      : `SELECT * FROM (${groupsLeft.map(group).join(' UNION ALL ')}) found`;
+    const sql = `SELECT ${summaryColumn(withOwner ? owner : undefined)}, in_title AS "inTitle"
+       FROM (${matches} LIMIT ${count}) page
        JOIN recipes r ON r.id = page.id
        ORDER BY in_title DESC, r.created_at DESC, r.id DESC`;
     return terms.length <= MAX_PREPARED_WORDS

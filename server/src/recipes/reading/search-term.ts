@@ -6,7 +6,7 @@ export interface Term {
   pattern?: string | null;
 }
 
-/** SQL for whether a search column has the term. It scans, since policies leave a GIN index unused. */
+/** SQL for whether a search column has the term. */
 export function contains(
   column: string,
   { needle, pattern }: Term,

@@ -7,6 +7,7 @@ import { FavoriteEntity } from '../entities/favorite.entity';
 import { RatingEntity } from '../entities/rating.entity';
 import { RecipeEntity } from '../entities/recipe.entity';
 import { draftColumns } from './draft-columns';
+import { INSERT_RECIPES, REPLACE_RECIPE } from './recipe-statements';
 
 type ChosenColumns = Pick<
   RecipeEntity,
@@ -73,7 +74,6 @@ export class RecipeStore {
     }));
 
     await this.insert(ownerId, recipes);
-    await this.writeParts(ownerId, recipes);
     await this.categories.file(ownerId, recipes);
 
     const marks = recipes.map(({ id, favorite, stars }) => ({
@@ -91,27 +91,20 @@ export class RecipeStore {
     return recipes.map(({ id }) => id);
   }
 
-  async replace(
-    { id, ownerId }: StoredRecipe,
-    draft: Draft,
-    changes: Partial<RecipeEntity>,
-  ) {
-    await this.db
-      .repository(RecipeEntity)
-      .update({ id }, { ...draftColumns(draft), ...changes });
-    await this.db.prepared(
-      `WITH old_steps AS (DELETE FROM steps WHERE recipe_id = $1 AND position > $2)
-       DELETE FROM ingredients WHERE recipe_id = $1 AND position > $3`,
-      [id, draft.steps.length, draft.ingredients.length],
-    );
-    await this.writeParts(ownerId, [{ id, draft }]);
+  /** Writes the recipe as given, with the draft for its content. */
+  async replace(recipe: StoredRecipe, draft: Draft) {
+    await this.write(REPLACE_RECIPE, recipe.ownerId, [{ ...recipe, draft }]);
   }
 
-  private async insert(ownerId: string, recipes: NewRecipe[]) {
+  private async insert(
+    ownerId: string,
+    recipes: (NewRecipe & { id: string })[],
+  ) {
     const now = new Date();
     const rows = recipes.map(({ id, draft, revision = 1, ...chosen }) => ({
       id,
       revision,
+      contentRevision: revision,
       lastWriteId: chosen.lastWriteId ?? randomUUID(),
       baselessSessionId: chosen.baselessSessionId,
       visibility: chosen.visibility ?? 'private',
@@ -119,55 +112,32 @@ export class RecipeStore {
       copiedFromId: chosen.copiedFromId,
       createdAt: chosen.createdAt ?? now,
       updatedAt: chosen.updatedAt ?? now,
-      ...draftColumns(draft),
+      draft,
     }));
-    await this.db.prepared(
-      `INSERT INTO recipes (owner_id, content_revision,
-         id, revision, last_write_id, baseless_session_id, visibility, hidden_at,
-         copied_from_id, created_at, updated_at,
-         title, servings, yield_text, prep_min, cook_min,
-         tips, source_type, source_url, photo_id, source_image_id,
-         search_title, search_text)
-       SELECT $1, revision, * FROM json_to_recordset($2) AS (
-         id uuid, revision integer, "lastWriteId" uuid, "baselessSessionId" uuid,
-         visibility text, "hiddenAt" timestamptz,
-         "copiedFromId" uuid, "createdAt" timestamptz, "updatedAt" timestamptz,
-         title text, servings integer, "yieldText" text, "prepMin" integer, "cookMin" integer,
-         tips text, "sourceType" text, "sourceUrl" text, "photoId" uuid, "sourceImageId" uuid,
-         "searchTitle" text, "searchText" text)`,
-      [ownerId, JSON.stringify(rows)],
-    );
+    await this.write(INSERT_RECIPES, ownerId, rows);
   }
 
-  private async writeParts(
+  private write(
+    statement: string,
     ownerId: string,
     recipes: { id: string; draft: Draft }[],
   ) {
+    const rows = recipes.map(({ draft, ...row }) => ({
+      ...row,
+      ...draftColumns(draft),
+    }));
     const rowsOf = (part: 'ingredients' | 'steps') =>
-      JSON.stringify(
-        recipes.flatMap(({ id, draft }) =>
-          draft[part].map((row, index) => ({
-            recipe: id,
-            position: index + 1,
-            ...row,
-          })),
-        ),
+      recipes.flatMap(({ id, draft }) =>
+        draft[part].map((row, index) => ({
+          recipe: id,
+          position: index + 1,
+          ...row,
+        })),
       );
-    await this.db.prepared(
-      `WITH written_steps AS (
-         INSERT INTO steps (owner_id, recipe_id, position, text, section)
-         SELECT $1, * FROM json_to_recordset($2)
-           AS (recipe uuid, position integer, text text, section text)
-         ON CONFLICT (recipe_id, position) DO UPDATE SET
-           text = excluded.text, section = excluded.section)
-       INSERT INTO ingredients
-         (owner_id, recipe_id, position, quantity, quantity_max, unit, name, note, section)
-       SELECT $1, * FROM json_to_recordset($3) AS (recipe uuid, position integer,
-         quantity float8, "quantityMax" float8, unit text, name text, note text, section text)
-       ON CONFLICT (recipe_id, position) DO UPDATE SET
-         quantity = excluded.quantity, quantity_max = excluded.quantity_max, unit = excluded.unit,
-         name = excluded.name, note = excluded.note, section = excluded.section`,
-      [ownerId, rowsOf('steps'), rowsOf('ingredients')],
-    );
+    const lists = [rows, rowsOf('ingredients'), rowsOf('steps')];
+    return this.db.prepared(statement, [
+      ownerId,
+      ...lists.map(list => JSON.stringify(list)),
+    ]);
   }
 }

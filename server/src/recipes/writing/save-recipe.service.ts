@@ -116,12 +116,14 @@ export class SaveRecipeService {
       ...switchBySave(stored, write, time),
     };
     if (withContent) {
-      await this.store.replace(stored, write, {
+      const next = {
+        ...stored,
         ...changes,
         revision: stored.revision + 1,
         contentRevision: stored.revision + 1,
         lastWriteId: write.writeId ?? randomUUID(),
-      });
+      };
+      await this.store.replace(next, write);
     } else {
       await this.db.repository(RecipeEntity).update({ id }, changes);
     }
