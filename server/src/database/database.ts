@@ -1,5 +1,4 @@
 import { AsyncLocalStorage } from 'node:async_hooks';
-import { hash } from 'node:crypto';
 import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import type { Client } from 'pg';
 import {
@@ -44,6 +43,7 @@ interface WriteAccess extends Access {
 @Injectable()
 export class Database implements OnModuleInit {
   private readonly current = new AsyncLocalStorage<Transaction>();
+  private readonly statementNames = new Map<string, string>();
   private readonly logger = new Logger(Database.name);
 
   constructor(private readonly source: DataSource) {}
@@ -82,7 +82,7 @@ export class Database implements OnModuleInit {
     const client = (await this.runner.connect()) as Client;
     try {
       const { rows } = await client.query({
-        name: hash('sha1', sql),
+        name: this.nameOf(sql),
         text: sql,
         values,
       });
@@ -144,6 +144,12 @@ export class Database implements OnModuleInit {
     const transaction = this.current.getStore();
     if (!transaction) throw new Error('There is no transaction to wait for');
     transaction.afterCommit.push(work);
+  }
+
+  private nameOf(sql: string) {
+    const name = this.statementNames.get(sql) ?? `s${this.statementNames.size}`;
+    this.statementNames.set(sql, name);
+    return name;
   }
 
   private get runner() {
