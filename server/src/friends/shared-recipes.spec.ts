@@ -36,6 +36,18 @@ test("the feed pages through friends' public recipes, newest first", async () =>
   expect(feed[0].owner.displayName).toBe('Cem');
 });
 
+test('the feed misses nothing among more friends than a page has places', async () => {
+  const reader = await server.signUp();
+  const daysOfFriends = [[9, 8, 7, 1], [6, 6], [6, 2], [6], [5, 3], [4]];
+  for (const days of daysOfFriends) {
+    const friend = await server.signUp();
+    await server.befriend(reader, friend);
+    for (const day of days) await share(friend, `${day}`, onDay(day));
+  }
+
+  expect((await titlesAt(reader, '/feed')).join('')).toBe('987666654321');
+});
+
 test("a friend's collection lists, counts and searches the public recipes alone", async () => {
   await share(ana, 'Gruyère tart', onDay(1));
   await share(ana, 'Onion soup', {

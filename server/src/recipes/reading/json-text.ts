@@ -21,14 +21,21 @@ export const parseRow = <Value>({ json }: JsonRow<Value>) =>
   JSON.parse(json) as Value;
 
 /** An object with the rows as a list under `name`, and one or more other fields. */
-export const jsonWithList = <Name extends string, Item, Rest extends object>(
+export function jsonWithList<Name extends string, Item, Rest extends object>(
   name: Name,
   rows: JsonRow<Item>[],
   rest: Rest,
-) =>
-  `{"${name}":[${rows.map(({ json }) => json).join()}],${JSON.stringify(rest).slice(1)}` as JsonText<
-    Record<Name, Item[]> & Rest
-  >;
+) {
+  const items = rows.map(({ json }, index) => (index > 0 ? `,${json}` : json));
+  // One join, since each copy of a sync page is half a megabyte.
+  const pieces = [
+    `{"${name}":[`,
+    ...items,
+    '],',
+    JSON.stringify(rest).slice(1),
+  ];
+  return pieces.join('') as JsonText<Record<Name, Item[]> & Rest>;
+}
 
 /** Like `toPage`. */
 export function toJsonPage<Item, Row>(
