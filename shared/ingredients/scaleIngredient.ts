@@ -42,7 +42,7 @@ const LARGEST_CHOICE = 12;
 /** In "200 g (or 2) onions" and "4 + 1 eggs". A number all alone may be a footnote's. */
 const FURTHER_COUNT = pattern`^(?:${anyOf(OR)} |\+ ?)${NUMERAL}(?:${RANGE_JOINER}${NUMERAL})?$`;
 /** The second count of "1 large or 2 small onions" stands in the name. */
-const OTHER_SIZE = pattern`^${SIZE} ${anyOf(OR)} ${NUMERAL}(?:${RANGE_JOINER}${NUMERAL})? ${SIZE}${WORD_END}`;
+export const OTHER_SIZE = pattern`^(${SIZE}) ${anyOf(OR)} ${NUMERAL}(?:${RANGE_JOINER}${NUMERAL})? ${SIZE}${WORD_END}`;
 const NOT_COUNTED = pattern`^(?:$|\S| [%°x×] ?| ${anyOf([...TIME_WORDS.keys(), ...NOT_THINGS])}${WORD_END})`;
 /** The 2 of "2 x 400 g" and of "2 x 20 cm cakes" counts, unlike the 9 of "9 x 13 inch". */
 const TIMES_A_SIZE = pattern`^(?:${NUMERAL} ?[x×] ?${NUMERAL}[ -]?(?:k?g|m?l|oz|ounce|lb|pound)|[1-4] ?[x×] ?\d\d ?cm)`;

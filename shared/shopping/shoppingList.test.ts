@@ -55,7 +55,12 @@ test.each([
   [['1 leg of lamb, about 2 kg'], '1 (2 kg) leg of lamb'],
   [['2 steaks (200 g each)', '2 steaks, 400 g'], '4 (200 g) steaks'],
   [['2 peppers (red, yellow or green)'], '2 peppers'],
-  [['1 large or 2 small onions'], '1 large or 2 small onions'],
+  [['1 large or 2 small onions'], '1 large onion'],
+  [
+    ['1 large or 2 small onions', '2 large or 3-4 small onions'],
+    '3 large onions',
+  ],
+  [['3 + 1 eggs', '2 eggs'], '6 eggs'],
   [['0.2 g saffron'], '0.2 g saffron'],
   [['300 g 豆腐', '200 g 豆腐'], '500 g 豆腐'],
 ])('%j make one line, %s', (lines, text) => {

@@ -1,3 +1,4 @@
+import { OTHER_SIZE } from '../ingredients/scaleIngredient';
 import { trimSeparators } from '../text/cleanText';
 import { anyOf, everywhere, list, pattern } from '../text/patterns';
 
@@ -41,8 +42,8 @@ const OPTIONAL_PLURAL = /(?<=\S)\((?:e?[nrs]|e|x)\)/g;
 
 /** The name as it goes on the list: "finely chopped fresh parsley" is parsley. */
 export function shoppingName(name: string): string {
-  // In "1 large or 2 small onions", the sizes are what the numbers count.
-  if (/ or \d/.test(name)) return name;
+  // Of "1 large or 2 small onions" only the first count is added up, so its size stays.
+  if (OTHER_SIZE.test(name)) return name.replace(OTHER_SIZE, '$1');
   const bare = name.replace(OPTIONAL_PLURAL, '').replace(IDLE_PHRASE, '');
   return trimSeparators(bare.replace(/\s+/g, ' ')) || name;
 }
