@@ -1,6 +1,6 @@
 import type { Line } from '../html/text-lines';
 import type { Entry } from '../page/page-recipe';
-import { wordsIn, wordsOf } from '../page/words';
+import { everyWordOf, wordsIn, wordsOf } from '../page/words';
 
 export interface Place {
   entry: number;
@@ -24,7 +24,7 @@ const COST_OF_A_LINE_BETWEEN = 0.02;
  * named all over a page, so this picks the likest lines that are close and in order.
  */
 export class EntryLocator {
-  private readonly wordCounts: number[];
+  private readonly wordCounts: number[] = [];
   private readonly linesWithWord = new Map<string, number[]>();
 
   /** `entries` are all that it will be asked to find. */
@@ -33,13 +33,12 @@ export class EntryLocator {
     entries: Entry[],
   ) {
     for (const word of wordsIn(entries)) this.linesWithWord.set(word, []);
-    this.wordCounts = lines.map(({ text }, line) => {
-      const words = wordsOf(text);
-      for (const word of words) {
+    lines.forEach(({ text }, line) => {
+      for (const word of everyWordOf(text)) {
         const known = this.linesWithWord.get(word);
-        if (known && known.length < MAX_LINES_PER_WORD) known.push(line);
+        if (known && known.length < MAX_LINES_PER_WORD && known.at(-1) !== line)
+          known.push(line);
       }
-      return words.size;
     });
   }
 
@@ -79,18 +78,22 @@ export class EntryLocator {
         shared.set(line, (shared.get(line) ?? 0) + 1);
       }
     }
+    // Words that the line lacks count for more than words that it adds.
+    const likenessOf = (count: number, wordsInLine: number) =>
+      (4 * count) / (3 * words.size + wordsInLine);
+    const hasAmount = /\p{N}/u.test(text);
     return [...shared]
-      .map(([line, count]) => ({
-        line,
-        likeness: Math.max(
-          // Words that the line lacks count for more than words that it adds.
-          (4 * count) / (3 * words.size + (this.wordCounts[line] ?? 0)),
-          // However long the remark that follows.
-          /\p{N}/u.test(text) && this.lines[line]?.text.startsWith(text)
-            ? MIN_LIKENESS
-            : 0,
-        ),
-      }))
+      .filter(([, count]) => likenessOf(count, count) >= MIN_LIKENESS)
+      .map(([line, count]) => {
+        const shown = this.lines[line]?.text ?? '';
+        const likeness = likenessOf(
+          count,
+          (this.wordCounts[line] ??= wordsOf(shown).size),
+        );
+        // However long the remark that follows.
+        const least = hasAmount && shown.startsWith(text) ? MIN_LIKENESS : 0;
+        return { line, likeness: Math.max(likeness, least) };
+      })
       .filter(({ likeness }) => likeness >= MIN_LIKENESS)
       .sort((a, b) => b.likeness - a.likeness)
       .slice(0, MATCHES_PER_ENTRY);

@@ -1,7 +1,9 @@
 import type { Entry } from './page-recipe';
 
-export const wordsOf = (text: string) =>
-  new Set(text.toLowerCase().match(/\p{L}+|\p{N}+/gu));
+export const everyWordOf = (text: string): string[] =>
+  text.toLowerCase().match(/\p{L}+|\p{N}+/gu) ?? [];
+
+export const wordsOf = (text: string) => new Set(everyWordOf(text));
 
 export const wordsIn = (entries: Entry[]) =>
   wordsOf(entries.map(({ text }) => text).join(' '));
