@@ -1,5 +1,6 @@
-import { useDeferredValue, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Dimensions } from 'react-native';
+import { useAFrameLater } from '../../hooks/useAFrameLater';
 
 interface Props {
   /** The least distance from the screen's top at which the children can start. */
@@ -10,5 +11,5 @@ interface Props {
 /** What can't be in view when a screen opens follows the first frame, which then comes sooner. */
 export function BelowTheFold({ top, children }: Props) {
   const mayBeInView = top < Dimensions.get('window').height;
-  return useDeferredValue(true, mayBeInView) && children;
+  return useAFrameLater(true, mayBeInView) && children;
 }

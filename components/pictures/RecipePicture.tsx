@@ -1,7 +1,8 @@
 import { clsx } from 'clsx';
-import { memo, useDeferredValue } from 'react';
+import { memo, useMemo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { usePhotoUri } from '../../hooks/photos/usePhotoUri';
+import { useAFrameLater } from '../../hooks/useAFrameLater';
 import type { Draft } from '../../shared/schemas/recipe';
 import { tintClass } from '../../theme/classes';
 import { DrawnDish } from './DrawnDish';
@@ -27,26 +28,22 @@ const PhotoOrDish = memo(function PhotoOrDish({
 
 /** A square thumbnail. It costs more than the rest of a row, so it follows the words. */
 export function RecipePicture({
-  recipe,
+  recipe: { title, photoUrl },
   size = 68,
 }: {
   recipe: Pictured;
   size?: number;
 }) {
-  const title = useDeferredValue(recipe.title, '');
-  const photoUrl = useDeferredValue(recipe.photoUrl);
-  const outdated = title !== recipe.title || photoUrl !== recipe.photoUrl;
+  const wanted = useMemo(() => ({ title, photoUrl }), [title, photoUrl]);
+  const drawn = useAFrameLater(wanted, null);
   return (
     <View
       aria-hidden
-      className={clsx(
-        'overflow-hidden rounded-field',
-        tintClass[hueOf(recipe.title)],
-      )}
+      className={clsx('overflow-hidden rounded-field', tintClass[hueOf(title)])}
       style={{ width: size, height: size }}
     >
-      <View className={clsx('flex-1', outdated && 'opacity-0')}>
-        {title !== '' && <PhotoOrDish {...{ title, photoUrl, size }} />}
+      <View className={clsx('flex-1', drawn !== wanted && 'opacity-0')}>
+        {drawn && <PhotoOrDish {...drawn} size={size} />}
       </View>
     </View>
   );
