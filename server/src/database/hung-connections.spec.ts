@@ -9,7 +9,12 @@ const behindProxy = (name, check) =>
     const proxy = await startDatabaseProxy(database.url);
     const server = await startTestServer({
       database,
-      settings: { DATABASE_URL: proxy.url, LOG_LEVEL: 'silent' },
+      // Each silenced connection costs a request, so one retry must use up the pool.
+      settings: {
+        DATABASE_URL: proxy.url,
+        DATABASE_POOL_SIZE: '2',
+        LOG_LEVEL: 'silent',
+      },
     });
     try {
       await check({ server, proxy, cook: await server.signUp() });
