@@ -30,7 +30,7 @@ const light = {
   ...camera,
 };
 
-export type Palette = typeof light;
+type Palette = typeof light;
 export type ColorName = keyof Palette;
 export type Hue = 'accent' | 'success' | 'danger' | 'warning' | 'info';
 
