@@ -9,10 +9,7 @@ type Options<Data> = Pick<
   'enabled' | 'placeholderData' | 'structuralSharing'
 >;
 
-/**
- * Reads from the phone's store. The store says when to read again, and nothing
- * is cached past its screen, so a screen never opens on an outdated copy.
- */
+/** Reads from the phone's store. The store says when to read again, so a screen never opens on an outdated copy. */
 export function useOwnQuery<Data>(
   queryKey: QueryKey,
   queryFn: () => Promise<Data>,

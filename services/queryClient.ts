@@ -33,10 +33,11 @@ export function refetchFromServer(client: QueryClient) {
 /** Reads own data again when it changes, and the server's on coming back online. */
 export function keepQueriesFresh(client: QueryClient, account: Account) {
   // Invalidating alone would let a first read, begun before the change, stand as fresh.
+  // 'all' takes in a recipe that was read ahead of its screen.
   const readAgain = (queryKey: QueryKey) =>
     client
       .cancelQueries({ queryKey })
-      .then(() => client.invalidateQueries({ queryKey }));
+      .then(() => client.invalidateQueries({ queryKey, refetchType: 'all' }));
   const stopOwn = account.onChange(topic =>
     keysOf(topic).forEach(key => void readAgain(key)),
   );

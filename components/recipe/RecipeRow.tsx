@@ -14,9 +14,10 @@ interface Props {
   /** A further line under the facts. */
   detail?: string;
   onPress: () => unknown;
+  onPressIn?: () => void;
 }
 
-export function RecipeRow({ recipe, detail, onPress }: Props) {
+export function RecipeRow({ recipe, detail, ...handlers }: Props) {
   const { title, owner, favorite, prepMin, cookMin } = recipe;
   const isPrivate = recipe.visibility === 'private';
   const average = recipe.rating.average?.toFixed(1);
@@ -38,7 +39,7 @@ export function RecipeRow({ recipe, detail, onPress }: Props) {
     <Touchable
       aria-label={spoken.filter(Boolean).join(', ')}
       className="flex-row items-center gap-3.5 border-b border-separator py-3"
-      onPress={onPress}
+      {...handlers}
     >
       <RecipePicture recipe={recipe} />
       <View className="flex-1 gap-1">

@@ -6,6 +6,7 @@ import { RecipeRow } from '../../../components/recipe/RecipeRow';
 import { ErrorState } from '../../../components/states/ErrorState';
 import { usePullToRefresh } from '../../../hooks/friends/usePullToRefresh';
 import { useWithFriendFavorites } from '../../../hooks/friends/useWithFriendFavorites';
+import { useReadAhead } from '../../../hooks/recipes/useReadAhead';
 import { useRecipeList } from '../../../hooks/recipes/useRecipeList';
 import { useStack } from '../../../navigation/types';
 import { messageOf } from '../../../services/AppError';
@@ -15,9 +16,11 @@ import { InProgress } from './InProgress';
 
 const Row = memo(function Row({ recipe }: { recipe: RecipeSummary }) {
   const stack = useStack();
+  const readAhead = useReadAhead(recipe.id);
   return (
     <RecipeRow
       recipe={recipe}
+      onPressIn={readAhead}
       onPress={() => stack.navigate('RecipeDetail', { recipeId: recipe.id })}
     />
   );
