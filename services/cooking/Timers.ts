@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { Alarms } from '../device/Device';
 import type { Shelf, Shelves } from '../store/Shelves';
 import {
@@ -60,7 +61,7 @@ export class Timers {
     await this.setAlarm(timer);
   }
 
-  private async setAlarm(timer: Timer) {
+  private async setAlarm(timer: Timer): Promise<void> {
     if ((await this.alarms.access()) === 'denied') return;
     if (isPaused(timer) || isUp(timer, Date.now())) return;
     await this.alarms.schedule({
@@ -69,5 +70,10 @@ export class Timers {
       body: timerName(timer),
       ringsAt: timer.ringsAt,
     });
+    // The cook may have stopped or changed it while the phone was setting the alarm.
+    const latest = await this.shelf.get(timer.id);
+    if (isEqual(latest, timer)) return;
+    await this.alarms.cancel(timer.id);
+    if (latest) await this.setAlarm(latest);
   }
 }
