@@ -4,6 +4,7 @@ import {
   startTestServer,
   type TestServer,
 } from '../../server/test/test-server';
+import { watchAiCalls } from './watchAiCalls';
 
 const commandsOf = (server: TestServer) => ({
   url: () => server.url,
@@ -11,6 +12,7 @@ const commandsOf = (server: TestServer) => ({
   befriend: server.befriend,
   nextMail: (to: string) => server.mailer.next(to),
   scriptModel: (...scripts: Script[]) => server.model.script(...scripts),
+  hangUpAiCalls: watchAiCalls(server.app.getHttpServer()),
   resetModel: () => server.model.reset(),
   modelRequests: () => server.model.requests,
   runningModelCalls: () => server.model.running,
@@ -19,9 +21,10 @@ const commandsOf = (server: TestServer) => ({
 export type Commands = ReturnType<typeof commandsOf>;
 
 const starting = startTestServer();
+const ready = starting.then(commandsOf);
 
 process.on('message', async ({ id, name, args }) => {
-  const commands = commandsOf(await starting);
+  const commands = await ready;
   try {
     process.send?.({ id, result: await commands[name](...args) });
   } catch (error) {

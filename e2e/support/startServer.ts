@@ -35,6 +35,7 @@ export async function startServer() {
     befriend: remote('befriend'),
     sql: remote('sql'),
     nextMail: remote('nextMail'),
+    hangUpAiCalls: remote('hangUpAiCalls'),
     model: {
       script: remote('scriptModel'),
       reset: remote('resetModel'),

@@ -53,6 +53,7 @@ export const test = base.extend<
     await provide(new App(failOnPageErrors(page)));
     // First, so that no job of this test takes a script of the next.
     await page.context().setOffline(true);
+    await server.hangUpAiCalls();
     await server.model.reset();
   },
   anotherPhone: async ({ browser, failOnPageErrors }, provide) => {
