@@ -112,7 +112,9 @@ test('requests are declined and cancelled, and a friend is found among many', as
   await app.tap('Cancel request to Noor Haddad');
   await expect(app.heading('Requests')).toBeHidden();
   for (const other of [asker, asked]) {
-    expect((await other.get('/friendships')).body.items).toEqual([]);
+    await expect
+      .poll(async () => (await other.get('/friendships')).body.items)
+      .toEqual([]);
   }
 
   await app.tap('See all 4');

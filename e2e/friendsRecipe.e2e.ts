@@ -47,11 +47,11 @@ test('acceptance 10: rating', async ({ app, cook, server, path }) => {
   await expect(app.text('Average 4.0 · 1 rating')).toBeVisible();
   await app.role('radio', '2 stars').click();
   await expect(app.text('Average 2.0 · 1 rating')).toBeVisible();
-  expect(await stored()).toEqual([{ stars: 2 }]);
+  await expect.poll(stored).toEqual([{ stars: 2 }]);
 
   await app.tap('Clear rating');
   await expect(app.text('No ratings yet')).toBeVisible();
-  expect(await stored()).toEqual([]);
+  await expect.poll(stored).toEqual([]);
   expect((await cook.get(path)).body.rating.count).toBe(0);
 });
 
