@@ -73,12 +73,16 @@ test('a site that refuses gets its own message and an offer to paste', async ({
   app,
   server,
 }) => {
-  await importLink(app, `${site.url}/guarded`);
+  const link = `${site.url}/guarded`;
+  await importLink(app, link.replace('//', '//ada:secret@'));
   await expect(app.text("This site won't let Ladlebook read it")).toBeVisible();
   expect(await server.model.requests()).toEqual([]);
 
   await app.tap('Paste the text instead');
-  await expect(app.role('dialog', /Paste/)).toBeVisible();
+  await app.field('Recipe text').fill('Plum cake\n6 plums\nBake.');
+  await app.tap('Fill in the recipe');
+  await expect(app.field('Title')).toHaveValue('Plum cake');
+  await expect(app.field('Source link')).toHaveValue(link);
 });
 
 test('a dead site and a link that is not http(s) are each explained', async ({

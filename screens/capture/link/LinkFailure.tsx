@@ -3,6 +3,7 @@ import { Banner } from '../../../components/states/Banner';
 import { useStack } from '../../../navigation/types';
 import { blankDraft } from '../../../services/ai/blankDraft';
 import type { CaptureJob } from '../../../services/ai/captureRunners';
+import { withoutPassword } from '../../../shared/links/withoutPassword';
 
 const CHECK_THE_LINK = 'Check the link, or try again later.';
 
@@ -16,7 +17,8 @@ const ADVICE: Record<string, string> = {
 export function LinkFailure({ job }: { job: CaptureJob<'link'> }) {
   const stack = useStack();
   const { error = '', errorCode = '' } = job;
-  const draft = blankDraft({ sourceType: 'link', sourceUrl: job.input.url });
+  const sourceUrl = withoutPassword(job.input.url);
+  const draft = blankDraft({ sourceType: 'link', sourceUrl });
   return (
     <Banner title={error} message={ADVICE[errorCode]}>
       <Button
