@@ -84,7 +84,10 @@ export class ModelService {
   private freeTokens<Answer>(question: Question<Answer>): number {
     if (!this.available) throw modelError('no_model');
     const { instructions, data } = toPrompt(question);
-    const used = estimateTokens(instructions) + estimateDataTokens(data);
+    const used =
+      estimateTokens(instructions) +
+      estimateDataTokens(data) +
+      (question.imageTokens ?? 0);
     return this.model.contextTokens - used - SPARE_TOKENS;
   }
 }

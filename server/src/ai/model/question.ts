@@ -8,6 +8,8 @@ export interface Question<Answer> {
   instructions: string;
   data: ModelRequest['data'];
   image?: ModelRequest['image'];
+  /** How much of the context the image takes. */
+  imageTokens?: number;
   /** Validates the answer. */
   schema: z.ZodType<Answer>;
   /** The shape that the model is shown and held to, if narrower than `schema`. */

@@ -10,6 +10,7 @@ import {
   type SourceType,
   stepSchema,
 } from '../../../../shared/schemas/recipe';
+import { withGapsInPlace } from './gaps';
 import { UnusableAnswer } from './model-error';
 
 const { servings, yieldText, prepMin, cookMin } = draftSchema.shape;
@@ -43,8 +44,15 @@ export function toDraft(
 ): CapturedDraft {
   const prepTime = answer.prepMin ?? answer.prepTime;
   const cookTime = answer.cookMin ?? answer.cookTime;
+  const ingredients = answer.ingredients.map(withGapsInPlace);
   try {
-    return tidyRecipe({ ...answer, prepTime, cookTime, sourceType });
+    return tidyRecipe({
+      ...answer,
+      ingredients,
+      prepTime,
+      cookTime,
+      sourceType,
+    });
   } catch (error) {
     if (!(error instanceof RecipeTooLongError)) throw error;
     throw new UnusableAnswer(error.message);

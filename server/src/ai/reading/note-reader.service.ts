@@ -17,8 +17,9 @@ export class NoteReader {
 
   async read(mediaId: string, call: ModelCall): Promise<CapturedDraft> {
     const photo = await this.media.read(call.userId, mediaId);
-    const image = await fitPicture(photo, this.model.roomLeft(scanQuestion()));
-    const draft = await this.model.ask(scanQuestion(image), call);
+    const room = this.model.roomLeft(scanQuestion());
+    const question = scanQuestion(await fitPicture(photo, room));
+    const draft = await this.model.ask(question, call);
     if (!draft?.ingredients.length && !draft?.steps.length) {
       throw new ApiError(422, 'note_unreadable', UNREADABLE_NOTE);
     }

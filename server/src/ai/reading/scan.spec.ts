@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { isUpright, picture, uploadPhoto } from '../../../test/pictures';
 import { startTestServer } from '../../../test/test-server';
+import { estimateTokens } from '../model/tokens';
 
 const NOTE = {
   title: 'Bolo de fubá',
@@ -67,6 +68,38 @@ test('a large photo shrinks to leave the answer room in the context', async () =
   const { width, height } = await sharp(model.requests[0].image).metadata();
   expect((width * height) / 28 ** 2).toBeLessThan(2600);
   expect(width).toBeGreaterThan(1500);
+});
+
+test.each([800, 1400, 2000])(
+  'the prompt, a photo %d px wide and the longest answer fit the context together',
+  async size => {
+    model.script({ answer: NOTE });
+    await scan(
+      await picture(size, size * 0.75)
+        .jpeg()
+        .toBuffer(),
+    );
+
+    const [{ image, instructions, maxTokens }] = model.requests;
+    const { width, height } = await sharp(image).metadata();
+    const prompt = estimateTokens(instructions) + (width * height) / 28 ** 2;
+    expect(prompt + maxTokens).toBeLessThan(model.contextTokens);
+    expect(maxTokens).toBeGreaterThanOrEqual(1000);
+  },
+);
+
+test('what could not be read stays marked in its place, and makes up no amount', async () => {
+  const unsure = ['1[?]0 g flour', '[?] eggs', '2 [?] sugar', '1 l[?] beef'];
+  const ingredients = ['Pie:', ...unsure, '200 g [?] sugar', '1 leek'];
+  model.script({ answer: { ...NOTE, ingredients } });
+
+  expect((await scan()).body.ingredients).toMatchObject(
+    [
+      ...unsure.map(name => ({ quantity: null, unit: null, name })),
+      { quantity: 200, unit: 'g', name: '[?] sugar' },
+      { quantity: 1, name: 'leek' },
+    ].map(row => ({ ...row, note: null, section: 'Pie' })),
+  );
 });
 
 test.each([{ none: true }, { title: 'Cake', ingredients: [], steps: [' '] }])(
