@@ -31,3 +31,40 @@ test.each([
     titles,
   );
 });
+
+const uses = (food, ingredient) =>
+  matchFoods([toListed(sampleRecipe('Dish', [ingredient]))], [food]).length > 0;
+
+test.each([
+  ['2 lemons', 'lemon juice'],
+  ['half an onion', 'onions'],
+  ['200 g feta', 'feta'],
+  ['leftover rice', 'basmati rice'],
+  ['chicken', 'chicken thighs'],
+  ['butter', 'butter or olive oil'],
+  ['coconut milk', 'coconut milk'],
+  ['stock', 'chicken stock'],
+  ['pomodoro', 'pomodori'],
+  ['zucchine', 'zucchina'],
+  ['poireau', 'poireaux'],
+  ['limones', 'limón'],
+  ['ei', 'eieren'],
+])('%s will do as %s', (food, ingredient) => {
+  expect(uses(food, ingredient)).toBe(true);
+});
+
+test.each([
+  ['chicken', 'chicken stock'],
+  ['chicken', 'chicken or vegetable broth'],
+  ['rice', 'rice vinegar'],
+  ['eggs', 'egg noodles'],
+  ['olives', 'olive oil'],
+  ['milk', 'coconut milk'],
+  ['butter', 'peanut butter'],
+  ['butter', 'butter beans'],
+  ['pasta', 'tomato paste'],
+  ['pollo', 'caldo de pollo'],
+  ['lait', 'lait de coco'],
+])('%s won’t do as %s', (food, ingredient) => {
+  expect(uses(food, ingredient)).toBe(false);
+});

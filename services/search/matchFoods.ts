@@ -1,6 +1,5 @@
-import pluralize from 'pluralize';
-import { searchNeedles } from '../../shared/search/searchText';
 import { INGREDIENT_SEPARATOR, type ListedRecipe } from '../store/listedRecipe';
+import { leftoverOf } from './leftover';
 
 const MOST_MATCHES = 5;
 
@@ -12,40 +11,22 @@ export interface FoodMatch {
   missing: number;
 }
 
-/** A whole word in either number, so "egg" finds eggs and not eggplant. */
-function wordPattern(needle: string) {
-  if (!needle.startsWith(' ')) return new RegExp(needle);
-  const word = needle.trim();
-  const forms = [
-    word,
-    pluralize.singular(word),
-    pluralize.plural(word),
-    // Plurals of German and Dutch, such as "Tomaten" and "Eier".
-    word.replace(/(..)(n|er)$/, '$1'),
-  ];
-  return new RegExp(` (${forms.join('|')})(s|e?n|er)?( |$)`);
-}
-
 /** The recipes that use the most of these foods, and then need the least besides. */
 export function matchFoods(
   recipes: ListedRecipe[],
   foods: string[],
 ): FoodMatch[] {
-  const wanted = foods
-    .map(name => ({ name, words: searchNeedles(name).map(wordPattern) }))
-    .filter(({ words }) => words.length > 0)
-    .map(({ name, words }) => ({
-      name,
-      isIn: (text: string) => words.every(word => word.test(text)),
-    }));
+  const wanted = foods.flatMap(name => leftoverOf(name) ?? []);
 
   return recipes
-    .filter(recipe => wanted.some(food => food.isIn(recipe.ingredientWords)))
+    .filter(recipe =>
+      wanted.some(food => food.isNamedIn(recipe.ingredientWords)),
+    )
     .map(recipe => {
       const ingredients = recipe.ingredientWords.split(INGREDIENT_SEPARATOR);
-      const used = wanted.filter(food => ingredients.some(food.isIn));
+      const used = wanted.filter(food => ingredients.some(food.servesAs));
       const others = ingredients.filter(
-        ingredient => !used.some(food => food.isIn(ingredient)),
+        ingredient => !used.some(food => food.servesAs(ingredient)),
       );
       const matched = used.map(food => food.name);
       return { recipe, matched, missing: others.length };
