@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { startSite } from '../server/test/loopback-site';
+import { uploadPhoto } from '../server/test/pictures';
 import type { App } from './support/App';
 import { openEditor, savedRecipe } from './support/editor';
 import { expect, test } from './support/test';
@@ -78,6 +79,30 @@ test('a scanned note zooms above the form, and opens later from the recipe', asy
   await expect(app.heading('Scanned note')).toBeVisible();
   await expect(note).toBeVisible();
   await app.review('source-note');
+});
+
+test('a note from another phone says why it doesn’t show, and can be tried again', async ({
+  app,
+  cook,
+}) => {
+  const { url } = await uploadPhoto(cook);
+  await cook.saveRecipe({ title: 'Plum tart', sourceImageUrl: url });
+  await app.signIn(cook);
+  await app.openRecipe('Plum tart');
+  await app.page.context().setOffline(true);
+  await app.tap('Edit');
+  await app.tap('Show note');
+  await expect(app.text('This note isn’t on this phone yet.')).toBeVisible();
+
+  await app.page.route('**/api/media/*', route =>
+    route.fulfill({ status: 500 }),
+  );
+  await app.page.context().setOffline(false);
+  await expect(app.text('Couldn’t load the note')).toBeVisible();
+  await app.review('editor-note-failed');
+  await app.page.unrouteAll();
+  await app.tap('Try again');
+  await expect(app.role('img', 'Scanned note')).toBeVisible();
 });
 
 test.describe('a page’s picture', () => {

@@ -9,18 +9,15 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { IconButton } from '../../../components/controls/IconButton';
-import { OfflineState } from '../../../components/states/ErrorState';
-import { LoadingState } from '../../../components/states/LoadingState';
-import { usePhotoUri } from '../../../hooks/photos/usePhotoUri';
-import { useOnline } from '../../../hooks/sync/useOnline';
+import { useNotePhoto } from '../../../hooks/editor/useNotePhoto';
+import { AbsentNote } from './AbsentNote';
 
 const MOST_ZOOM = 8;
 const ZOOM_STEP = 2;
 
 /** A scanned note that pinches, drags and double-taps, with buttons for one free finger. */
 export function ZoomableNote({ photo }: { photo: string }) {
-  const uri = usePhotoUri(photo);
-  const isOnline = useOnline();
+  const { data: uri, isFetching, refetch } = useNotePhoto(photo);
   const frame = useSharedValue({ width: 0, height: 0 });
   const view = useSharedValue({ zoom: 1, x: 0, y: 0 });
 
@@ -70,13 +67,7 @@ export function ZoomableNote({ photo }: { photo: string }) {
   });
   const zoomBy = (by: number) => view.set(withTiming(changed(by, null)));
 
-  if (!uri) {
-    return isOnline ? (
-      <LoadingState label="Loading the note…" />
-    ) : (
-      <OfflineState message="This note isn’t on this phone yet." />
-    );
-  }
+  if (!uri) return <AbsentNote isLoading={isFetching} onRetry={refetch} />;
   return (
     <View
       className="flex-1 overflow-hidden bg-inset"
