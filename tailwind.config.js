@@ -59,6 +59,7 @@ module.exports = {
       md: type(16, 22),
       lg: type(18, 24),
       bar: largeType(18, 24),
+      'bar-sm': largeType(13, 18),
       xl: largeType(22, 28),
       '2xl': largeType(24, 36),
       '3xl': largeType(28, 34),

@@ -9,6 +9,7 @@ const VARIANTS = {
   headline: ['font-serif text-xl', 'strong'],
   heading: ['font-serif text-lg', 'strong'],
   barTitle: ['font-serif text-bar', 'strong'],
+  barSubtitle: ['font-sans text-bar-sm', 'muted'],
   cardTitle: ['font-serif text-md', 'strong'],
   reading: ['font-sans text-2xl', 'strong'],
   action: ['font-action text-base', 'strong'],
@@ -22,7 +23,14 @@ const VARIANTS = {
   overline: ['font-action text-xs uppercase tracking-[0.8px]', 'muted'],
 } satisfies Record<string, [string, Tone]>;
 
-const LARGE = new Set(['hero', 'title', 'headline', 'barTitle', 'reading']);
+const LARGE = new Set([
+  'hero',
+  'title',
+  'headline',
+  'barTitle',
+  'barSubtitle',
+  'reading',
+]);
 
 interface Props extends TextProps {
   variant?: keyof typeof VARIANTS;

@@ -44,7 +44,7 @@ export function BackHeader({
           </Text>
         ) : null}
         {subtitle ? (
-          <Text variant="small" numberOfLines={1}>
+          <Text variant="barSubtitle" numberOfLines={2}>
             {subtitle}
           </Text>
         ) : null}
