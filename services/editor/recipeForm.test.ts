@@ -69,6 +69,11 @@ test.each([
   ['Layer:\nkale', 'Layer:\nkale, salt', ['Layer:\nkale, salt']],
   ['Layer:\nkale', 'Layer:\nkale\n', ['Layer:\nkale', '']],
   ['', 'Step 1\r\nMix.\r\n\r\nStep 2\r\nBake.', ['Mix.', 'Bake.']],
+  [
+    '',
+    'Melt the butter and soften the\nleeks in it.\n.\nServe.',
+    ['Melt the butter and soften the leeks in it.', 'Serve.'],
+  ],
 ])('a step changed from %j to %j', (text, changed, texts) => {
   expect(
     editRow('steps', { ...blankRow(), text }, changed).map(row => row.text),

@@ -4,6 +4,7 @@ import { sectionOpenedBy } from '../../shared/recipes/lineMarks';
 import { joinIngredients } from '../../shared/recipes/pasted/joinIngredients';
 import { joinSteps } from '../../shared/recipes/pasted/joinSteps';
 import { pastedLines } from '../../shared/recipes/pasted/pastedLines';
+import { wholeLines } from '../../shared/recipes/pasted/wholeLines';
 import { tidyIngredients, tidySteps } from '../../shared/recipes/tidyLists';
 import {
   RECIPE_LIMITS,
@@ -77,7 +78,7 @@ export const withText = (
     : { text, isHeading };
 
 function pastedRows(list: ListName, text: string) {
-  const lines = pastedLines(text);
+  const lines = wholeLines(pastedLines(text));
   if (list === 'ingredients')
     return rowsOf(tidyIngredients(joinIngredients(lines)));
   return rowsOf(

@@ -1,13 +1,47 @@
 import { readAmount } from '../../ingredients/readAmount';
-import { withoutBullet } from '../../text/cleanText';
+import { MANNERS, PREPARATIONS } from '../../ingredients/vocabulary/noteWords';
+import { hasBullet, withoutBullet } from '../../text/cleanText';
+import { anyOf, pattern } from '../../text/patterns';
 import { hasStepNumber, sectionOpenedBy, withoutStepMark } from '../lineMarks';
 import { beginsWithAmount } from './lineKinds';
+import { PARTS_OF_A_DISH } from './proseWords';
+import { hasAmount } from './stepLikeness';
 
 const FEWEST_ITEMS_IN_A_LINE = 3;
 const COUNT_AND_DASH = /^\d+ ?[-–—] /;
+const BETWEEN_ITEMS = /(?:[,;]| \+) (?![^()]{0,250}\))/;
+const LAST_TWO = /^(.{0,80}\D) (?:and|und|et|y|e|en) (.+)$/;
+const MORE_OF_THE_SAME = / (?:each|extra|for|cut|or so|in all|total)\b/;
+/** Longer than "MSG" and "EVOO". */
+const IN_CAPITALS = /^[A-ZÀ-Þ][A-ZÀ-Þ ]{4,30}$/;
+const ONLY_A_PREPARATION = pattern`^(?:[\d/½¼¾]{1,3} )?(?:${anyOf(MANNERS)} )?${anyOf(PREPARATIONS)}$`;
 
 /** "2 slices bread (white, thick), butter" has two. */
-export const itemsIn = (line: string) => line.split(/[,;] (?![^()]{0,80}\))/);
+export function itemsIn(line: string) {
+  const items = line.replace(/(?<=[^ .]{3})\.$/, '').split(BETWEEN_ITEMS);
+  const [, first, last = ''] =
+    LAST_TWO.exec(items[items.length - 1] ?? '') ?? [];
+  if (items.length > 1 && first && beginsWithAmount(last))
+    items.splice(-1, 1, first, last);
+  // "1 onion, chopped" is one.
+  return items.reduce<string[]>((joined, item) => {
+    const isNote = joined.length > 0 && ONLY_A_PREPARATION.test(item);
+    joined.push(isNote ? `${joined.pop()}, ${item}` : item);
+    return joined;
+  }, []);
+}
+
+/** Notes such as "leaves only" and "about 1 kg" don't count. */
+const amountsIn = (line: string) =>
+  itemsIn(line).filter(
+    item =>
+      /^[\d½¼¾]/.test(item) &&
+      beginsWithAmount(item) &&
+      !MORE_OF_THE_SAME.test(item),
+  ).length;
+
+export const isInlineList = (line: string) =>
+  amountsIn(line) >= FEWEST_ITEMS_IN_A_LINE;
 
 function isOnlyAnAmount(line = '') {
   const amount = readAmount(withoutBullet(line));
@@ -55,12 +89,29 @@ function withAmountsAttached(lines: string[]) {
   return joined;
 }
 
+/** One line of two amounts may be one food ("2 fillets, 200 g each"). Several are a habit. */
+function withOneItemALine(lines: string[]) {
+  const isPair = (line: string) => line.includes(', ') && amountsIn(line) > 1;
+  const isHabit = lines.filter(isPair).length > 1;
+  return lines.flatMap(line =>
+    !hasBullet(line) && (isInlineList(line) || (isHabit && isPair(line)))
+      ? itemsIn(line)
+      : line,
+  );
+}
+
+/** "Dressing" or "TOMATO SAUCE" heads the amounts under it, even with no colon. */
+function withColon(line: string, at: number, lines: readonly string[]) {
+  const below = lines[at + 1] ?? '';
+  const isHeading =
+    (!lines[at - 1] && PARTS_OF_A_DISH.includes(line.toLowerCase())) ||
+    (IN_CAPITALS.test(line) && /[a-z]{3}/.test(below));
+  return isHeading && hasAmount(below) ? `${line}:` : line;
+}
+
 /** Gathers pasted lines into one for each ingredient. */
 export function joinIngredients(pasted: readonly string[]) {
-  const lines = pasted.filter(withoutBullet);
-  const items = lines.length === 1 ? lines.flatMap(itemsIn) : [];
-  if (items.filter(beginsWithAmount).length >= FEWEST_ITEMS_IN_A_LINE)
-    return items;
+  const lines = withOneItemALine(pasted.map(withColon).filter(withoutBullet));
 
   // By itself, "4 cloves" is a whole ingredient.
   const isTable =
