@@ -1,16 +1,29 @@
 import { setImmediate as yieldToOthers } from 'node:timers/promises';
-import { RecipeTooLongError } from '../../../shared/recipes/tidyRecipe';
 import type { ImportRemark } from '../../../shared/schemas/transfer';
 import { ApiError } from '../common/api-error';
 import type { PackedFile, Unpacker } from './unpacker';
-import { contentsOf } from './formats/file-contents';
-import type { Imported, RecipeRecord } from './formats/format';
-import { cannotImport, notAnExport, tooManyRecipes } from './import-errors';
+import type { Imported } from './formats/format';
+import {
+  cannotImport,
+  notAnExport,
+  reasonFor,
+  tooManyRecipes,
+} from './import-errors';
 import { IMPORT_LIMITS } from './import-limits';
+import { LONGEST_NAME, readFile } from './read-file';
+import type { FileThread } from './thread/file-thread';
+
+/** With the file that it was read from, beside which its photos lie. */
+export type Found = Imported & { file: PackedFile };
 
 const MAY_HOLD_RECIPES =
   /^$|\.(?:json(?:ld)?|html?|[ct]sv|zip|gz|(?:paprika|mela)recipes?)$/i;
-const LONGEST_NAME = 200;
+
+/** Our own export has its account's file beside the recipes. */
+const MOST_RECORDS = IMPORT_LIMITS.recipes + 1;
+
+/** A smaller file parses quickly whatever its shape, so most imports never wait for the thread. */
+const LARGE_FILE_BYTES = 512 * 1024;
 
 const isMenu = ({ path }: PackedFile) =>
   Number(/(?:^|\/)menus\/[^/]+$/.test(path));
@@ -31,8 +44,6 @@ const MISTAKES = [
 /** Walks through an upload's recipes and menus, one file at a time, and notes those that can't be read. */
 export class ExportReader {
   readonly skipped: ImportRemark[] = [];
-  /** Those that the export lists apart from its recipes. */
-  categories: string[] = [];
   /** How far the walk has come, from 0 to 1. */
   fraction = 0;
 
@@ -42,10 +53,11 @@ export class ExportReader {
 
   constructor(
     private readonly unpacker: Unpacker,
+    private readonly thread: FileThread,
     private readonly signal: AbortSignal,
   ) {}
 
-  async *contents(): AsyncGenerator<Imported, void> {
+  async *contents(): AsyncGenerator<Found, void> {
     yield* this.readFiles([this.unpacker.root], 1);
     if (!this.isRecognised) throw this.firstRefusal ?? notAnExport();
   }
@@ -54,9 +66,9 @@ export class ExportReader {
   private async *readFiles(
     files: PackedFile[],
     share: number,
-  ): AsyncGenerator<Imported, void> {
+  ): AsyncGenerator<Found, void> {
     const wanted = files.filter(({ path }) => MAY_HOLD_RECIPES.test(path));
-    if (wanted.length > IMPORT_LIMITS.recipes + 1) throw tooManyRecipes();
+    if (wanted.length > MOST_RECORDS) throw tooManyRecipes();
     for (const { telltale, advice } of MISTAKES) {
       if (files.some(({ path }) => telltale.test(path)))
         throw cannotImport(advice);
@@ -68,7 +80,7 @@ export class ExportReader {
         yield* this.readFile(file, share / wanted.length);
       } catch (error) {
         if (error instanceof ApiError) this.firstRefusal ??= error;
-        this.skip(file.path, reasonFor(error));
+        this.skip(file.path || 'The rest of the file', reasonFor(error));
       }
     }
   }
@@ -76,42 +88,36 @@ export class ExportReader {
   private async *readFile(
     file: PackedFile,
     share: number,
-  ): AsyncGenerator<Imported, void> {
+  ): AsyncGenerator<Found, void> {
     const opened = await this.unpacker.open(file);
     if (Array.isArray(opened)) return yield* this.readFiles(opened, share);
 
-    const { records, categories } = await contentsOf(opened, file);
-    if (!records) return this.skip(file.path, "It isn't a recipe");
-    this.recordCount += records.length;
-    if (this.recordCount > IMPORT_LIMITS.recipes) throw tooManyRecipes();
-    this.isRecognised = true;
-    this.categories = categories ?? this.categories;
-
-    for (const [index, record] of records.entries()) {
+    const readings =
+      opened.length < LARGE_FILE_BYTES
+        ? readFile(opened)
+        : this.thread.readFile(opened, this.signal);
+    let hasRecords = false;
+    for await (const { index, total, ...record } of readings) {
+      if (!hasRecords) this.countRecords(total);
+      hasRecords = true;
       await yieldToOthers();
       if (this.signal.aborted) return;
-      this.fraction += share / records.length;
+      this.fraction += share / total;
       const place =
-        records.length === 1 && file.path ? file.path : `Recipe ${index + 1}`;
-      yield* this.readRecord(record, place);
+        total === 1 && file.path ? file.path : `Recipe ${index + 1}`;
+      if ('item' in record) yield { ...record.item, file };
+      else this.skip(record.name || place, record.reason);
     }
+    if (!hasRecords) this.skip(file.path, "It isn't a recipe");
   }
 
-  private readRecord({ name, read }: RecipeRecord, place: string): Imported[] {
-    try {
-      return [read()];
-    } catch (error) {
-      this.skip(name || place, reasonFor(error));
-      return [];
-    }
+  private countRecords(more: number) {
+    this.recordCount += more;
+    if (this.recordCount > MOST_RECORDS) throw tooManyRecipes();
+    this.isRecognised = true;
   }
 
   private skip(name: string, reason: string) {
     this.skipped.push({ name: name.slice(0, LONGEST_NAME), reason });
   }
 }
-
-export const reasonFor = (error: unknown) =>
-  error instanceof ApiError || error instanceof RecipeTooLongError
-    ? error.message
-    : "It is damaged and can't be read";

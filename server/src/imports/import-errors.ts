@@ -1,3 +1,4 @@
+import { RecipeTooLongError } from '../../../shared/recipes/RecipeTooLongError';
 import { IMPORT_TOO_LARGE, IN_PARTS } from '../../../shared/schemas/transfer';
 import { ApiError } from '../common/api-error';
 
@@ -20,6 +21,9 @@ export const tooManyRecipes = pastLimit(
 export const tooManyValues = pastLimit(
   'This file has too many cells or values. Divide it into several, and import each',
 );
+export const tooSlow = pastLimit(
+  'This file takes too long to read. Divide it into several, and import each',
+);
 export const nestedTooDeep = pastLimit(
   'Archives can be nested at most 3 deep. Unpack this one and import what is inside',
 );
@@ -36,3 +40,8 @@ export const notAnExport = () =>
       'Nextcloud Cookbook, RecipeSage (JSON-LD), Mela, Recipe Keeper or Copy Me That (HTML), ' +
       'or a CSV with Title, Ingredients and Directions columns',
   );
+
+export const reasonFor = (error: unknown) =>
+  error instanceof ApiError || error instanceof RecipeTooLongError
+    ? error.message
+    : "It is damaged and can't be read";

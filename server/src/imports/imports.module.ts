@@ -5,10 +5,11 @@ import { MenusModule } from '../menus/menus.module';
 import { RecipesModule } from '../recipes/recipes.module';
 import { ImportsController } from './imports.controller';
 import { ImportsService } from './imports.service';
+import { FileThread } from './thread/file-thread';
 
 @Module({
   imports: [RecipesModule, CategoriesModule, MenusModule, MediaModule],
   controllers: [ImportsController],
-  providers: [ImportsService],
+  providers: [ImportsService, FileThread],
 })
 export class ImportsModule {}

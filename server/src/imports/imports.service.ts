@@ -14,12 +14,12 @@ import { MediaService } from '../media/media.service';
 import { MenusService } from '../menus/menus.service';
 import { RecipeReader } from '../recipes/reading/recipe-reader.service';
 import { RecipeStore } from '../recipes/writing/recipe-store.service';
-import { ExportReader } from './export-reader';
+import { ExportReader, type Found } from './export-reader';
 import { Unpacker, type Upload } from './unpacker';
 import { fingerprint } from './fingerprint';
-import type { Imported } from './formats/format';
 import { MenuImporter } from './menu-importer';
 import { PhotoImporter, type ReadyRecipe } from './photo-importer';
+import { FileThread } from './thread/file-thread';
 
 const RECIPES_PER_TRANSACTION = 100;
 const PHOTOS_AT_ONCE = 3;
@@ -42,6 +42,7 @@ export class ImportsService {
     private readonly menus: MenusService,
     private readonly media: MediaService,
     private readonly fetcher: Fetcher,
+    private readonly thread: FileThread,
   ) {}
 
   /** What is saved stays if the caller hangs up, and a second try passes over it as duplicates. */
@@ -63,7 +64,7 @@ export class ImportsService {
     try {
       return await this.takeIn(
         ownerId,
-        new ExportReader(unpacker, call.signal),
+        new ExportReader(unpacker, this.thread, call.signal),
         call,
       );
     } finally {
@@ -86,8 +87,8 @@ export class ImportsService {
     const menus = new MenuImporter(menu =>
       this.db.writeAs(ownerId, () => this.menus.addUnlessHeld(ownerId, menu)),
     );
-    async function prepare(item: Imported) {
-      if ('menu' in item) return item;
+    async function prepare(item: Found) {
+      if (!('draft' in item)) return item;
       const { exportedId, ...recipe } = item;
       const twinId = known.get(fingerprint(recipe.draft));
       const id = twinId ?? randomUUID();
@@ -111,7 +112,10 @@ export class ImportsService {
     try {
       for await (const item of prepared) {
         if (item === 'duplicate') duplicates++;
-        else if ('menu' in item) {
+        else if ('account' in item) {
+          await this.save(ownerId, [], item.account.categories);
+          continue;
+        } else if ('menu' in item) {
           await this.save(ownerId, batch.splice(0));
           await menus.takeIn(item.menu);
           continue;
@@ -120,7 +124,7 @@ export class ImportsService {
         if (++read % RECIPES_PER_PROGRESS_EVENT === 0) reportProgress();
       }
     } finally {
-      await this.save(ownerId, batch, reader.categories);
+      await this.save(ownerId, batch);
     }
     return {
       imported: read - duplicates,

@@ -102,6 +102,45 @@ describe('archives as people hand them over', () => {
   });
 });
 
+describe('a large file', () => {
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is not parsed on the thread that answers requests', async () => {
+    const keys = Array.from({ length: 100_000 }, (_, at) => `"key ${at}":1`);
+    const json = `{${keys}}`;
+    const parse = jest.spyOn(JSON, 'parse');
+    const wasParsedHere = async file => {
+      await importFile(cook, file).expect(422);
+      return parse.mock.calls.some(([text]) => text === file);
+    };
+    expect(await wasParsedHere('{"key":1}')).toBe(true);
+    expect(await wasParsedHere(json)).toBe(false);
+  });
+
+  test('brings the photos in it and beside it, and names its bad recipe', async () => {
+    const photo = await picture().jpeg().toBuffer();
+    const recipe = (name, image) => ({ '@type': 'Recipe', name, image });
+    const archive = await zipOf({
+      'all.json': JSON.stringify([
+        recipe('Pie', `data:image/jpeg;base64,${photo.toString('base64')}`),
+        recipe('Soup', 'soup.jpg'),
+        { name: 'May' },
+      ]).padEnd(1_000_000),
+      'soup.jpg': photo,
+    });
+    const { body } = await importFile(cook, archive).expect(200);
+
+    expect(body.skipped).toEqual([
+      { name: 'May', reason: "It isn't a recipe" },
+    ]);
+    const photoUrl = expect.stringContaining('/media/');
+    expect(await collectionOf(cook)).toMatchObject([
+      { title: 'Pie', photoUrl },
+      { title: 'Soup', photoUrl },
+    ]);
+  });
+});
+
 test('text past a limit moves, and blocks nothing', async () => {
   const [title, food, category] = [150, 130, 60].map(
     length => `${'very '.repeat(length / 5 - 1)}end${length}`,

@@ -1,9 +1,10 @@
+import { unescape } from 'node:querystring';
 import type { ImportRemark } from '../../../shared/schemas/transfer';
 import { ApiError } from '../common/api-error';
 import { siteUnreachable } from '../fetcher/fetch-errors';
-import { reasonFor } from './export-reader';
 import type { ImportedRecipe, PhotoSource } from './formats/format';
-import { cannotImport } from './import-errors';
+import { cannotImport, reasonFor } from './import-errors';
+import type { PackedFile } from './unpacker';
 
 const MAX_TRIES_PER_PHOTO = 5;
 
@@ -24,23 +25,33 @@ export class PhotoImporter {
   constructor(private readonly ways: PhotoWays) {}
 
   /** The recipe with its stored photos, and without the bytes that they were made from. */
-  async attach({ photos, scan, draft, ...recipe }: ImportedRecipe) {
-    const photoUrl = await this.storeFirst(photos, draft.title);
-    const sourceImageUrl = await this.storeFirst(
-      scan ? [scan] : [],
-      draft.title,
-    );
+  async attach({
+    photos,
+    scan,
+    draft,
+    file,
+    ...recipe
+  }: ImportedRecipe & { file: PackedFile }) {
+    const store = (sources: PhotoSource[]) =>
+      this.storeFirst(sources, file, draft.title);
+    const photoUrl = await store(photos);
+    const sourceImageUrl = await store(scan ? [scan] : []);
     return { ...recipe, draft: { ...draft, photoUrl, sourceImageUrl } };
   }
 
   private async storeFirst(
     sources: PhotoSource[],
+    file: PackedFile,
     name: string,
   ): Promise<string | null> {
+    const addresses = sources.flatMap(source => {
+      if (typeof source === 'string') return source;
+      return file.beside(source.ifBeside) ? source.ifBeside : [];
+    });
     let reason: string | undefined;
-    for (const source of sources.slice(0, MAX_TRIES_PER_PHOTO)) {
+    for (const address of addresses.slice(0, MAX_TRIES_PER_PHOTO)) {
       try {
-        return await this.ways.store(await this.load(source));
+        return await this.ways.store(await this.load(address, file));
       } catch (error) {
         // An outage of our own must stop the import, or a second try would find only duplicates.
         if (!(error instanceof ApiError)) throw error;
@@ -51,9 +62,12 @@ export class PhotoImporter {
     return null;
   }
 
-  private load(source: PhotoSource): Promise<Buffer> {
-    if (typeof source === 'string') return this.download(source);
-    return source.read().catch((error: unknown) => {
+  private async load(address: string, file: PackedFile): Promise<Buffer> {
+    if (address.startsWith('data:'))
+      return Buffer.from(address.slice(address.indexOf(',') + 1), 'base64');
+    const packed = file.beside(address) ?? file.beside(unescape(address));
+    if (!packed) return this.download(address);
+    return packed.read().catch((error: unknown) => {
       throw cannotImport(reasonFor(error));
     });
   }

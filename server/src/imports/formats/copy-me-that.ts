@@ -5,7 +5,7 @@ import { photoAt } from './values';
 export const copyMeThat: HtmlFormat = {
   opening: /<div class\s*=\s*["']recipe["']\s*>/,
 
-  read: (recipe, file) =>
+  read: recipe =>
     tidyImport({
       title: recipe.value('#name'),
       ingredients: recipe.lines(
@@ -23,8 +23,6 @@ export const copyMeThat: HtmlFormat = {
       ],
       favorite: recipe.values('#starred').length > 0,
       rating: recipe.value('#ratingValue'),
-      photos: recipe
-        .attributes('img.recipeImage', 'src')
-        .map(path => photoAt(path, file)),
+      photos: recipe.attributes('img.recipeImage', 'src').map(photoAt),
     }),
 };

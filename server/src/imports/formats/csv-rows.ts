@@ -3,6 +3,9 @@ import type { Column } from './csv-columns';
 
 type Row = string[];
 
+const widthOf = (rows: Row[]) =>
+  rows.reduce((width, row) => Math.max(width, row.length), 0);
+
 /**
  * Some sheets give each ingredient a row, under a title that is repeated or
  * left blank. Those rows are joined; any other sheet's stay as they are.
@@ -11,7 +14,11 @@ export function oneRowPerRecipe(
   rows: Row[],
   columns: (Column | undefined)[],
 ): Row[] {
-  const cell = (row: Row, column: Column) => row[columns.indexOf(column)] ?? '';
+  const places = new Map(
+    [...new Set(columns)].map(column => [column, columns.indexOf(column)]),
+  );
+  const cell = (row: Row, column: Column) =>
+    row[places.get(column) ?? -1] ?? '';
   if (rows.some(row => /[\r\n]/.test(cell(row, 'ingredients')))) return rows;
 
   const recipes: [Row, ...Row[]][] = [];
@@ -36,7 +43,7 @@ export function oneRowPerRecipe(
   const ingredientLine = (row: Row, at: number) =>
     joinPresent([cell(row, 'quantity'), cell(row, 'unit'), row[at]], ' ');
   const joined = (group: Row[]) =>
-    columns.map((column, at) => {
+    columns.slice(0, widthOf(group)).map((column, at) => {
       if (column === 'quantity' || column === 'unit') return '';
       return column === 'ingredients'
         ? group.map(row => ingredientLine(row, at)).join('\n')

@@ -51,7 +51,7 @@ export async function readCsvTable(csv: string): Promise<CsvTable | undefined> {
   if (rows.length === 0)
     throw cannotImport('This CSV has no recipes under its header');
   const headers = withoutBlankEnd(cells);
-  // Later steps visit the blank cells too, and without a pause.
+  // Later steps may visit the blank cells too.
   if (rows.length * headers.length > MOST_CELLS_WITH_BLANKS)
     throw tooManyValues();
   return { headers, rows: realigned(rows, headers) };

@@ -1,7 +1,6 @@
 import { contentsOf } from './file-contents';
 
-const recordsOf = async csv =>
-  (await contentsOf(Buffer.from(csv), { beside: () => undefined })).records;
+const recordsOf = csv => contentsOf(Buffer.from(csv));
 const recipesOf = async csv =>
   (await recordsOf(csv)).map(record => record.read());
 

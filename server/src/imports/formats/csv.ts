@@ -1,6 +1,5 @@
 import { cannotImport } from '../import-errors';
 import { checkRecipeLength } from '../import-limits';
-import type { PackedFile } from '../unpacker';
 import { type Column, columnOf } from './csv-columns';
 import { oneRowPerRecipe } from './csv-rows';
 import { readCsvTable } from './csv-table';
@@ -33,12 +32,9 @@ const ONE_VALUE: Column[] = [
 ];
 const YES = /^(?:true|yes|y|x|1|wahr|ja|vrai|oui|s[ií]|[★⭐✓✔])$/i;
 
-export async function csvRecords(
-  csv: string,
-  file: PackedFile,
-): Promise<RecipeRecord[] | undefined> {
+export async function csvRecords(csv: string): Promise<RecipeRecord[]> {
   const table = await readCsvTable(csv);
-  if (!table) return undefined;
+  if (!table) return [];
   const columns = table.headers.map(columnOf);
   return oneRowPerRecipe(table.rows, columns).map((row, index) => ({
     name: row[columns.indexOf('title')] || `Row ${index + 1} under the header`,
@@ -58,12 +54,12 @@ export async function csvRecords(
           value: value.trim(),
         }))
         .filter(({ value }) => value);
-      return readRow(cells, file);
+      return readRow(cells);
     },
   }));
 }
 
-function readRow(cells: Cell[], file: PackedFile) {
+function readRow(cells: Cell[]) {
   const all = (wanted: Column) =>
     cells.filter(({ column }) => column === wanted).map(({ value }) => value);
   const first = (wanted: Column) => all(wanted)[0];
@@ -100,7 +96,7 @@ function readRow(cells: Cell[], file: PackedFile) {
     favorite: YES.test(first('favorite') ?? ''),
     rating: first('rating'),
     created: first('created'),
-    photos: all('photo').map(address => photoAt(address, file)),
+    photos: all('photo').map(photoAt),
   });
 }
 

@@ -1,10 +1,9 @@
 import type { MenuSave } from '../../../../shared/schemas/menu';
 import type { Draft } from '../../../../shared/schemas/recipe';
 import type { JsonObject } from '../../links/data/json-values';
-import type { PackedFile } from '../unpacker';
 
-/** A link, or a way to get the bytes. */
-export type PhotoSource = string | Pick<PackedFile, 'read'>;
+/** A link, a `data:` address or a path from the recipe's folder; or a path where a photo may lie. */
+export type PhotoSource = string | { ifBeside: string };
 
 /** A recipe from an export, with all that its cook had attached to it. */
 export interface ImportedRecipe {
@@ -21,21 +20,16 @@ export interface ImportedRecipe {
   scan?: PhotoSource;
 }
 
-export type Imported = ImportedRecipe | { menu: MenuSave };
+export type Imported =
+  ImportedRecipe | { menu: MenuSave } | { account: { categories: string[] } };
 
 export interface JsonFormat {
   recognises(record: JsonObject): boolean;
-  read(record: JsonObject, file: PackedFile): ImportedRecipe;
+  read(record: JsonObject): ImportedRecipe;
 }
 
-/** One recipe or menu of a file. It is read by itself, so that its failure stops no other. */
+/** One recipe, menu or account of a file. It is read by itself, so that its failure stops no other. */
 export interface RecipeRecord {
   name?: string;
   read: () => Imported;
-}
-
-export interface FileContents {
-  /** Undefined for a file in no known format. */
-  records?: RecipeRecord[];
-  categories?: string[];
 }

@@ -4,23 +4,18 @@ import { parseHtml } from '../../links/html/parse-html';
 import { linesOf, textOf } from '../../links/html/text-lines';
 import { cannotImport, tooManyRecipes } from '../import-errors';
 import { checkRecipeLength, IMPORT_LIMITS } from '../import-limits';
-import type { PackedFile } from '../unpacker';
 import type { ImportedRecipe, RecipeRecord } from './format';
 import { heading } from './values';
 
 export interface HtmlFormat {
   /** The tag that opens each recipe. Cutting there spares parsing the whole file at once. */
   opening: RegExp;
-  read(recipe: HtmlRecipe, file: PackedFile): ImportedRecipe;
+  read(recipe: HtmlRecipe): ImportedRecipe;
 }
 
 const EMBEDDED_PHOTO = /(?<=src ?= ?")data:[^"]*/g;
 
-export function htmlRecords(
-  html: string,
-  format: HtmlFormat,
-  file: PackedFile,
-): RecipeRecord[] {
+export function htmlRecords(html: string, format: HtmlFormat): RecipeRecord[] {
   const parts = html.split(format.opening).slice(1);
   if (parts.length > IMPORT_LIMITS.recipes) throw tooManyRecipes();
   return parts.map((part, at) => ({
@@ -31,7 +26,7 @@ export function htmlRecords(
         !/<\/(?:body|html)>|<\/div>\s*$/i.test(part)
       )
         throw cannotImport('The file is cut short here. Export it again');
-      return format.read(recipe, file);
+      return format.read(recipe);
     },
   }));
 }

@@ -1,8 +1,7 @@
 import { isObject, listOf } from '../../links/data/json-values';
 import { cannotImport, tooManyRecipes, tooManyValues } from '../import-errors';
 import { checkRecipeLength, IMPORT_LIMITS } from '../import-limits';
-import type { PackedFile } from '../unpacker';
-import type { FileContents, RecipeRecord } from './format';
+import type { RecipeRecord } from './format';
 import { jsonLd } from './json-ld';
 import { besideRecipes, ladlebook } from './ladlebook';
 import { mealie } from './mealie';
@@ -27,17 +26,13 @@ const BULKY_FIELDS = new Set([
   'video',
 ]);
 
-export function jsonContents(json: string, file: PackedFile): FileContents {
+export function jsonRecords(json: string): RecipeRecord[] {
   const data = parseJson(json);
   const own = besideRecipes(data);
-  if (own) return own;
+  if (own) return [own];
 
   const items = itemsOf(itemsOf(data).flatMap(unwrapped));
-  return {
-    records: items.some(formatOf)
-      ? items.map(item => jsonRecord(item, file))
-      : undefined,
-  };
+  return items.some(formatOf) ? items.map(jsonRecord) : [];
 }
 
 function itemsOf(value: unknown) {
@@ -71,7 +66,7 @@ function unwrapped(item: unknown): unknown[] {
   return itemsOf(item.recipes ?? item.items ?? item);
 }
 
-function jsonRecord(item: unknown, file: PackedFile): RecipeRecord {
+function jsonRecord(item: unknown): RecipeRecord {
   const record = isObject(item) ? item : {};
   return {
     name: text(record.name ?? record.title),
@@ -80,7 +75,7 @@ function jsonRecord(item: unknown, file: PackedFile): RecipeRecord {
       if (!format) throw cannotImport("It isn't a recipe");
       // Our own recipes aren't tidied, and must open at any length.
       if (format !== ladlebook) checkRecordLength(record);
-      return format.read(record, file);
+      return format.read(record);
     },
   };
 }

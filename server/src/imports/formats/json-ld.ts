@@ -22,7 +22,7 @@ export const jsonLd: JsonFormat = {
   recognises: record =>
     hasType(record, 'Recipe') || 'recipeIngredient' in record,
 
-  read(record, file) {
+  read(record) {
     const link = text(record.url) || text(record.isBasedOn);
     const credit = text(record.creditText) || textsOf(record.author).join(', ');
     return tidyImport({
@@ -47,9 +47,9 @@ export const jsonLd: JsonFormat = {
         record.dateCreated ?? (record.url ? '' : record.datePublished),
       ),
       photos: [
-        ...photosBeside(file, 'full'),
-        ...imagesOf(record.image).map(address => photoAt(address, file)),
-        ...photosBeside(file, 'thumb'),
+        ...photosBeside('full'),
+        ...imagesOf(record.image).map(photoAt),
+        ...photosBeside('thumb'),
       ],
     });
   },

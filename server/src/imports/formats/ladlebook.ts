@@ -9,7 +9,7 @@ import {
 import { isObject } from '../../links/data/json-values';
 import { cannotImport, tooManyValues } from '../import-errors';
 import { IMPORT_LIMITS } from '../import-limits';
-import type { FileContents, JsonFormat } from './format';
+import type { JsonFormat, RecipeRecord } from './format';
 import { pastDate } from './tidy-import';
 import { objectsIn, text } from './values';
 
@@ -17,11 +17,10 @@ import { objectsIn, text } from './values';
 export const ladlebook: JsonFormat = {
   recognises: record => 'ladlebook' in record,
 
-  read(record, file) {
+  read(record) {
     refuseIfNewer(record.ladlebook);
     const { draft, categories, favorite, stars, createdAt, updatedAt } =
       exactRecipeSchema.parse(record.ladlebook);
-    const photo = file.beside(PHOTO_FILES.photoUrl) ?? draft.photoUrl;
     return {
       exportedId: idSchema.safeParse(record.identifier).data,
       draft,
@@ -30,14 +29,14 @@ export const ladlebook: JsonFormat = {
       stars,
       createdAt: pastDate(createdAt),
       updatedAt: pastDate(updatedAt),
-      photos: photo ? [photo] : [],
-      scan: file.beside(PHOTO_FILES.sourceImageUrl),
+      photos: [draft.photoUrl ?? { ifBeside: PHOTO_FILES.photoUrl }],
+      scan: { ifBeside: PHOTO_FILES.sourceImageUrl },
     };
   },
 };
 
 /** For an export's menu files, and its account file, which has the empty categories too. Else undefined. */
-export function besideRecipes(data: unknown): FileContents | undefined {
+export function besideRecipes(data: unknown): RecipeRecord | undefined {
   if (!isObject(data) || data.format !== 'ladlebook') return undefined;
   const { menu } = data;
   if (!isObject(menu)) {
@@ -46,14 +45,14 @@ export function besideRecipes(data: unknown): FileContents | undefined {
     const categories = listed.map(
       category => categoryWriteSchema.parse(category).name,
     );
-    return { records: [], categories };
+    return { read: () => ({ account: { categories } }) };
   }
   const read = () => {
     refuseIfNewer(data);
     // The list is there to be read. It follows from the meals and the edits.
     return { menu: menuSaveSchema.parse({ ...menu, shoppingItems: [] }) };
   };
-  return { records: [{ name: text(menu.title), read }] };
+  return { name: text(menu.title), read };
 }
 
 function refuseIfNewer(data: unknown) {

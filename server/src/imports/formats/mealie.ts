@@ -23,7 +23,7 @@ export const mealie: JsonFormat = {
     ) ||
     ('slug' in record && 'orgURL' in record),
 
-  read(written, file) {
+  read(written) {
     const record = inSnakeCase(written);
     const rows = objectsIn(record.recipe_ingredient).map(inSnakeCase);
     const notes = objectsIn([record.notes, record.comments]).map(note =>
@@ -56,7 +56,6 @@ export const mealie: JsonFormat = {
       rating: record.rating,
       created: text(record.created_at ?? record.date_added),
       photos: photosBeside(
-        file,
         'images/original',
         'original',
         'images/min-original',

@@ -5,7 +5,7 @@ import { nutritionNote, photoAt } from './values';
 export const recipeKeeper: HtmlFormat = {
   opening: /<div class\s*=\s*["']recipe-details["']\s*>/,
 
-  read(recipe, file) {
+  read(recipe) {
     const field = (name: string) => recipe.value(`[itemprop=${name}]`);
     return tidyImport({
       title: field('name'),
@@ -26,7 +26,7 @@ export const recipeKeeper: HtmlFormat = {
       ),
       favorite: /true/i.test(field('recipeIsFavourite')),
       rating: field('recipeRating'),
-      photos: recipe.attributes('img', 'src').map(path => photoAt(path, file)),
+      photos: recipe.attributes('img', 'src').map(photoAt),
     });
   },
 };

@@ -21,7 +21,7 @@ export const tandoor: JsonFormat = {
     'working_time' in record ||
     objectsIn(record.steps).some(step => 'instruction' in step),
 
-  read(record, file) {
+  read(record) {
     const steps = objectsIn(record.steps);
     const [, source = '', linkUnderSteps = ''] =
       SOURCE_FOOTER.exec(text(steps.at(-1)?.instruction)) ?? [];
@@ -46,7 +46,7 @@ export const tandoor: JsonFormat = {
       sourceUrl: link,
       categories: record.keywords,
       rating: record.rating,
-      photos: photosBeside(file, 'image'),
+      photos: photosBeside('image'),
     });
   },
 };

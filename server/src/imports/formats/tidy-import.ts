@@ -15,6 +15,7 @@ import type { ImportedRecipe, PhotoSource } from './format';
 import { labelled, text } from './values';
 
 const MAX_CATEGORIES = 100;
+const MAX_PHOTO_SOURCES = 50;
 
 /** What a format's mapping hands over: a raw recipe, and its extras as they were stored. */
 interface RawImport extends RawRecipe {
@@ -66,7 +67,9 @@ export function tidyImport({
     favorite,
     stars,
     createdAt: pastDate(created),
-    photos: photos.filter(photo => photo !== undefined),
+    photos: photos
+      .filter(photo => photo !== undefined)
+      .slice(0, MAX_PHOTO_SOURCES),
   };
 }
 

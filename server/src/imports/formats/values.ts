@@ -1,9 +1,6 @@
-import { unescape } from 'node:querystring';
 import { cleanLines, joinPresent } from '../../../../shared/text/cleanText';
 import { isObject, listOf } from '../../links/data/json-values';
 import { checkRecipeLength } from '../import-limits';
-import type { PackedFile } from '../unpacker';
-import type { PhotoSource } from './format';
 
 /** A field's text as the cook wrote it. Of a thing such as a tag or a unit, its name. */
 export const text = (value: unknown): string =>
@@ -52,15 +49,10 @@ export const withoutMarkdown = (markdown: string) =>
       (line, words?: string) => words ?? line,
     );
 
-export const base64Photo = (data: unknown): PhotoSource | undefined =>
-  typeof data === 'string' && data
-    ? {
-        read: () =>
-          Promise.resolve(
-            Buffer.from(data.replace(/^data:[^,]*,/, ''), 'base64'),
-          ),
-      }
-    : undefined;
+export function base64Photo(data: unknown) {
+  if (typeof data !== 'string' || !data) return undefined;
+  return data.startsWith('data:') ? data : `data:;base64,${data}`;
+}
 
 const PHOTO_ENDINGS = [
   'jpg',
@@ -75,20 +67,15 @@ const PHOTO_ENDINGS = [
 ];
 
 /** The photos of these names beside a file, whatever their endings. */
-export const photosBeside = (file: PackedFile, ...names: string[]) =>
+export const photosBeside = (...names: string[]) =>
   names.flatMap(name =>
-    PHOTO_ENDINGS.map(ending => file.beside(`${name}.${ending}`)),
+    PHOTO_ENDINGS.map(ending => ({ ifBeside: `${name}.${ending}` })),
   );
 
 /** A photo that a recipe points at: a link, data in the address itself, or a file. */
-export function photoAt(
-  address: string | undefined,
-  file?: PackedFile,
-): PhotoSource | undefined {
-  if (!address) return undefined;
-  if (address.startsWith('data:')) return base64Photo(address);
-  checkRecipeLength(address.length);
-  return file?.beside(address) ?? file?.beside(unescape(address)) ?? address;
+export function photoAt(address: string) {
+  if (!address.startsWith('data:')) checkRecipeLength(address.length);
+  return address || undefined;
 }
 
 /** A line that opens a section of that name, or a blank one for no name. */
