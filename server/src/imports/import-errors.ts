@@ -15,6 +15,9 @@ export const unpacksTooLarge = pastLimit(
 export const tooManyFiles = pastLimit(
   `An archive can hold at most 150,000 files. ${IN_PARTS}`,
 );
+export const pathTooLong = pastLimit(
+  'A path in an archive can have at most 1,000 characters. Give its folders shorter names',
+);
 export const tooManyRecipes = pastLimit(
   `An import can hold at most 100,000 recipes. ${IN_PARTS}`,
 );

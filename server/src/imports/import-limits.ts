@@ -5,6 +5,8 @@ const MB = 1024 * 1024;
 export const IMPORT_LIMITS = {
   recipes: 100_000,
   filesInArchive: 150_000,
+  /** Each file of an inner archive repeats that archive's path. */
+  pathCharacters: 1000,
   /** An export that is a zip of zips, zipped once more. */
   archiveDepth: 3,
   /** One file is held in memory at a time. */

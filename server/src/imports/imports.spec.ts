@@ -329,6 +329,13 @@ describe('refusals', () => {
     await expectRefusal(archive, 413, /150,000 files/);
   });
 
+  test('a path that is too long, with that of its archive', async () =>
+    expectRefusal(
+      zipOf({ [`${'a/'.repeat(495)}b.zip`]: await zipOf(soups(1)) }),
+      413,
+      /1,000 characters/,
+    ));
+
   test('an archive that unpacks to too much', async () => {
     const archive = await zipOf({ 'all.json': [] });
     archive.writeUInt32LE(2 ** 31, archive.lastIndexOf('PK\x01\x02') + 24);

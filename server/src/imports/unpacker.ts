@@ -16,6 +16,7 @@ import {
   cannotImport,
   fileTooLarge,
   nestedTooDeep,
+  pathTooLong,
   tooManyFiles,
   unpacksTooLarge,
 } from './import-errors';
@@ -125,6 +126,7 @@ export class Unpacker {
     const byPath = new Map<string, PackedFile>();
     for await (const entry of zip.eachEntry()) {
       const path = posix.join(archive.path, nameOf(entry)).normalize();
+      if (path.length > IMPORT_LIMITS.pathCharacters) throw pathTooLong();
       if (SYSTEM_LITTER.test(path)) continue;
       // yauzl fails a read that outgrows the size stated here.
       this.spend(entry.uncompressedSize);
