@@ -130,13 +130,14 @@ test('an export hands over a zip of the collection', async ({ app, cook }) => {
   await app.review('export');
 });
 
-test('another account’s export brings its menus too', async ({
+test('another account’s export brings its menus and diet too', async ({
   app,
   cook,
   server,
 }) => {
   const before = await server.signUp();
   await before.saveRecipe();
+  await before.patch('/me').send({ diet: 'Vegan' }).expect(200);
   await before.put(`/menus/${randomUUID()}`).send(WEEK).expect(200);
   const { body: archive } = await before.get('/me/export').responseType('blob');
 
@@ -149,4 +150,6 @@ test('another account’s export brings its menus too', async ({
   await app.tap('Show my recipes');
   await app.openTab('Menus');
   await expect(app.text(WEEK.title)).toBeVisible();
+  await app.openTab('Profile');
+  await expect(app.text(/Vegan/)).toBeVisible();
 });

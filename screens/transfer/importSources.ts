@@ -12,5 +12,8 @@ export const IMPORT_SOURCES = [
     app: 'A spreadsheet',
     file: 'A CSV with Title, Ingredients and Directions columns, also from Plan to Eat or My Recipe Box',
   },
-  { app: 'Ladlebook', file: 'The zip from Export' },
+  {
+    app: 'Ladlebook',
+    file: 'The zip from Export. It also brings the diet, foods to avoid and units, where you have set none',
+  },
 ];

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { categoryWriteSchema } from '../../../shared/schemas/category';
 import { timestampSchema } from '../../../shared/schemas/common';
+import { profileSchema } from '../../../shared/schemas/profile';
 import { draftSchema, ratingWriteSchema } from '../../../shared/schemas/recipe';
 
 /** Every later release must import every earlier version. */
@@ -18,6 +19,20 @@ export const exactRecipeSchema = z.object({
   stars: ratingWriteSchema.shape.stars.nullable(),
   createdAt: timestampSchema,
   updatedAt: timestampSchema,
+  /** Newest first. */
+  lostVersions: z
+    .array(z.object({ updatedAt: timestampSchema, draft: draftSchema }))
+    .default([]),
 });
 
 export type ExactRecipe = z.infer<typeof exactRecipeSchema>;
+
+/** What an import takes from `account.json`. Nothing in it is shown to other cooks. */
+export const exportedAccountSchema = z.object({
+  categories: z.array(categoryWriteSchema).default([]),
+  profile: profileSchema
+    .pick({ diet: true, avoidFoods: true, unitSystem: true })
+    .optional(),
+});
+
+export type ExportedAccount = z.infer<typeof exportedAccountSchema>;

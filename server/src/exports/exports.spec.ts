@@ -243,6 +243,79 @@ describe('a menu', () => {
   });
 });
 
+describe('the profile', () => {
+  const PREFERENCES = {
+    diet: 'Vegan',
+    avoidFoods: ['peanuts', 'celery'],
+    unitSystem: 'metric',
+  };
+  let archive;
+  beforeAll(async () => {
+    const cook = await server.signUp();
+    const avatarUrl = await photoOfWidth(cook, 30);
+    await cook
+      .patch('/me')
+      .send({ ...PREFERENCES, displayName: 'May', currency: 'CHF', avatarUrl })
+      .expect(200);
+    archive = await exportOf(cook);
+  });
+
+  test.each([
+    {},
+    { diet: 'Pescatarian' },
+    { avoidFoods: ['okra'] },
+    { unitSystem: 'us' },
+  ])(
+    'gains the preferences and nothing else, and keeps its own %j',
+    async own => {
+      const newcomer = await server.signUp();
+      const { body: before } = await newcomer
+        .patch('/me')
+        .send(own)
+        .expect(200);
+      await importFile(newcomer, archive).expect(200);
+      expect((await pull(newcomer)).profile).toEqual({
+        ...before,
+        ...PREFERENCES,
+        ...own,
+      });
+    },
+  );
+});
+
+test("a version that lost a conflict arrives once, with the recipe's photo", async () => {
+  const [cook, newcomer] = [await server.signUp(), await server.signUp()];
+  const soup = await cook.saveRecipe({
+    photoUrl: await photoOfWidth(cook, 30),
+  });
+  for (const [at, tips] of ['More salt.', 'Less salt.'].entries()) {
+    await cook
+      .put(`/recipes/${soup.id}`)
+      .send({
+        ...draftOf(soup),
+        tips,
+        baseRevision: soup.revision,
+        updatedAt: new Date(Date.now() + at + 1),
+      })
+      .expect(200);
+  }
+  const [{ lostVersions }] = await collectionOf(cook);
+  const archive = await exportOf(cook);
+  await importFile(newcomer, archive).expect(200);
+  await importFile(newcomer, archive).expect(200);
+
+  const [{ tips, photoUrl, lostVersions: arrived }] =
+    await collectionOf(newcomer);
+  expect(tips).toBe('Less salt.');
+  expect(photoUrl).toContain('/media/');
+  expect(arrived).toMatchObject([
+    {
+      updatedAt: lostVersions[0].updatedAt,
+      draft: { ...draftOf(soup), tips: 'More salt.', photoUrl },
+    },
+  ]);
+});
+
 test('the schema.org part stands by itself, for other apps', async () => {
   const [cook, newcomer] = [await server.signUp(), await server.signUp()];
   const content = {
@@ -392,6 +465,22 @@ describe('format versions', () => {
         photoUrl: stored,
         sourceImageUrl: stored,
       },
+    ]);
+  });
+
+  test('of more lost versions than fit, the newest arrive', async () => {
+    const cook = await server.signUp();
+    const steps = Array(60).fill({ text: 'Stir.'.repeat(200) });
+    const lostVersions = [2023, 2022, 2021].map(year => ({
+      updatedAt: `${year}-01-01T00:00:00.000Z`,
+      draft: { ...VERSION_1.draft, title: `Soup of ${year}`, steps },
+    }));
+    await importFile(cook, { ladlebook: { ...VERSION_1, lostVersions } });
+
+    const [recipe] = await collectionOf(cook);
+    expect(recipe.lostVersions.map(({ draft }) => draft.title)).toEqual([
+      'Soup of 2023',
+      'Soup of 2022',
     ]);
   });
 

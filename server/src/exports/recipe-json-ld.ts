@@ -16,6 +16,7 @@ export function recipeJsonLd(recipe: Recipe, categories: string[]) {
     stars: recipe.rating.mine,
     createdAt: recipe.createdAt,
     updatedAt: recipe.updatedAt,
+    lostVersions: recipe.lostVersions,
   };
   return {
     '@context': 'https://schema.org',
@@ -28,11 +29,7 @@ export function recipeJsonLd(recipe: Recipe, categories: string[]) {
       : undefined,
     dateCreated: recipe.createdAt,
     dateModified: recipe.updatedAt,
-    ladlebook: {
-      ...exact,
-      visibility: recipe.visibility,
-      lostVersions: recipe.lostVersions,
-    },
+    ladlebook: { ...exact, visibility: recipe.visibility },
   };
 }
 

@@ -3,6 +3,7 @@ import { CategoriesModule } from '../categories/categories.module';
 import { MediaModule } from '../media/media.module';
 import { MenusModule } from '../menus/menus.module';
 import { RecipesModule } from '../recipes/recipes.module';
+import { ImportStore } from './import-store.service';
 import { ImportsController } from './imports.controller';
 import { ImportsService } from './imports.service';
 import { FileThread } from './thread/file-thread';
@@ -10,6 +11,6 @@ import { FileThread } from './thread/file-thread';
 @Module({
   imports: [RecipesModule, CategoriesModule, MenusModule, MediaModule],
   controllers: [ImportsController],
-  providers: [ImportsService, FileThread],
+  providers: [ImportsService, ImportStore, FileThread],
 })
 export class ImportsModule {}

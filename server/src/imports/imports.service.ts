@@ -5,7 +5,6 @@ import type {
   ImportProgress,
   ImportReport,
 } from '../../../shared/schemas/transfer';
-import { CategoriesService } from '../categories/categories.service';
 import { ApiError } from '../common/api-error';
 import type { LongCallContext } from '../common/long-call';
 import { Database } from '../database/database';
@@ -13,12 +12,12 @@ import { Fetcher } from '../fetcher/fetcher';
 import { MediaService } from '../media/media.service';
 import { MenusService } from '../menus/menus.service';
 import { RecipeReader } from '../recipes/reading/recipe-reader.service';
-import { RecipeStore } from '../recipes/writing/recipe-store.service';
 import { ExportReader, type Found } from './export-reader';
 import { Unpacker, type Upload } from './unpacker';
 import { fingerprint } from './fingerprint';
+import { ImportStore, type RecipeToSave } from './import-store.service';
 import { MenuImporter } from './menu-importer';
-import { PhotoImporter, type ReadyRecipe } from './photo-importer';
+import { PhotoImporter } from './photo-importer';
 import { FileThread } from './thread/file-thread';
 
 const RECIPES_PER_TRANSACTION = 100;
@@ -37,8 +36,7 @@ export class ImportsService {
   constructor(
     private readonly db: Database,
     private readonly recipes: RecipeReader,
-    private readonly store: RecipeStore,
-    private readonly categories: CategoriesService,
+    private readonly store: ImportStore,
     private readonly menus: MenusService,
     private readonly media: MediaService,
     private readonly fetcher: Fetcher,
@@ -101,7 +99,7 @@ export class ImportsService {
         signal,
       });
 
-    const batch: ReadyRecipe[] = [];
+    const batch: RecipeToSave[] = [];
     let [read, duplicates] = [0, 0];
     const reportProgress = () =>
       report({
@@ -113,18 +111,18 @@ export class ImportsService {
       for await (const item of prepared) {
         if (item === 'duplicate') duplicates++;
         else if ('account' in item) {
-          await this.save(ownerId, [], item.account.categories);
+          await this.store.saveAccount(ownerId, item.account);
           continue;
         } else if ('menu' in item) {
-          await this.save(ownerId, batch.splice(0));
+          await this.store.saveRecipes(ownerId, batch.splice(0));
           await menus.takeIn(item.menu);
           continue;
         } else if (batch.push(item) === RECIPES_PER_TRANSACTION)
-          await this.save(ownerId, batch.splice(0));
+          await this.store.saveRecipes(ownerId, batch.splice(0));
         if (++read % RECIPES_PER_PROGRESS_EVENT === 0) reportProgress();
       }
     } finally {
-      await this.save(ownerId, batch);
+      await this.store.saveRecipes(ownerId, batch);
     }
     return {
       imported: read - duplicates,
@@ -141,26 +139,5 @@ export class ImportsService {
     for await (const recipe of this.recipes.collection(ownerId))
       known.set(fingerprint(recipe), recipe.id);
     return known;
-  }
-
-  private save(
-    ownerId: string,
-    recipes: ReadyRecipe[],
-    moreCategories: string[] = [],
-  ) {
-    const names = new Set([
-      ...recipes.flatMap(recipe => recipe.categories),
-      ...moreCategories,
-    ]);
-    return this.db.writeAs(ownerId, async () => {
-      const ids = await this.categories.idsByName(ownerId, [...names]);
-      await this.store.create(
-        ownerId,
-        recipes.map(({ categories, ...recipe }) => ({
-          ...recipe,
-          categoryIds: categories.flatMap(name => ids.get(name) ?? []),
-        })),
-      );
-    });
   }
 }

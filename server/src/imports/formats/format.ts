@@ -1,5 +1,6 @@
 import type { MenuSave } from '../../../../shared/schemas/menu';
 import type { Draft } from '../../../../shared/schemas/recipe';
+import type { ExactRecipe, ExportedAccount } from '../../exports/export-format';
 import type { JsonObject } from '../../links/data/json-values';
 
 /** A link, a `data:` address or a path from the recipe's folder; or a path where a photo may lie. */
@@ -15,13 +16,14 @@ export interface ImportedRecipe {
   stars: number | null;
   createdAt?: Date;
   updatedAt?: Date;
+  lostVersions?: ExactRecipe['lostVersions'];
   /** Best first. The first that can be read is kept. */
   photos: PhotoSource[];
   scan?: PhotoSource;
 }
 
 export type Imported =
-  ImportedRecipe | { menu: MenuSave } | { account: { categories: string[] } };
+  ImportedRecipe | { menu: MenuSave } | { account: ExportedAccount };
 
 export interface JsonFormat {
   recognises(record: JsonObject): boolean;

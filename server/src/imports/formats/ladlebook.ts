@@ -1,9 +1,10 @@
-import { categoryWriteSchema } from '../../../../shared/schemas/category';
 import { idSchema } from '../../../../shared/schemas/common';
 import { menuSaveSchema } from '../../../../shared/schemas/menu';
 import {
   EXPORT_VERSION,
+  type ExactRecipe,
   exactRecipeSchema,
+  exportedAccountSchema,
   PHOTO_FILES,
 } from '../../exports/export-format';
 import { isObject } from '../../links/data/json-values';
@@ -19,8 +20,15 @@ export const ladlebook: JsonFormat = {
 
   read(record) {
     refuseIfNewer(record.ladlebook);
-    const { draft, categories, favorite, stars, createdAt, updatedAt } =
-      exactRecipeSchema.parse(record.ladlebook);
+    const {
+      draft,
+      categories,
+      favorite,
+      stars,
+      createdAt,
+      updatedAt,
+      lostVersions,
+    } = exactRecipeSchema.parse(record.ladlebook);
     return {
       exportedId: idSchema.safeParse(record.identifier).data,
       draft,
@@ -29,30 +37,39 @@ export const ladlebook: JsonFormat = {
       stars,
       createdAt: pastDate(createdAt),
       updatedAt: pastDate(updatedAt),
+      lostVersions: asManyAsFit(lostVersions),
       photos: [draft.photoUrl ?? { ifBeside: PHOTO_FILES.photoUrl }],
       scan: { ifBeside: PHOTO_FILES.sourceImageUrl },
     };
   },
 };
 
-/** For an export's menu files, and its account file, which has the empty categories too. Else undefined. */
+/** Hundreds of recipes wait in memory to be saved, so each one's versions are bounded. */
+function asManyAsFit(versions: ExactRecipe['lostVersions']) {
+  let length = 0;
+  return versions.filter(({ draft }) => {
+    length += JSON.stringify(draft).length;
+    return length <= IMPORT_LIMITS.recipeCharacters;
+  });
+}
+
+/** For an export's menu files and its account file. Else undefined. */
 export function besideRecipes(data: unknown): RecipeRecord | undefined {
   if (!isObject(data) || data.format !== 'ladlebook') return undefined;
   const { menu } = data;
-  if (!isObject(menu)) {
-    const listed = objectsIn(data.categories);
-    if (listed.length > IMPORT_LIMITS.recipes) throw tooManyValues();
-    const categories = listed.map(
-      category => categoryWriteSchema.parse(category).name,
-    );
-    return { read: () => ({ account: { categories } }) };
-  }
-  const read = () => {
-    refuseIfNewer(data);
-    // The list is there to be read. It follows from the meals and the edits.
-    return { menu: menuSaveSchema.parse({ ...menu, shoppingItems: [] }) };
+  return {
+    name: isObject(menu) ? text(menu.title) : 'Your categories and preferences',
+    read() {
+      refuseIfNewer(data);
+      if (isObject(menu)) {
+        // The list is there to be read. It follows from the meals and the edits.
+        return { menu: menuSaveSchema.parse({ ...menu, shoppingItems: [] }) };
+      }
+      if (objectsIn(data.categories).length > IMPORT_LIMITS.recipes)
+        throw tooManyValues();
+      return { account: exportedAccountSchema.parse(data) };
+    },
   };
-  return { name: text(menu.title), read };
 }
 
 function refuseIfNewer(data: unknown) {
