@@ -1,5 +1,6 @@
 import { contentsOf } from './formats/file-contents';
 import type { Imported, RecipeRecord } from './formats/format';
+import { withoutHtml } from './formats/leftover-html';
 import { reasonFor } from './import-errors';
 
 export const LONGEST_NAME = 200;
@@ -20,6 +21,9 @@ function readRecord({ name = '', read }: RecipeRecord) {
   try {
     return { item: read() };
   } catch (error) {
-    return { name: name.slice(0, LONGEST_NAME), reason: reasonFor(error) };
+    return {
+      name: withoutHtml(name.slice(0, LONGEST_NAME)),
+      reason: reasonFor(error),
+    };
   }
 }

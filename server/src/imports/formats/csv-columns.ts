@@ -38,7 +38,7 @@ export type Column = keyof typeof HEADERS;
 /** "Prep Time (min)", "prep_time" and "prepTime" are one header. */
 const plain = (header: string) =>
   header
-    .normalize('NFD')
+    .normalize('NFKD')
     .toLowerCase()
     .replace(/\(.*|[ _]min(?:ute)?s?$|\P{L}/gu, '');
 

@@ -40,13 +40,19 @@ export function oneRowPerRecipe(
   )
     return rows;
 
-  const ingredientLine = (row: Row, at: number) =>
-    joinPresent([cell(row, 'quantity'), cell(row, 'unit'), row[at]], ' ');
+  const ingredientLine = (row: Row, at: number) => {
+    const food = joinPresent([cell(row, 'unit'), row[at]], ' ');
+    // A number by itself is a total.
+    return food && joinPresent([cell(row, 'quantity'), food], ' ');
+  };
   const joined = (group: Row[]) =>
     columns.slice(0, widthOf(group)).map((column, at) => {
       if (column === 'quantity' || column === 'unit') return '';
       return column === 'ingredients'
-        ? group.map(row => ingredientLine(row, at)).join('\n')
+        ? joinPresent(
+            group.map(row => ingredientLine(row, at)),
+            '\n',
+          )
         : joinPresent([...new Set(group.map(row => row[at]))], '\n');
     });
   const hasSlipped = (row: Row) => row.length > columns.length;

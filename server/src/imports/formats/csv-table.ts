@@ -63,7 +63,8 @@ const withoutBlankEnd = (cells: string[]) =>
 /** My Recipe Box gives each category a cell of its own, which pushes the links out of their columns. */
 function realigned(rows: string[][], headers: string[]) {
   const at = headers.findIndex(header => columnOf(header) === 'categories');
-  if (at < 0 || !headers.includes('originalPicture')) return rows;
+  const isTheirs = headers.some(header => /^original.?picture$/i.test(header));
+  if (at < 0 || !isTheirs) return rows;
   return rows.map(row => {
     const cells = row.length - headers.length + 1;
     return cells > 1

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { contentsOf } from './file-contents';
 
 const recordsOf = csv => contentsOf(Buffer.from(csv));
@@ -118,6 +119,57 @@ test("a spreadsheet's numbers keep their value, and a date that could be two day
   });
 });
 
+describe('numbers with an exponent', () => {
+  test.each([
+    ['1.2E+01', 12],
+    ['6.00E+00', 6],
+    ['1,20E+01', 12],
+    ['2e1', 20],
+  ])('%s servings are %d', async (written, servings) => {
+    const [{ draft }] = await recipesOf(
+      `Title;Method;Servings\nSoup;Boil.;${written}`,
+    );
+    expect(draft).toMatchObject({ servings, yieldText: null });
+  });
+
+  test('keep their value in every column of numbers, and their spelling elsewhere', () =>
+    fc.assert(
+      fc.asyncProperty(
+        fc.integer({ min: 1, max: 16_000 }).map(eighths => eighths / 8),
+        fc.integer({ min: 1, max: 50 }),
+        fc.integer({ min: 1, max: 5000 }),
+        fc.integer({ min: 1, max: 80 }).map(eighths => eighths / 8),
+        fc.integer({ min: 1, max: 5 }),
+        async (...numbers) => {
+          const [quantity, servings, prepMin, hours, stars] = numbers;
+          const [recipe] = await recipesOf(
+            'Title,Ingredient,Unit,Quantity,Yield,Prep time,Cook time (h),Rating\n' +
+              `1E2,flour,g,${numbers.map(number => number.toExponential())}\n,salt`,
+          );
+          expect(recipe).toMatchObject({
+            stars,
+            draft: {
+              title: '1E2',
+              servings,
+              prepMin,
+              cookMin: Math.round(hours * 60),
+              ingredients: [{ quantity, unit: 'g' }, { name: 'salt' }],
+            },
+          });
+        },
+      ),
+      { seed: 7 },
+    ));
+});
+
+test('a unit in full-width brackets counts, and a time without a zone is UTC', async () => {
+  const [recipe] = await recipesOf(
+    'Title,Method,Cook time （hours）,Created\nHam,Cure it.,1.5,2023-10-13 20:29:29',
+  );
+  expect(recipe.draft.cookMin).toBe(90);
+  expect(recipe.createdAt.toISOString()).toBe('2023-10-13T20:29:29.000Z');
+});
+
 test("Plan to Eat's headings become sections", async () => {
   const [{ draft }] = await recipesOf(
     'Title,Ingredients\nPie,", Pastry\n200 g flour"',
@@ -127,18 +179,21 @@ test("Plan to Eat's headings become sections", async () => {
   ]);
 });
 
-test("My Recipe Box's second category doesn't push the links out of place", async () => {
-  const [recipe] = await recipesOf(
-    'title,ingredients,favorite,categories,source,originalPicture,\n' +
-      'Slaw,1 cabbage,true,Sides,Salads,https://a.example/slaw,https://a.example/slaw.jpg',
-  );
-  expect(recipe).toMatchObject({
-    favorite: true,
-    categories: ['Sides', 'Salads'],
-    draft: { sourceUrl: 'https://a.example/slaw' },
-    photos: ['https://a.example/slaw.jpg'],
-  });
-});
+test.each(['originalPicture', 'Original picture'])(
+  "My Recipe Box's second category doesn't push %s out of place",
+  async photo => {
+    const [recipe] = await recipesOf(
+      `title,ingredients,favorite,categories,source,${photo},\n` +
+        'Slaw,1 cabbage,true,Sides,Salads,https://a.example/slaw,https://a.example/slaw.jpg',
+    );
+    expect(recipe).toMatchObject({
+      favorite: true,
+      categories: ['Sides', 'Salads'],
+      draft: { sourceUrl: 'https://a.example/slaw' },
+      photos: ['https://a.example/slaw.jpg'],
+    });
+  },
+);
 
 describe('other layouts', () => {
   const SOUP =
@@ -170,6 +225,18 @@ describe('other layouts', () => {
     ],
   ])('%s', async (_layout, csv) => {
     expect(await recipesOf(csv)).toEqual(await recipesOf(SOUP));
+  });
+
+  test('a failed formula, a row pasted from a page and a row of totals add and hide nothing', async () => {
+    const [soup, totals] = await recordsOf(
+      'Title,Quantity,Ingredient,Steps\nLeek soup,#DIV/0!,leeks,Boil it.\n' +
+        '<b>Leek\u00a0soup</b>&nbsp;,2,onions,Boil\u00a0it.\nTotal,2,,',
+    );
+    expect(soup.read().draft).toMatchObject({
+      ingredients: [{ name: 'leeks' }, { name: 'onions', section: null }],
+      steps: [{ text: 'Boil it.' }],
+    });
+    expect(totals.read).toThrow('no ingredients, steps');
   });
 
   test('namesakes, and a recipe without a title, stay apart', async () => {

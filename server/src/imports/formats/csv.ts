@@ -1,5 +1,6 @@
 import { cannotImport } from '../import-errors';
 import { checkRecipeLength } from '../import-limits';
+import { plainCell } from './csv-cells';
 import { type Column, columnOf } from './csv-columns';
 import { oneRowPerRecipe } from './csv-rows';
 import { readCsvTable } from './csv-table';
@@ -36,7 +37,10 @@ export async function csvRecords(csv: string): Promise<RecipeRecord[]> {
   const table = await readCsvTable(csv);
   if (!table) return [];
   const columns = table.headers.map(columnOf);
-  return oneRowPerRecipe(table.rows, columns).map((row, index) => ({
+  const rows = table.rows.map(row =>
+    row.map((cell, at) => plainCell(cell, columns[at])),
+  );
+  return oneRowPerRecipe(rows, columns).map((row, index) => ({
     name: row[columns.indexOf('title')] || `Row ${index + 1} under the header`,
     read() {
       if (row.length > columns.length) {
@@ -51,7 +55,7 @@ export async function csvRecords(csv: string): Promise<RecipeRecord[]> {
         .map((value, at) => ({
           header: table.headers[at] ?? '',
           column: columns[at],
-          value: value.trim(),
+          value,
         }))
         .filter(({ value }) => value);
       return readRow(cells);
@@ -108,7 +112,9 @@ function timeIn(cells: Cell[], wanted: Column) {
   const number = value
     .normalize('NFKC')
     .replace(/^([1-9]\d{0,2})[\s.,](\d{3})$/, '$1$2');
-  return /\((?:h|hrs?|hours?)\)/i.test(header) ? `${number} h` : number;
+  return /\((?:h|hrs?|hours?)\)/i.test(header.normalize('NFKC'))
+    ? `${number} h`
+    : number;
 }
 
 function ingredientLines(cell: string): string[] {

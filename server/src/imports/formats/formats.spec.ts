@@ -345,6 +345,15 @@ test('Mela, with a book as the source', async () => {
   });
 });
 
+test('Mela without a date is not from the start of its calendar', async () => {
+  const { createdAt, updatedAt } = await imported({
+    title: 'Toast',
+    instructions: 'Toast it.',
+    date: null,
+  });
+  expect(createdAt).toBe(updatedAt);
+});
+
 test('Recipe Keeper', async () => {
   const html = `<html><body><div class="recipe-details">
     <meta content="True" itemprop="recipeIsFavourite"><meta content="2" itemprop="recipeRating">

@@ -2,7 +2,6 @@ import { formatMinutes } from '../../../../shared/recipes/durations';
 import type { RawIngredient } from '../../../../shared/recipes/rawRecipe';
 import { joinPresent } from '../../../../shared/text/cleanText';
 import type { JsonObject } from '../../links/data/json-values';
-import { plainLines } from '../../links/html/plain-text';
 import type { JsonFormat } from './format';
 import { tidyImport } from './tidy-import';
 import {
@@ -36,7 +35,10 @@ export const mealie: JsonFormat = {
       ingredients: rows.flatMap(row => [heading(row.title), ingredient(row)]),
       steps: objectsIn(record.recipe_instructions).flatMap(step => [
         heading(step.title),
-        joinPresent([text(step.summary), plainWords(text(step.text))], ': '),
+        joinPresent(
+          [text(step.summary), withoutMarkdown(text(step.text))],
+          ': ',
+        ),
       ]),
       servings: Number(record.recipe_servings) || null,
       yieldText: joinPresent(
@@ -47,7 +49,7 @@ export const mealie: JsonFormat = {
       cookTime: time('perform_time') || time('cook_time'),
       totalTime: time('total_time'),
       tips: [
-        ...[text(record.description), ...notes].map(plainWords),
+        ...[text(record.description), ...notes].map(withoutMarkdown),
         labelled('Tools', text(record.tools).replaceAll('\n', ', ')),
         nutritionNote(record.nutrition),
       ],
@@ -72,10 +74,6 @@ const inSnakeCase = (record: unknown): JsonObject =>
       value,
     ]),
   );
-
-/** Its Markdown may hold HTML, such as a step's pictures. */
-const plainWords = (markdown: string) =>
-  withoutMarkdown(plainLines(markdown).join('\n'));
 
 /** Newer versions keep a time in seconds, and only remarks such as "plus chilling" in words. */
 function timeOf(seconds: unknown, words: unknown) {

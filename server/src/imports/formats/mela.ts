@@ -34,7 +34,7 @@ export const mela: JsonFormat = {
         record.wantToCook ? 'Want to cook' : null,
       ],
       favorite: record.favorite === true,
-      created: EPOCH + Number(record.date) * 1000,
+      created: EPOCH + parseFloat(text(record.date)) * 1000,
       photos: listOf(record.images).map(base64Photo),
     }),
 };

@@ -2,6 +2,7 @@ import type { RawIngredient } from '../../../../shared/recipes/rawRecipe';
 import { cleanLines, joinPresent } from '../../../../shared/text/cleanText';
 import type { JsonObject } from '../../links/data/json-values';
 import type { JsonFormat } from './format';
+import { withoutHtml } from './leftover-html';
 import { tidyImport } from './tidy-import';
 import {
   heading,
@@ -90,7 +91,7 @@ function inWords(row: JsonObject) {
 /** Fills in templates such as `{{ ingredients[0] }}` and `{{ ingredients[0].food }}`. */
 function instructionOf({ instruction, ingredients }: JsonObject): string {
   const rows = objectsIn(ingredients);
-  return withoutMarkdown(text(instruction)).replace(
+  return withoutMarkdown(withoutHtml(text(instruction))).replace(
     /\{\{ ?ingredients\[(\d+)\](?:\.(\w+))? ?\}\}/g,
     (template, index: string, field?: string) => {
       const row = rows[Number(index)];

@@ -12,6 +12,7 @@ import { cleanLines } from '../../../../shared/text/cleanText';
 import { cutText } from '../../../../shared/text/cutText';
 import { cannotImport } from '../import-errors';
 import type { ImportedRecipe, PhotoSource } from './format';
+import { recipeWithoutHtml, withoutHtml } from './leftover-html';
 import { labelled, text } from './values';
 
 const MAX_CATEGORIES = 100;
@@ -32,9 +33,12 @@ export function tidyImport({
   rating,
   created,
   photos,
-  ...raw
+  ...written
 }: RawImport): ImportedRecipe {
-  const names = [...new Set(cleanLines(text(categories)))].filter(Boolean);
+  const raw = recipeWithoutHtml(written);
+  const names = [...new Set(cleanLines(withoutHtml(text(categories))))].filter(
+    Boolean,
+  );
   const unfitting = names.filter(
     (name, at) => name.length > CATEGORY_NAME_LIMIT || at >= MAX_CATEGORIES,
   );
@@ -101,6 +105,11 @@ function starsIn(rating: string): number | null {
 export function pastDate(written: string | number = ''): Date | undefined {
   if (typeof written === 'string' && !/^\d{4}[-/]\d\d[-/]\d\d/.test(written))
     return undefined;
-  const date = new Date(written);
+  // A time without a zone would otherwise follow the server's.
+  const date = new Date(
+    typeof written === 'string'
+      ? written.replace(/[T ][\d:.]+$/, '$&Z')
+      : written,
+  );
   return date.getTime() > 0 && date.getTime() <= Date.now() ? date : undefined;
 }
