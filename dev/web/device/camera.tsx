@@ -15,10 +15,13 @@ function closeStream(stream: MediaStream) {
 
 function Viewfinder({ ref, active }: ViewfinderProps) {
   const videoRef = useRef<HTMLVideoElement>(null);
+  const streamRef = useRef<Promise<MediaStream>>(null);
 
   useImperativeHandle(ref, () => ({
     async takePhoto() {
       const video = videoRef.current!;
+      // A stream that arrives during `play` would abort it.
+      await streamRef.current;
       // Resolves once there is a picture.
       await video.play();
       return toJpegUri(video);
@@ -29,6 +32,7 @@ function Viewfinder({ ref, active }: ViewfinderProps) {
     if (!active) return;
     const video = videoRef.current!;
     const opened = openStream().then(stream => (video.srcObject = stream));
+    streamRef.current = opened;
     return () => void opened.then(closeStream);
   }, [active]);
 
