@@ -56,7 +56,7 @@ function looksLikeATitle(line: string) {
     title !== '' &&
     countWords(title) <= MOST_WORDS_IN_A_TITLE &&
     !HOOK.test(title) &&
-    !/\.$|: /.test(title)
+    !/[.!]$|: /.test(title)
   );
 }
 
@@ -69,7 +69,7 @@ export function readOpening(opening: readonly string[], namedDish: string) {
   const leadsUp =
     HOOK.test(firstTitle) ||
     countWords(firstTitle) > MOST_WORDS_IN_A_TITLE ||
-    (namedDish !== '' && first.endsWith('.'));
+    (namedDish !== '' && /[.!]$/.test(first));
   const at =
     marked >= 0 && (leadsUp || /[:.!]$/.test(first))
       ? marked
