@@ -29,8 +29,9 @@ export function readPastedRecipe(text: string): CapturedDraft {
   const { lines, subjects } = withoutEnvelope(
     fewEnoughLines(pastedLines(text)),
   );
+  const parts = fewEnoughLines(splitRunTogether(lines));
   const { recipe, greeting, remarks } = withoutChatter(
-    wholeLines(splitRunTogether(lines).flatMap(withPlainHeading)),
+    fewEnoughLines(wholeLines(parts.flatMap(withPlainHeading))),
   );
   const namedDish = dishNamedBy(greeting, subjects[0]);
   // After "Here's the recipe for pancakes", "butter" is no title.

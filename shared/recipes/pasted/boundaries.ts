@@ -1,7 +1,13 @@
 import { hasBullet } from '../../text/cleanText';
 import { hasStepNumber, markedHeading, sectionOpenedBy } from '../lineMarks';
 import { mentionsCooking } from './lineKinds';
-import { hasAmount, isInstruction, stepLikeness } from './stepLikeness';
+import type { Run } from './runsByLook';
+import {
+  hasAmount,
+  isInstruction,
+  namesHeat,
+  stepLikeness,
+} from './stepLikeness';
 
 /** This many short lines in a row are a list of foods, even with no amounts. */
 const FEWEST_BARE_FOODS = 3;
@@ -18,6 +24,10 @@ function withItsHeading(lines: readonly string[], start: number) {
 }
 
 const isFood = (line = '') => line !== '' && stepLikeness(line) < 0;
+
+/** Next to an amount, one word like a verb says too little: "Cake mix". */
+const mayBeFood = (line = '') =>
+  isFood(line) || (/[^.!?:]$/.test(line) && stepLikeness(line) < 1);
 
 const isItem = (line: string) =>
   (hasAmount(line) || (hasBullet(line) && !markedHeading(line))) &&
@@ -42,16 +52,24 @@ export function ingredientsStart(lines: readonly string[]) {
   }
   if (start < 0) return lines.length;
   // Foods without an amount may stand above the first one that has one.
-  while (start > 1 && isFood(lines[start - 1])) start--;
+  while (start > 1 && mayBeFood(lines[start - 1])) start--;
   return withItsHeading(lines, start);
 }
 
 /** Where steps begin that stand right under the title, or have none above them. */
-export function stepsAfterTitle(lines: readonly string[], isAll: boolean) {
+export function stepsAfterTitle(
+  lines: readonly string[],
+  below: readonly Run[],
+) {
+  const isAll = below.length === 0;
+  const stepsFollow = below.some(({ part }) => part === 'steps');
   const start = lines.findIndex((line, at) => {
-    if (at === 0 && line.length <= LONGEST_TITLE && !hasStepNumber(line))
-      return false;
-    if (isInstruction(line) && !line.endsWith('!')) return true;
+    const isProse =
+      line.length > LONGEST_TITLE && (isAll || line.endsWith('.'));
+    if (at === 0 && !isProse && !hasStepNumber(line)) return false;
+    // Only the oven comes before the other steps. "Serve with rice" doesn't.
+    if (isInstruction(line) && !line.endsWith('!'))
+      return !stepsFollow || namesHeat(line);
     // Above a list of ingredients, other prose is an introduction.
     return (
       isAll &&

@@ -8,12 +8,16 @@ import { PARTS_OF_A_DISH } from './proseWords';
 import { hasAmount } from './stepLikeness';
 
 const FEWEST_ITEMS_IN_A_LINE = 3;
+const LONGEST_INLINE_LIST = 5000;
 const COUNT_AND_DASH = /^\d+ ?[-–—] /;
-const BETWEEN_ITEMS = /(?:[,;]| \+) (?![^()]{0,250}\))/;
+const BETWEEN_ITEMS = /[,;] (?![^()]{0,250}\))/;
 const LAST_TWO = /^(.{0,80}\D) (?:and|und|et|y|e|en) (.+)$/;
 const MORE_OF_THE_SAME = / (?:each|extra|for|cut|or so|in all|total)\b/;
 /** Longer than "MSG" and "EVOO". */
 const IN_CAPITALS = /^[A-ZÀ-Þ][A-ZÀ-Þ ]{4,30}$/;
+const PART_IN_CAPITALS = new RegExp(
+  `^\\D+ (?:SAUCE|${PARTS_OF_A_DISH.join('|').toUpperCase()})$`,
+);
 const ONLY_A_PREPARATION = pattern`^(?:[\d/½¼¾]{1,3} )?(?:${anyOf(MANNERS)} )?${anyOf(PREPARATIONS)}$`;
 
 /** "2 slices bread (white, thick), butter" has two. */
@@ -33,7 +37,7 @@ export function itemsIn(line: string) {
 
 /** Notes such as "leaves only" and "about 1 kg" don't count. */
 const amountsIn = (line: string) =>
-  itemsIn(line).filter(
+  itemsIn(line.length > LONGEST_INLINE_LIST ? '' : line).filter(
     item =>
       /^[\d½¼¾]/.test(item) &&
       beginsWithAmount(item) &&
@@ -89,12 +93,22 @@ function withAmountsAttached(lines: string[]) {
   return joined;
 }
 
+/** In "3 peppers, 2 red, 1 green" the later amounts divide the first. */
+function dividesOneAmount(line: string) {
+  const [whole, ...parts] = itemsIn(line).map(
+    item => readAmount(item)?.quantity ?? 0,
+  );
+  return parts.length > 1 && whole === parts.reduce((sum, part) => sum + part);
+}
+
 /** One line of two amounts may be one food ("2 fillets, 200 g each"). Several are a habit. */
 function withOneItemALine(lines: string[]) {
   const isPair = (line: string) => line.includes(', ') && amountsIn(line) > 1;
   const isHabit = lines.filter(isPair).length > 1;
   return lines.flatMap(line =>
-    !hasBullet(line) && (isInlineList(line) || (isHabit && isPair(line)))
+    !hasBullet(line) &&
+    (isInlineList(line) || (isHabit && isPair(line))) &&
+    !(lines.length > 1 && dividesOneAmount(line))
       ? itemsIn(line)
       : line,
   );
@@ -103,15 +117,25 @@ function withOneItemALine(lines: string[]) {
 /** "Dressing" or "TOMATO SAUCE" heads the amounts under it, even with no colon. */
 function withColon(line: string, at: number, lines: readonly string[]) {
   const below = lines[at + 1] ?? '';
-  const isHeading =
-    (!lines[at - 1] && PARTS_OF_A_DISH.includes(line.toLowerCase())) ||
-    (IN_CAPITALS.test(line) && /[a-z]{3}/.test(below));
-  return isHeading && hasAmount(below) ? `${line}:` : line;
+  // With only one of these signs it may be a food: "TABASCO", "Syrup".
+  const signs = [
+    !lines[at - 1],
+    PARTS_OF_A_DISH.includes(line.toLowerCase()) || PART_IN_CAPITALS.test(line),
+    IN_CAPITALS.test(line) && /[a-z]{3}/.test(below),
+  ];
+  const isHeading = signs.filter(Boolean).length > 1 && hasAmount(below);
+  return isHeading ? `${line}:` : line;
+}
+
+/** A list of only one part needs no heading, so its first line is a food. */
+function withColons(lines: readonly string[]) {
+  const headed = lines.map(withColon).filter(Boolean);
+  return headed.slice(1).some(sectionOpenedBy) ? headed : lines;
 }
 
 /** Gathers pasted lines into one for each ingredient. */
 export function joinIngredients(pasted: readonly string[]) {
-  const lines = withOneItemALine(pasted.map(withColon).filter(withoutBullet));
+  const lines = withOneItemALine(withColons(pasted).filter(withoutBullet));
 
   // By itself, "4 cloves" is a whole ingredient.
   const isTable =

@@ -139,7 +139,7 @@ export function outlineOf(lines: readonly string[]): Outline {
   const runs = blocks.flatMap((block, at) => runsOf(block, blocks[at + 1]));
   const firstSteps = hasHeadedSteps
     ? []
-    : opening.splice(stepsAfterTitle(opening, runs.length === 0));
+    : opening.splice(stepsAfterTitle(opening, runs));
 
   const { ingredients, steps } = joinRuns(opening, runs);
   return {

@@ -11,6 +11,8 @@ export interface Run {
 
 /** Going back to ingredients takes about as much as one plain amount shows. */
 const COST_OF_GOING_BACK = 3;
+/** Where steps have a paragraph of their own, "Dip" at the end of the one above is a food. */
+const COST_OF_STARTING_EARLY = 2;
 
 /** A line, with the blank lines and headings above it. */
 function entriesOf(lines: readonly string[]) {
@@ -41,6 +43,9 @@ export function runsByLook(lines: readonly string[], first: ListPart): Run[] {
   };
   const entries = entriesOf(lines);
   const scores = entries.map(({ line }) => (line ? stepLikeness(line) : 0));
+  const paragraphOfSteps = entries.findIndex(
+    (entry, at) => entry.lines.length > 1 && (scores[at] ?? 0) > 0,
+  );
   let isInNumberedStep = false;
 
   for (const [at, entry] of entries.entries()) {
@@ -61,6 +66,9 @@ export function runsByLook(lines: readonly string[], first: ListPart): Run[] {
 
     const { ingredients, steps } = best;
     const afterSteps = mayGoBack ? steps.score - COST_OF_GOING_BACK : -Infinity;
+    const afterIngredients =
+      ingredients.score -
+      (at < paragraphOfSteps && !opensParagraph ? COST_OF_STARTING_EARLY : 0);
     const extend = (part: ListPart, before: Sorting, score: number) => {
       best[part] = { score, last: { part, lines: entry.lines, before } };
     };
@@ -71,8 +79,8 @@ export function runsByLook(lines: readonly string[], first: ListPart): Run[] {
     );
     extend(
       'steps',
-      steps.score > ingredients.score ? steps : ingredients,
-      Math.max(steps.score, ingredients.score) + likeness,
+      steps.score > afterIngredients ? steps : ingredients,
+      Math.max(steps.score, afterIngredients) + likeness,
     );
   }
 

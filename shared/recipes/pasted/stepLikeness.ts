@@ -2,6 +2,7 @@ import { parseIngredient } from '../../ingredients/parseIngredient';
 import { countWords, withoutBullet } from '../../text/cleanText';
 import {
   anyOf,
+  everywhere,
   list,
   pattern,
   WORD_END,
@@ -35,15 +36,23 @@ const HAS_PROSE_WORD = pattern`(?:^| )(?:${anyOf(PROSE_WORDS)}(?= |[,.]|$)|l['�
 /** A word before an article is a verb, whatever it is: "Brown the mince", "Cozer o arroz". */
 const BEGINS_AS_A_STEP = pattern`^(?:${VERB}|${anyOf(STEP_OPENERS)},? |\S{3,} (?:(?:the|le|les|la|el|los|las|il|i|gli|het|os) |l['’])|\S+[aei]r(?<!úcar) [oa] )`;
 const ENDS_AS_A_STEP = pattern`(?<!ge)${anyOf(LAST_VERBS)}(?:$|[,.!]| und | en )`;
+/** Foods that end as those verbs do: "Rinderbraten", "Frühlingsrollen". */
+const NO_VERB =
+  /[A-Z][a-zß-ÿ]{3,}(?:braten|backen|rollen)|[ -](?:Braten|Rollen)/g;
 /** What a food is for says nothing of the line: "oil to fry the onions", "Butter für die Form". */
-const PURPOSE = pattern`\([^)]*\)?|,? ${anyOf(list('to, for, if, as, zum, zur, für, pour, para, per, om, voor'))} .*`;
+const PURPOSE = everywhere(
+  pattern`\([^)]*\)?|,? ${anyOf(list('to, for, if, as, zum, zur, für, pour, para, per, om, voor'))} [^,]*`,
+);
 const FOOD_REMARK = pattern`(?:, to serve|[ (]${anyOf(list('to taste, as needed, optional, nach geschmack, al gusto, a gosto, q.b., qb, naar smaak'))}\)?)$`;
+
+const endsAsAStep = (text: string) =>
+  ENDS_AS_A_STEP.test(text.replace(NO_VERB, ''));
 
 export const namesHeat = (line: string) => HAS_HEAT.test(line);
 
 const namesTime = (text: string) => findDurations(text).length > 0;
 
-const namesASetting = (text: string) =>
+export const namesASetting = (text: string) =>
   namesHeat(text) || namesTime(text) || BEGINS_WITH_A_SETTING.test(text);
 
 /** "2 leeks" and "Leeks, 300 g" have one. "350 degrees" and "Mug cake" have none. */
@@ -70,20 +79,22 @@ export function stepLikeness(whole: string) {
   const isCommand = !isAmount && BEGINS_AS_A_STEP.test(text);
   // After an amount, what follows a comma is a note: "2 eggs, let them warm up".
   const words = isAmount ? mainClause : core;
+  const hasFullStop = /(?:[^.]{3}\.|[!?。])$/.test(text);
 
   const signs: [isThere: boolean, weight: number][] = [
     [isAmount, -3],
     [FOOD_REMARK.test(text), -3],
     [isCommand, 2.5],
-    [ENDS_AS_A_STEP.test(words), isAmount ? 4 : 3],
+    [endsAsAStep(words), isAmount ? 4 : 3],
     [HAS_VERB.test(words), 1],
     [HAS_PROSE_WORD.test(words), 1.5],
     [!isAmount && namesASetting(text), 2.5],
     [isAmount && namesHeat(text) && namesTime(text), 5],
-    [/(?:[^.]{3}\.|[!?。])$/.test(text), text.endsWith('。') ? 3 : 1],
+    [hasFullStop, text.endsWith('。') ? 3 : 1],
     [hasStepNumber(withoutBullet(line)), 1.3],
   ];
-  const length = countWords((isCommand ? core : mainClause).trim());
+  const isSentence = isCommand || (hasFullStop && !isAmount);
+  const length = countWords((isSentence ? core : mainClause).trim());
   const forLength =
     length > MOST_WORDS_IN_A_FOOD
       ? Math.min((length - MOST_WORDS_IN_A_FOOD) * 0.6, isAmount ? 1 : 3)
@@ -98,7 +109,7 @@ export function stepLikeness(whole: string) {
 export function isInstruction(line: string) {
   const text = withoutStepMark(line.slice(0, LONGEST_WEIGHED));
   return (
-    (HAS_VERB.exec(text)?.index === 0 || ENDS_AS_A_STEP.test(text)) &&
+    (HAS_VERB.exec(text)?.index === 0 || endsAsAStep(text)) &&
     stepLikeness(line) > 2.5
   );
 }

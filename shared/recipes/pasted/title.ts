@@ -10,13 +10,15 @@ import { markedHeading } from '../lineMarks';
 import { EMOJI, OF_THE_DISH, RECIPE } from './message/words';
 
 const MOST_WORDS_IN_A_TITLE = 9;
+const FEWEST_WORDS_IN_A_CAPTION = 4;
 const LONGEST_READ = 300;
 
 /** A caption runs on from its title after an emoji, a bar or a sentence's end. */
 const AFTER_THE_TITLE = pattern`(?: ?${EMOJI}){1,12} ?| \| |(?<=[^ .]{4}\.|!) `;
 const LABEL = pattern`^(?:title ?: |${anyOf(RECIPE)}(?: ?:| [-–]) )`;
 /** Said to the reader: "You need to try this". */
-const HOOK = pattern`[?:]$|${WORD_START}${anyOf(list("you, i'm, i've, this, these, pov, dieses, diese, ihr, euch, cette, vous, esta, este, questa, questo, deze, dit, essa, esse, você"))}${WORD_END}`;
+const HOOK = pattern`\?$|${WORD_START}${anyOf(list("you, i'm, i've, this, these, pov, dieses, diese, ihr, euch, cette, vous, esta, este, questa, questo, deze, dit, essa, esse, você"))}${WORD_END}`;
+const ENDS_AS_SPEECH = pattern`(?:[.!?:…]|${EMOJI})$`;
 const DISH = String.raw`([^,.:;!?()]{3,60}?)(?= ?(?:[,.:;!?(]|$|${EMOJI})| (?:you|that|i|from|que|che|die) )`;
 const DISH_AFTER_RECIPE = pattern`${anyOf(RECIPE)} ${anyOf(OF_THE_DISH)}(?: |(?<=['’]))(?!you|dich|euch|jou)${DISH}`;
 const DISH_BEFORE_RECIPE = pattern`.*${WORD_START}(?:the|my|that|your) (?!full |promised )([^,.:;!?]{3,40}) recipe`;
@@ -44,8 +46,11 @@ function splitTitle(line: string) {
   const text = (markedHeading(line) ?? line).replace(LABEL, '');
   const end = AFTER_THE_TITLE.exec(text.slice(0, LONGEST_READ));
   const rest = end ? text.slice(end.index + end[0].length) : '';
-  // "Lemon 🍋 drizzle cake" goes on.
-  return end?.index && !/^[a-zß-ÿ&]/.test(rest)
+  // "Lemon 🍋 drizzle cake" and "Oh Henry! Bars" go on.
+  const goesOn =
+    /^[a-zß-ÿ&]/.test(rest) ||
+    (/[a-zß-ÿ]$/i.test(rest) && countWords(rest) < FEWEST_WORDS_IN_A_CAPTION);
+  return end?.index && !goesOn
     ? { title: text.slice(0, end.index), rest }
     : { title: text, rest: '' };
 }
@@ -56,7 +61,7 @@ function looksLikeATitle(line: string) {
     title !== '' &&
     countWords(title) <= MOST_WORDS_IN_A_TITLE &&
     !HOOK.test(title) &&
-    !/[.!]$|: /.test(title)
+    !/[.!:]$|: /.test(title)
   );
 }
 
@@ -66,10 +71,12 @@ export function readOpening(opening: readonly string[], namedDish: string) {
   const [first = ''] = lines;
   const marked = lines.findIndex(markedHeading);
   const { title: firstTitle } = splitTitle(first);
+  // A title may be long or say "you" too, but it isn't a sentence.
   const leadsUp =
-    HOOK.test(firstTitle) ||
-    countWords(firstTitle) > MOST_WORDS_IN_A_TITLE ||
-    (namedDish !== '' && /[.!]$/.test(first));
+    ENDS_AS_SPEECH.test(first) &&
+    (HOOK.test(firstTitle) ||
+      countWords(firstTitle) > MOST_WORDS_IN_A_TITLE ||
+      (namedDish !== '' && /[.!:]$/.test(first)));
   const at =
     marked >= 0 && (leadsUp || /[:.!]$/.test(first))
       ? marked

@@ -18,14 +18,18 @@ const FULL_SHARE = 0.8;
 
 const LOWER_CASE = /^[a-zß-ÿœ(]/;
 const SENTENCE_END = /[.!?:。]["”)]?$/;
+const FULL_STOP = /[.!]["”)*]?$|[a-zß-ÿ]{4}\. /;
 const ABBREVIATION = /(?:^| )(?:ca|approx|env|aprox|evtl|ggf|ong)\.$/i;
 const BROKEN_WORD = /[a-zß-ÿ]{2}[-¬]$/i;
-const KEEPS_ITS_HYPHEN = pattern`(?:^| )${anyOf(list('all, bite, deep, extra, free, half, low, medium, non, self, semi, stir, sun, well'))}-$`;
+/** Parts of words that have a hyphen of their own: "self-raising", "gluten-free". */
+const BEFORE_A_HYPHEN = pattern`(?:^| )${anyOf(list('half, medium, non, self, semi, well'))}-$`;
+const AFTER_A_HYPHEN = pattern`^${anyOf(list('boiled, dried, fat, free, fried, fry, leaf, purpose, quality, range, size, sized, sodium, virgin'))}\b`;
 const DANGLES = new RegExp(` ${anyOf(DANGLING_WORDS)}$`);
 const ENDS_ON_A_MANNER = pattern`, ${anyOf(MANNERS)}$`;
 const ENDS_BEFORE_ITS_FOOD = pattern`^[^,]+ ${anyOf(DESCRIPTIONS)}$`;
+/** Not "de la muscade", which is a food of its own. */
 const GOES_ON = new RegExp(
-  `^(?:\\(|${anyOf(CONTINUING_WORDS)} |(?:${anyOf(MANNERS)} )?${anyOf(PREPARATIONS)}(?:$|,| ${anyOf([...CONTINUING_WORDS, ...MANNERS])}\\b))`,
+  `^(?!de l[a'’])(?:\\(|${anyOf(CONTINUING_WORDS)} |(?:${anyOf(MANNERS)} )?${anyOf(PREPARATIONS)}(?:$|,| ${anyOf([...CONTINUING_WORDS, ...MANNERS])}\\b))`,
 );
 
 const standsAlone = (line: string) =>
@@ -43,7 +47,7 @@ function fullStopsAhead(lines: readonly string[]) {
   const ahead: boolean[] = [];
   for (let at = lines.length - 1; at >= 0; at--) {
     ahead[at] =
-      /[.!]$|[a-zß-ÿ]{4}\. /.test(lines[at] ?? '') ||
+      FULL_STOP.test(lines[at] ?? '') ||
       (!beginsAnew(lines[at + 1] ?? '') && (ahead[at + 1] ?? false));
   }
   return ahead;
@@ -61,13 +65,14 @@ interface Break {
   endsInFullStop: boolean;
 }
 
-function continuesIngredient({ above, line, isFull }: Break) {
+function continuesIngredient({ above, line, isFull, isWrapped }: Break) {
   if (/\([^)]*$/.test(above) && /^[^(]*\)/.test(line)) return true;
   if (hasAmount(line)) return false;
   if (DANGLES.test(above) || ENDS_ON_A_MANNER.test(above)) return true;
   if (above.endsWith(','))
     return GOES_ON.test(line) || /^[a-z]+ly [a-z]+$/.test(line);
   return (
+    isWrapped &&
     isFull &&
     GOES_ON.test(line) &&
     !sectionOpenedBy(line) &&
@@ -84,8 +89,11 @@ function continuesProse(at: Break) {
     (/^\d/.test(line) && !hasAmount(line) && stepLikeness(line) > 0);
   if (DANGLES.test(above)) return isFull || isMidSentence;
   // Without full stops, as in a chat message, a wrapped line can't be told from a new one.
-  if (!endsInFullStop || stepLikeness(sentence) <= 0) return false;
+  if (!endsInFullStop) return false;
   const isLong = above.length >= WIDTH.usual;
+  const isRestOfASentence = LOWER_CASE.test(line) && FULL_STOP.test(line);
+  if (stepLikeness(sentence) <= 0)
+    return isLong && isFull && isRestOfASentence && !LOWER_CASE.test(sentence);
   if (isMidSentence) return isLong || (isFull && !LOWER_CASE.test(sentence));
 
   const isNew =
@@ -112,10 +120,11 @@ function continues(at: Break) {
     : continuesProse(at);
 }
 
-function mendWord(start: string, line: string) {
+function mendWord({ sentence, above, line }: Break) {
   // "Salz- und Pfeffermühle"
-  if (/^(?:und|oder|en|of|and|or) /.test(line)) return `${start} ${line}`;
-  return (KEEPS_ITS_HYPHEN.test(start) ? start : start.slice(0, -1)) + line;
+  if (/^(?:und|oder|en|of|and|or) /.test(line)) return `${sentence} ${line}`;
+  const keepsHyphen = BEFORE_A_HYPHEN.test(above) || AFTER_A_HYPHEN.test(line);
+  return (keepsHyphen ? sentence : sentence.slice(0, -1)) + line;
 }
 
 function joinLines(lines: readonly string[], isWrapped: boolean) {
@@ -150,7 +159,7 @@ function joinLines(lines: readonly string[], isWrapped: boolean) {
     };
 
     if (BROKEN_WORD.test(above) && LOWER_CASE.test(line)) {
-      joined[joined.length - 1] = mendWord(sentence, line);
+      joined[joined.length - 1] = mendWord(here);
     } else if (continues(here)) {
       joined[joined.length - 1] = `${sentence} ${line}`;
     } else {

@@ -1,3 +1,4 @@
+import { RECIPE_LIMITS } from '../../schemas/recipe';
 import { readHeading } from './outline';
 import { beginsAsAStep } from './stepLikeness';
 import { unwrap } from './unwrap';
@@ -21,7 +22,7 @@ function splitFlatList(line: string) {
   const isList = parts.every(
     (part, at) => /^[•▪●] /.test(part) || part.startsWith(`${at + 1}`),
   );
-  return isList && parts.length > 1
+  return isList && parts.length > 1 && parts.length <= RECIPE_LIMITS.ingredients
     ? [heading, ...parts].filter(Boolean)
     : line;
 }

@@ -1,109 +1,155 @@
 import { parseIngredient } from '../../../ingredients/parseIngredient';
 import { countWords } from '../../../text/cleanText';
 import { anyOf, LETTERS, pattern, WORD_END } from '../../../text/patterns';
-import { markedHeading } from '../../lineMarks';
+import { hasStepNumber, markedHeading, sectionOpenedBy } from '../../lineMarks';
+import { readFacts } from '../facts';
+import { readHeading } from '../outline';
 import {
   beginsAsAStep,
   hasAmount,
   isInstruction,
+  namesASetting,
   stepLikeness,
 } from '../stepLikeness';
-import { readHeading } from '../outline';
 import {
   ASIDE_LABELS,
   EMOJI,
   GREETINGS,
+  GREETINGS_OR_NAMES,
   LEAD_UPS,
   PLEASANTRIES,
-  RECIPE,
   SIGN_OFFS,
 } from './words';
 
 const MOST_WORDS_IN_A_SIGN_OFF = 5;
 const LONGEST_SIGNATURE = 20;
 
-/** "Hi Sam," and "Ciao ecco la ricetta", but not "Hello Dolly bars". */
-const OPENS = pattern`^¡?${anyOf(GREETINGS)}${WORD_END}(?:(?: \S{1,20}){0,2} ?(?:[,!.:]|${EMOJI})|(?<!beste)(?: \S+)?$|.{0,80} ${anyOf(RECIPE)})|^(?:\S{1,20} ){0,3}${anyOf(LEAD_UPS)}${WORD_END}`;
+const OPENINGS = [
+  pattern`^¡?${anyOf(GREETINGS)}(?:(?: \S{1,20}){0,2} ?[,!.:]|(?: \S{1,20})? ?(?:$|${EMOJI}))`,
+  pattern`^¡?${anyOf(GREETINGS_OR_NAMES)}(?: ?(?:$|\.|${EMOJI})|(?: \S{1,20})? ?[,!]|(?: \S{1,20}){2,3},$)`,
+  pattern`^(?:\S{1,20} ){0,3}${anyOf(LEAD_UPS)}${WORD_END}`,
+];
 const SIGNS_OFF = pattern`^${anyOf(SIGN_OFFS)}(?:$|[,!. ])|^best,|^[${LETTERS}]{1,12} x{1,4}$`;
 const NAME = /^[A-ZÀ-Þ][a-zß-ÿ]+(?: [A-ZÀ-Þ][a-zß-ÿ]+)?$/;
-const CREDIT = /^(?:[Ff]rom|[Bb]y|[Vv]on)(?: [A-ZÀ-Þ]\S*){1,3}$/;
-const QUESTION = pattern`^¿?[${LETTERS}][^.!?]{10,80}\?`;
-const IS_PLEASANTRY = pattern`^¡?(?:${anyOf(PLEASANTRIES)}${WORD_END}(?! to | al?(?:la)? )|enjoy(?: ?[!.x]| ?${EMOJI})*$|p\.?s[.: ]|(?:\S{1,12} ){0,2}@\w)`;
-const HASHTAGS = pattern`^(?:#[${LETTERS}][^ #]* ?){2,60}$`;
+/** "Thank You Cookies" and "From Scratch Brownies" are no remarks. */
+const IN_TITLE_CASE = /^(?!.* [a-z]|.*[,.!?:@#])[A-Z][a-z]/;
+const PLEASANTRY = pattern`^(?:[^.!?]{1,80}\? )?¡?${anyOf(PLEASANTRIES)}${WORD_END}(?! to | al?(?:la)? )`;
+const REMARKS = [
+  pattern`^enjoy(?: ?[!.x]| ?${EMOJI})*$`,
+  /^p\.?s[.: ]/i,
+  // "Follow @jo", but not "Bake @180".
+  /^(?:[^\d ]{1,12} ){0,2}@[a-z]/i,
+  pattern`^(?:#[${LETTERS}][^ #]* ?){2,60}$`,
+  /^(?:[Ff]rom|[Bb]y|[Vv]on)(?: [A-ZÀ-Þ]\S*){1,3}$/,
+];
 const ONE_HASHTAG = pattern`^#[${LETTERS}][^ #]*$`;
 const ASIDE = pattern`^${anyOf(ASIDE_LABELS)}(?: \([^)]{1,40}\))?(?: ?:(.*))?$`;
 
+interface Message {
+  lines: readonly string[];
+  /** Where the first heading or amount stands, and the first step under it. -1 for none. */
+  firstList: number;
+  firstStep: number;
+}
+
 export const isAside = (line: string) => ASIDE.test(line);
 
+const opens = (line: string) => OPENINGS.some(opening => opening.test(line));
+
 const opensAList = (line: string) =>
-  Boolean(readHeading(line)) || (hasAmount(line) && !OPENS.test(line));
+  Boolean(readHeading(line)) || (hasAmount(line) && !opens(line));
+
+const isRemark = (line: string) =>
+  REMARKS.some(remark => remark.test(line)) ||
+  (PLEASANTRY.test(line) && !namesASetting(line));
+
+const isOfTheRecipe = (line: string) =>
+  readHeading(line) ||
+  (hasAmount(line) && parseIngredient(line).unit) ||
+  beginsAsAStep(line) ||
+  isInstruction(line);
+
+const endsAnAside = (line = '') =>
+  !line || readHeading(line) || sectionOpenedBy(line) || hasStepNumber(line);
 
 /** How many lines from `at` on belong to a label such as "Storage:" or "Nutrition". */
-function lengthOfAside(lines: readonly string[], at: number) {
+function lengthOfAside({ lines, firstList }: Message, at: number) {
   const line = lines[at] ?? '';
   const [label, more] = ASIDE.exec(markedHeading(line) ?? line) ?? [];
   if (!label || more) return label ? 1 : 0;
-  let end = lines[at + 1] === '' ? at + 2 : at + 1;
-  while (lines[end] && !readHeading(lines[end] ?? '')) end++;
-  return end - at;
+  const start = lines[at + 1] === '' ? at + 2 : at + 1;
+  let end = start;
+  while (!endsAnAside(lines[end])) end++;
+  const holdsTheOnlyList =
+    at < firstList && firstList < end && !lines.slice(end).some(opensAList);
+  return end === start || holdsTheOnlyList ? 0 : end - at;
 }
 
-/** A sign-off takes the name and the signature under it along. */
-function lengthOfSignOff(lines: readonly string[], at: number) {
+function signsOff({ lines, firstList, firstStep }: Message, at: number) {
   const line = lines[at] ?? '';
-  if (!SIGNS_OFF.test(line) || countWords(line) > MOST_WORDS_IN_A_SIGN_OFF)
-    return 0;
-  const below = lines.slice(at + 1);
-  const recipeGoesOn = below
-    .slice(0, LONGEST_SIGNATURE)
-    .some(
-      next =>
-        readHeading(next) ||
-        (hasAmount(next) && parseIngredient(next).unit) ||
-        (beginsAsAStep(next) && !IS_PLEASANTRY.test(next)) ||
-        isInstruction(next),
-    );
-  return recipeGoesOn ? 1 : 1 + below.length;
-}
-
-function isRemark(lines: readonly string[], at: number, firstList: number) {
-  const line = lines[at] ?? '';
-  if (IS_PLEASANTRY.test(line) || HASHTAGS.test(line) || CREDIT.test(line))
-    return true;
-  if (at <= Math.max(firstList, 0)) return false;
-  const isLast = at === lines.length - 1;
-  const isSignature =
-    isLast &&
+  if (at <= Math.max(firstList, 1)) return false;
+  const standsApart = lines[at - 1] === '';
+  const isLoneName =
+    standsApart &&
     NAME.test(line) &&
+    stepLikeness(line) < 0 &&
     /[.!]$/.test(lines[at - 2] ?? '') &&
-    stepLikeness(line) < 0;
-  // Between steps, a question is one of them.
-  const isPartingQuestion =
-    QUESTION.test(line) &&
-    ![line.replace(QUESTION, '').trim(), ...lines.slice(at + 1, at + 5)].some(
-      beginsAsAStep,
-    );
+    stepLikeness(lines[at - 2] ?? '') > 0;
+  if (at === lines.length - 1 && (isLoneName || ONE_HASHTAG.test(line)))
+    return true;
+  // Among the ingredients, "lg onion" is a large one.
   return (
-    (isLast && ONE_HASHTAG.test(line)) ||
-    (lines[at - 1] === '' && (isSignature || isPartingQuestion))
+    (standsApart || (firstStep >= 0 && firstStep < at)) &&
+    SIGNS_OFF.test(line) &&
+    countWords(line) <= MOST_WORDS_IN_A_SIGN_OFF
   );
+}
+
+/**
+ * Marks the remarks above the lists and at a list's end. Within a list, a line
+ * that sounds like one is a row. A sign-off takes the signature under it along.
+ */
+function markRemarks(message: Message) {
+  const { lines, firstList } = message;
+  const marks = lines.map(() => false);
+  let [endsAList, mayBeSigned] = [true, true];
+  for (let at = lines.length - 1; at >= 0; at--) {
+    const line = lines[at];
+    if (!line) continue;
+    mayBeSigned &&= lines.length - at <= LONGEST_SIGNATURE;
+    if (mayBeSigned && signsOff(message, at)) {
+      marks.fill(true, at);
+      endsAList = true;
+    } else if ((endsAList || at < firstList) && isRemark(line)) {
+      marks[at] = true;
+    } else {
+      mayBeSigned &&= !isOfTheRecipe(line);
+      endsAList = Boolean(
+        readHeading(line) || isAside(line) || (endsAList && readFacts(line)),
+      );
+    }
+  }
+  return marks;
 }
 
 /** Parts the recipe from what is said around it. */
 export function withoutChatter(lines: readonly string[]) {
   const firstList = lines.findIndex(opensAList);
+  const firstStep = lines.findIndex(
+    (line, at) => at > firstList && stepLikeness(line) > 0,
+  );
+  const message = { lines, firstList, firstStep };
+  const marks = markRemarks(message);
   const recipe: string[] = [];
   const greeting: string[] = [];
   const remarks: string[] = [];
 
   for (let at = 0; at < lines.length; at++) {
     const line = lines[at] ?? '';
-    const length = isRemark(lines, at, firstList)
-      ? 1
-      : lengthOfAside(lines, at) ||
-        (at > Math.max(firstList, 1) ? lengthOfSignOff(lines, at) : 0);
+    const isTitle = at === 0 && IN_TITLE_CASE.test(line);
+    const length = marks[at] && !isTitle ? 1 : lengthOfAside(message, at);
 
-    if ((at === 0 || at < firstList) && OPENS.test(line)) {
+    if ((at === 0 || at < firstList) && opens(line)) {
       greeting.push(line);
     } else if (length > 0) {
       remarks.push(...lines.slice(at, at + length));

@@ -5,10 +5,9 @@ import { readHeading } from '../outline';
 import { capitalised } from '../title';
 import { CHATTY_HEADINGS, EMOJI, RECIPE } from './words';
 
-const CHATTY = Object.entries(CHATTY_HEADINGS).map(
-  ([plain, chatty]) =>
-    [plain, pattern`^¿?${anyOf(chatty)}(?=$|[ :?])`] as const,
-);
+const INGREDIENTS = pattern`^¿?${anyOf(CHATTY_HEADINGS.Ingredients)}(?=$|[ :?])`;
+/** Not "To make 4 servings:", which stands over the ingredients. */
+const METHOD = pattern`^¿?${anyOf(CHATTY_HEADINGS.Method)}(?=$| ?[:?])`;
 const LAST_EMOJI = pattern`(?: ?${EMOJI}){1,12}(?=:?$)`;
 /** "The recipe:" may stand over either list. */
 const ONLY_RECIPE = pattern`^(?:\S{1,3} )?${anyOf(RECIPE)} ?:?$`;
@@ -19,10 +18,9 @@ const OF_A_SECTION = pattern`^(${anyOf([...PART_HEADINGS.ingredients, ...PART_HE
 export function withPlainHeading(line: string): string | string[] {
   const words = (markedHeading(line) ?? line).replace(LAST_EMOJI, '');
   if (ONLY_RECIPE.test(words)) return '';
-  const plain = CHATTY.reduce(
-    (text, [heading, chatty]) => text.replace(chatty, heading),
-    words,
-  );
+  const plain = words
+    .replace(INGREDIENTS, 'Ingredients')
+    .replace(METHOD, 'Method');
   if (readHeading(line)) return line;
   if (readHeading(plain)) return plain;
   const [, heading, section] = OF_A_SECTION.exec(plain) ?? [];

@@ -6,6 +6,7 @@ import { readFacts } from '../facts';
 import { isInlineList } from '../joinIngredients';
 import { beginsWithAmount } from '../lineKinds';
 import { readHeading } from '../outline';
+import { beginsAsAStep } from '../stepLikeness';
 import { isAside } from './chatter';
 import { CHATTY_HEADINGS, EMOJI } from './words';
 
@@ -64,6 +65,9 @@ function aroundTheList(line: string, at: number) {
   if (name && (isAside(line) || readHeading(line)?.part === 'tips'))
     return line;
   const isTitle = at === 0 && !readHeading(line);
+  // "Whisk together: 2 eggs, …" repeats what is listed above it.
+  if (name && !isTitle && !readHeading(line) && beginsAsAStep(name))
+    return line;
   return [leadUp, name && (isTitle ? name : `${name}:`), items, method].flatMap(
     part => part || [],
   );

@@ -29,9 +29,13 @@ export const OF_THE_DISH = list(`
   voor, voor de, voor het, van, van de, van het, do, da, dos, das`);
 
 export const GREETINGS = list(`
-  hi, hiya, hey, hello, dear, morning, good morning, sure, of course, certainly, absolutely, ok, okay, yes, sorry,
-  hallo, liebe, lieber, moin, servus, huhu, guten morgen, klar, salut, coucou, bonjour, bonsoir, cher, chère,
-  hola, buenas, buenos días, querida, querido, claro, ciao, cara, caro, buongiorno, hoi, hé, lieve, beste, oi, olá, bom dia, boa tarde, boa noite`);
+  hi, hiya, hey, dear, of course, certainly, sorry, hallo, liebe, lieber, servus, huhu, salut, coucou, bonjour, bonsoir, cher, chère,
+  hola, buenas, buenos días, querida, querido, claro, ciao, buongiorno, hoi, hé, lieve, olá, bom dia, boa tarde, boa noite`);
+
+/** These greet only with a comma or the like: "Morning smoothie", "Hello Dollies" and "OK sauce" are dishes. */
+export const GREETINGS_OR_NAMES = list(
+  'hello, morning, good morning, sure, absolutely, ok, okay, yes, moin, guten morgen, klar, cara, caro, beste, oi',
+);
 
 export const LEAD_UPS = list(`
   here's, heres, here is, here are, here you go, here it is, as promised, this is the recipe, can you send, could you send,
