@@ -19,7 +19,8 @@ const NUMERIC = new Set<Column | undefined>([
   'totalTime',
   'rating',
 ]);
-const WITH_EXPONENT = /^\d+(?:[.,]\d+)?e[+-]?\d{1,3}$/i;
+/** No recipe's number is further from 1 than this. */
+const WITH_EXPONENT = /^\d+(?:[.,]\d+)?e[+-]?0{0,2}[0-6]$/i;
 /** Such as #DIV/0!, #NAME? and #N/A. */
 const FAILED_FORMULA = /^#(?:N\/A|[A-Z/0]+[!?])$/;
 

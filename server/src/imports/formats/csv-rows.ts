@@ -41,9 +41,12 @@ export function oneRowPerRecipe(
     return rows;
 
   const ingredientLine = (row: Row, at: number) => {
-    const food = joinPresent([cell(row, 'unit'), row[at]], ' ');
+    const line = joinPresent(
+      [cell(row, 'quantity'), cell(row, 'unit'), row[at]],
+      ' ',
+    );
     // A number by itself is a total.
-    return food && joinPresent([cell(row, 'quantity'), food], ' ');
+    return row[at] || /\p{L}/u.test(line) ? line : '';
   };
   const joined = (group: Row[]) =>
     columns.slice(0, widthOf(group)).map((column, at) => {

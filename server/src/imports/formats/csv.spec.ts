@@ -239,6 +239,16 @@ describe('other layouts', () => {
     expect(totals.read).toThrow('no ingredients, steps');
   });
 
+  test('words that stand alone in the column of amounts are kept', async () => {
+    const [{ draft }] = await recipesOf(
+      'Title,Quantity,Ingredient\nPie,For the crust:,\nPie,2,eggs\nPie,salt,',
+    );
+    expect(draft.ingredients).toMatchObject([
+      { section: 'For the crust', name: 'eggs' },
+      { name: 'salt' },
+    ]);
+  });
+
   test('namesakes, and a recipe without a title, stay apart', async () => {
     expect(
       await recipesOf(

@@ -98,11 +98,23 @@ test.each(Object.keys(FORMATS))(
 );
 
 test.each([
+  ['salt &amp; pepper &lt;to taste&gt;', 'salt & pepper <to taste>'],
+  ['<tr><td>2</td><td>400 g</td><td>tins</td></tr>', '2 400 g tins'],
+  ['1<sup>1</sup>/<sub>16</sub> cups', '1 1/16 cups'],
+  ['200<sup>0</sup>C', '200°C'],
+  ['<s>200</s>150 g sugar', '150 g sugar'],
+  ['<style>p { color: red }</style><p>Mix.<o:p></o:p></p>', 'Mix.'],
+  ['&amp;lt;b&amp;gt;Mix&amp;lt;/b&amp;gt;<!-- ad -->', 'Mix'],
+])('%j reads as its page showed it', (html, shown) => {
+  expect(withoutHtml(html)).toBe(shown);
+});
+
+test.each([
   'Mac & cheese',
   'keep it <70 °C and >60 °C',
   'salt <a pinch>',
   'nuts <optional>',
-  'M&Ms; sugar',
+  'M&Ms; nuts <optional>',
   'From May <may@pies.example>, <https://pies.example>',
   'https://pies.example/?a=1&copy=2',
   'Good cold <3\n\nFreezes well.',
