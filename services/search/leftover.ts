@@ -12,11 +12,23 @@ import { searchNeedles } from '../../shared/search/searchText';
 const PRODUCT = new RegExp(
   ` ${wordPattern(`stock, broth, bouillon, gravy, vinegar, oil, sauce, ketchup,
     paste, puree, powder, flour, starch, noodle, extract, essence, seasoning, syrup, jam, wine, paper,
-    vinaigre, huile, farine, fecule, concentre, fond, caldo, vinagre, aceite, harina, salsa,
+    vinaigre, huile, farine, fecule, concentre, fond de, caldo, vinagre, aceite, harina, salsa,
     brodo, aceto, olio, farina, concentrato, oleo, molho, farinha, extrato`)} `,
 );
-/** In "chicken or beef stock" both are stock, unlike in "butter or olive oil". */
-const SHARED_PRODUCT = / or(?= \S+ (?:stock|broth))/;
+/** Short for the product itself: "miso" is miso paste. */
+const SHORT_NAME = new RegExp(
+  `^ ${wordPattern(`soy, hoisin, worcestershire, tabasco, sriracha, teriyaki, marinara, pesto, balsamic, maple, agave,
+    miso, tahini, harissa, gochujang, tamarind, wasabi, cocoa, vanilla, udon, soba, ramen, lasagna, butternut`)} $`,
+);
+/** Words that would mislead about what an ingredient is. */
+const BESIDE_THE_POINT = [
+  // In "chicken or beef stock" both are stock, unlike in "butter or olive oil".
+  / or(?= \S+ (?:stock|broth))/,
+  // "Tuna in oil" is tuna.
+  / (?:in|a l|au|sott|all|em) .*/,
+  // "Flour tortillas" are tortillas.
+  / \S+(?= (?:tortilla|pasta|cracker)s? ?$)/,
+];
 const STATE =
   /^(?:(?:some|left-?over|cooked|fresh|frozen|old|stale|ripe|etwas|restes? de|restos? de|sobras? de|avanzi di|restje) )+/i;
 
@@ -44,12 +56,16 @@ export function leftoverOf(name: string) {
   const isNamedIn = (text: string) => words.every(word => word.test(text));
 
   const own = joinClauses(toClauses(food));
-  const isItselfAProduct = PRODUCT.test(own) || realFoods(own) !== own;
+  const isItselfAProduct =
+    PRODUCT.test(own) || SHORT_NAME.test(own) || realFoods(own) !== own;
   const isMeantBy = (ingredient: string) =>
     isItselfAProduct ||
-    toClauses(ingredient.replace(SHARED_PRODUCT, '')).some(
-      clause => !PRODUCT.test(clause) && isNamedIn(realFoods(clause)),
-    );
+    toClauses(
+      BESIDE_THE_POINT.reduce(
+        (text, part) => text.replace(part, ''),
+        ingredient,
+      ),
+    ).some(clause => !PRODUCT.test(clause) && isNamedIn(realFoods(clause)));
 
   // A collection repeats its ingredients many times.
   const known = new Map<string, boolean>();

@@ -49,6 +49,15 @@ test.each([
   ['poireau', 'poireaux'],
   ['limones', 'limón'],
   ['ei', 'eieren'],
+  ['tuna', 'tuna in olive oil'],
+  ['beans', 'baked beans in tomato sauce'],
+  ['thon', "thon à l'huile"],
+  ['tonno', "tonno sott'olio"],
+  ['artichauts', "fonds d'artichaut"],
+  ['tortillas', 'flour tortillas'],
+  ['tortillas', 'corn tortillas'],
+  ['miso', 'white miso paste'],
+  ['butternut', 'butternut squash'],
 ])('%s will do as %s', (food, ingredient) => {
   expect(uses(food, ingredient)).toBe(true);
 });
