@@ -6,6 +6,9 @@ import { cleanLine, withoutBullet } from '../../../../shared/text/cleanText';
 /** What the model writes for a word or a digit that it can't read. */
 export const GAP = '[?]';
 
+/** "3 eggs, [?]" is a count, while in "3 [?] milk" the gap may be a unit. */
+const COUNTED_FOOD = /^\p{L}{4,}[ ,]/u;
+
 /**
  * The parser would take a gap for a remark and move it, so that "1[?]0 g flour"
  * became one "0 g flour". An amount counts only if it is whole before the gap.
@@ -16,8 +19,9 @@ export function withGapsInPlace(entry: RawIngredient): RawIngredient {
   if (sectionOpenedBy(line)) return entry;
 
   const amount = readAmount(line);
+  if (!amount) return { name: line };
   const isWhole =
-    amount?.unit &&
+    (amount.unit || COUNTED_FOOD.test(amount.rest)) &&
     amount.qualifiers.length === 0 &&
     line.endsWith(` ${amount.rest}`);
   if (!isWhole) return { name: line };

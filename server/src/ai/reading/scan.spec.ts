@@ -90,13 +90,20 @@ test.each([800, 1400, 2000])(
 
 test('what could not be read stays marked in its place, and makes up no amount', async () => {
   const unsure = ['1[?]0 g flour', '[?] eggs', '2 [?] sugar', '1 l[?] beef'];
-  const ingredients = ['Pie:', ...unsure, '200 g [?] sugar', '1 leek'];
+  const ingredients = [
+    'Pie:',
+    ...unsure,
+    '200 g [?] sugar',
+    '3 eggs, [?]',
+    '1 leek',
+  ];
   model.script({ answer: { ...NOTE, ingredients } });
 
   expect((await scan()).body.ingredients).toMatchObject(
     [
       ...unsure.map(name => ({ quantity: null, unit: null, name })),
       { quantity: 200, unit: 'g', name: '[?] sugar' },
+      { quantity: 3, unit: null, name: 'eggs, [?]' },
       { quantity: 1, name: 'leek' },
     ].map(row => ({ ...row, note: null, section: 'Pie' })),
   );
