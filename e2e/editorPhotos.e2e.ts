@@ -10,7 +10,11 @@ const PLATE = `<svg width="900" height="600"><rect width="900" height="600" fill
   <circle cx="450" cy="300" r="230" fill="#fed"/><circle cx="450" cy="300" r="160" fill="#735"/></svg>`;
 const picture = () => sharp(Buffer.from(PLATE)).jpeg().toBuffer();
 
-async function pickFromGallery(app: App, button: string | RegExp) {
+async function pickFromGallery(
+  app: App,
+  button: string | RegExp,
+  file = picture(),
+) {
   const chooser = app.page.waitForEvent('filechooser');
   await app.tap(button);
   await (
@@ -18,7 +22,7 @@ async function pickFromGallery(app: App, button: string | RegExp) {
   ).setFiles({
     name: 'tart.jpg',
     mimeType: 'image/jpeg',
-    buffer: await picture(),
+    buffer: await file,
   });
 }
 
@@ -41,6 +45,20 @@ test('a photo from the gallery is saved with the recipe, and can be removed', as
   await app.tap('Remove photo');
   await app.tap('Save');
   await expect.poll(() => savedRecipe(cook)).toMatchObject({ photoUrl: null });
+});
+
+test('what is transparent in a picture turns white', async ({ app, cook }) => {
+  const clear = sharp(Buffer.from('<svg width="90" height="60"/>')).png();
+  await openEditor(app, cook);
+  await app.field('Title').fill('Plum tart');
+  await app.tap('Add a photo');
+  await pickFromGallery(app, 'Choose from gallery', clear.toBuffer());
+  await expect(app.role('img', 'Recipe photo')).toBeVisible();
+  await expect(app.page.getByRole('dialog')).toBeHidden();
+  await app.tap('Save');
+
+  const { body } = await cook.get((await savedRecipe(cook)).photoUrl);
+  expect((await sharp(body).stats()).channels[0].min).toBeGreaterThan(250);
 });
 
 test('the camera takes the recipe’s photo', async ({ app, cook }) => {

@@ -1,5 +1,6 @@
+import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
-import { Images } from 'react-native-nitro-image';
+import { type Image, Images } from 'react-native-nitro-image';
 import type { Device } from '../services/device/Device';
 import { PHOTO_LONG_EDGE, PHOTO_QUALITY } from '../services/device/photoSize';
 import { pathOf } from './fileSystem';
@@ -21,6 +22,17 @@ export const gallery: Device['gallery'] = {
     if (!uri || !width || width < 0)
       throw new Error(errorCode ?? 'Unreadable photo');
     if (!/\.(png|gif)$/.test(uri)) return uri;
-    return saveAsJpeg(await Images.loadFromFileAsync(pathOf(uri)));
+    const picture = await Images.loadFromFileAsync(pathOf(uri));
+    return saveAsJpeg(await onWhite(picture));
   },
 };
+
+/** JPEG has no transparency, and would show it as black. */
+async function onWhite(picture: Image) {
+  // The library draws with calls that Android 7 lacks.
+  if (Platform.OS === 'android' && Platform.Version < 26) return picture;
+  const { width, height } = picture;
+  const white = { r: 1, g: 1, b: 1 };
+  const paper = await Images.createBlankImageAsync(width, height, true, white);
+  return paper.renderIntoAsync(picture, 0, 0, width, height);
+}
