@@ -41,6 +41,25 @@ test('acceptance 6: fridge recipe', async ({ app, cook, server }) => {
   expect((await cook.get('/recipes')).body.items).toEqual([]);
 });
 
+test('a comma parts foods, but not a decimal', async ({
+  app,
+  cook,
+  server,
+}) => {
+  await server.model.script(dish('Rührei'));
+  await app.signIn(cook);
+  await fillFridge(app);
+  await app
+    .field('What do you have left?')
+    .pressSequentially('0,5 l Sahne, Eier 3,Lauch,Äpfel 2,');
+  await app.tap('Generate recipe');
+
+  await expect(app.field('Title')).toHaveValue('Rührei');
+  expect(await server.model.requests()).toMatchObject([
+    { data: { fridge: ['0,5 l Sahne', 'Eier 3', 'Lauch', 'Äpfel 2'] } },
+  ]);
+});
+
 test('"Try another" gives a different dish, and earlier ideas stay reachable', async ({
   app,
   cook,

@@ -6,7 +6,8 @@ import { IconButton } from '../controls/IconButton';
 import type { FieldProps } from './Field';
 import { TextField } from './TextField';
 
-const SEPARATOR = /[,;\n，、]/;
+// A comma after a digit may be the one in "0,5 l".
+const SEPARATOR = /[;\n，、]|(?<!\d),|,(?=\D)/;
 
 /** The chips, and what is typed but not yet a chip. */
 export interface ChipEntry {
@@ -16,7 +17,10 @@ export interface ChipEntry {
 
 /** Every word of the entry once, so that a form loses none that was only typed. */
 export function allChips({ chips, typed }: ChipEntry): string[] {
-  const words = [...chips, ...typed.split(SEPARATOR).map(word => word.trim())];
+  const words = [
+    ...chips,
+    ...`${typed} `.split(SEPARATOR).map(word => word.trim()),
+  ];
   const folded = words.map(word => word.toLowerCase());
   return words.filter(
     (word, at) => word && folded.indexOf(word.toLowerCase()) === at,
@@ -31,8 +35,15 @@ interface Props extends FieldProps {
 
 export function ChipField({ value, onChange, ...field }: Props) {
   const { chips, typed } = value;
-  const makeChips = (text: string) =>
-    onChange({ chips: allChips({ chips, typed: text }), typed: '' });
+  const makeChips = () => onChange({ chips: allChips(value), typed: '' });
+  const type = (text: string) => {
+    const words = text.split(SEPARATOR);
+    const ended = words.slice(0, -1).join(';');
+    onChange({
+      chips: allChips({ chips, typed: ended }),
+      typed: words[words.length - 1]?.trimStart() ?? '',
+    });
+  };
 
   return (
     <View className="gap-1">
@@ -42,19 +53,15 @@ export function ChipField({ value, onChange, ...field }: Props) {
         autoCapitalize="none"
         enterKeyHint="done"
         blurOnSubmit={false}
-        onChangeText={text =>
-          SEPARATOR.test(text)
-            ? makeChips(text)
-            : onChange({ chips, typed: text })
-        }
-        onSubmitEditing={() => makeChips(typed)}
+        onChangeText={type}
+        onSubmitEditing={makeChips}
         trailing={
           <IconButton
             icon={Plus}
             label="Add to the list"
             tone="accent"
             disabled={typed.trim() === ''}
-            onPress={() => makeChips(typed)}
+            onPress={makeChips}
           />
         }
       />
