@@ -106,6 +106,20 @@ test('keeps as tips a time or a source that has no field to go in', () => {
   });
 });
 
+test.each([
+  ['12 min at 220C', 'Cook time: 12 min at 220C'],
+  ['6 h on low', 'Cook time: 6 h on low'],
+  ['3 min a side', 'Cook time: 3 min a side'],
+  ['about 20 mins.', null],
+  ['1 h 30 min', null],
+  ['Cook: 20 minute(s)', null],
+  ['20 min total', null],
+  ['PT1H 30M', null],
+  ['PT-480000H5M', null],
+])('a cook time of %s leaves the tip %p', (cookTime, tips) => {
+  expect(tidyRecipe({ cookTime }).tips).toBe(tips);
+});
+
 describe('text over a limit', () => {
   test('a title of 150 characters and an ingredient of 130 survive', () => {
     const title = distinctWords('t', 150);

@@ -1,18 +1,21 @@
+import { HEDGE } from '../ingredients/qualifiers';
 import { draftSchema, type CapturedDraft } from '../schemas/recipe';
 import { cleanLine, cleanParagraphs, joinPresent } from '../text/cleanText';
+import { anyOf, pattern } from '../text/patterns';
 import { findDurations, parseMinutes } from './durations';
 import { fitToLimits } from './fitToLimits';
 import type { RawRecipe } from './rawRecipe';
 import { tidyIngredients, tidySteps } from './tidyLists';
 import { readYield } from './readYield';
+import { TIME_LABELS } from './vocabulary/headings';
 
 export { RecipeTooLongError } from './RecipeTooLongError';
 export type { RawRecipe } from './rawRecipe';
 
 export const UNTITLED = 'Untitled recipe';
 
-/** How many characters beside its duration, as in "about 20 mins.", a time may have and say no more. */
-const FILLER = 10;
+/** What a time may have beside its duration and say no more, as in "about 20 mins." */
+const FILLER = pattern`^\W*(?:(?:${HEDGE}|${anyOf(Object.values(TIME_LABELS).flat())}|s\))\W*){0,3}$`;
 
 function tidyYield({ servings, yieldText }: RawRecipe) {
   const yields = [yieldText].flat();
@@ -26,11 +29,12 @@ function tidyYield({ servings, yieldText }: RawRecipe) {
 function timeInWords(label: string, time: RawRecipe['prepTime']) {
   const text = typeof time === 'string' ? cleanLine(time) : '';
   // A time code that a site failed to fill in, "PTNaNM", says nothing.
-  if (!/[a-z]{4}/i.test(text) || /^PT\w*$/.test(text)) return null;
+  if (/^P[\dT][\w .-]*$/.test(text)) return null;
   const [duration] = findDurations(text);
-  return duration && text.length - duration.text.length <= FILLER
-    ? null
-    : `${label}: ${text}`;
+  const saysMore = duration
+    ? !FILLER.test(text.replace(duration.text, '').slice(0, 30))
+    : /[a-z]{4}/i.test(text);
+  return saysMore ? `${label}: ${text}` : null;
 }
 
 function tidyTimes({ prepTime, cookTime, totalTime }: RawRecipe) {
