@@ -98,7 +98,8 @@ export function describeIngredient({
       ),
     ],
     ' ',
-  );
+    // "le jus d'un citron" has a digit now.
+  ).replace(/ d['’] (?=\S)/, ' de ');
   const name = linkedName(ingredient, link);
 
   return {

@@ -278,3 +278,9 @@ describe('any line', () => {
     );
   });
 });
+
+test('an elided word is written out before a digit', () => {
+  expect(formatIngredient(parseIngredient("le jus d'un citron"))).toBe(
+    'le jus de 1 citron',
+  );
+});
