@@ -30,6 +30,12 @@ export const script = data =>
 export const tartWith = fields => script({ ...TART, ...fields });
 export const items = (lines, attributes = '') =>
   lines.map(line => `<li ${attributes}>${line}</li>`).join('');
+export const ul = lines => `<ul>${items(lines)}</ul>`;
+export const ol = lines => `<ol>${items(lines)}</ol>`;
+export const paragraphs = lines => lines.map(line => `<p>${line}</p>`).join('');
+
+export const INGREDIENTS = `<h1>Tart</h1><ul class="ingredients">${items(LINES)}</ul>`;
+export const METHOD = `<ol class="method">${items(STEPS)}</ol>`;
 
 export const linesOf = draft =>
   draft.ingredients.map(row => formatIngredient(row));

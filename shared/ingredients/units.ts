@@ -28,16 +28,17 @@ const A_FOOD = pattern`^${anyOf(NOT_AMOUNTS)}`;
 const SOME_SPOON = /^c\.?(?: de | d['’]| à | ras|\/[a-z])/i;
 
 /** "C. à s." and "c a s" are one spelling. Only "T" and "t" differ by case. */
-const spellingKey = (written: string) =>
-  /^T\.?$/.test(written)
-    ? 'T'
-    : written
-        .replace(OPTIONAL_PLURALS, '')
-        .normalize('NFD')
-        .replace(/[\u0300-\u036f]/g, '')
-        .replace(/[\s.()]+/g, ' ')
-        .trim()
-        .toLowerCase();
+function spellingKey(written: string) {
+  if (/^[a-z]+(?: [a-z]+)*$/.test(written)) return written;
+  if (/^T\.?$/.test(written)) return 'T';
+  return written
+    .replace(OPTIONAL_PLURALS, '')
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/[\s.()]+/g, ' ')
+    .trim()
+    .toLowerCase();
+}
 
 const unitWithId = (id: string): Unit => ({
   id,

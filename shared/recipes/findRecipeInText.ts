@@ -73,7 +73,10 @@ function looksLikeARecipe(ingredients: string[], steps: string[]) {
   );
   return (
     !beforeAmounts.some(readsAsSentence) &&
-    ingredients.some(line => readAmount(withoutBullet(line))?.unit) &&
+    ingredients.filter(readsAsSentence).length <= ingredients.length / 5 &&
+    ingredients.some(
+      line => countWords(line) <= 8 && readAmount(withoutBullet(line))?.unit,
+    ) &&
     steps.some(mentionsCooking)
   );
 }

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { withoutPassword } from '../../../shared/links/withoutPassword';
 import {
   type CapturedDraft,
   RECIPE_LIMITS,
@@ -59,10 +60,6 @@ export class LinksService {
     }
   }
 }
-
-/** Friends see the link of a public recipe. */
-const withoutPassword = (url: string) =>
-  url.replace(/(?<=^\w+:\/\/)[^/?#]*@/, '');
 
 function readByRules({ draft, refusal }: PageOutcome) {
   if (refusal) throw new ApiError(422, 'recipe_too_long', refusal);

@@ -13,7 +13,7 @@ const NEWS = `
   <ul><li>2 lanes</li><li>40 lamps</li><li>1 cycle path</li></ul>`;
 const ENDLESS = `<script type="application/ld+json">${JSON.stringify({
   '@type': 'Recipe',
-  recipeIngredient: Array(6000).fill('2 leeks'),
+  recipeIngredient: Array.from({ length: 6000 }, (_, at) => `${at} leeks`),
   recipeInstructions: ['Simmer.'],
 })}</script>`;
 

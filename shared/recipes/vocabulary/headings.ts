@@ -32,7 +32,7 @@ export const SECTION_NAMES = list(`
 export const SECTIONS_OR_FOODS = list('dough, batter, sauce, marinade, teig');
 
 export const STEP_WORDS = list(
-  'step, schritt, étape, etape, paso, passo, passaggio, stap',
+  'step, schritt, étape, etape, paso, passo, passaggio, stap, krok, steg, шаг',
 );
 
 /** Labels of the times that a recipe states. */

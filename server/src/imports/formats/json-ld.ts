@@ -1,10 +1,10 @@
 import { plainLines } from '../../links/html/plain-text';
-import { type JsonObject, textsOf } from '../../links/data/json-values';
 import {
   hasType,
-  imagesOf,
-  readSchemaRecipe,
-} from '../../links/data/schema-org';
+  type JsonObject,
+  textsOf,
+} from '../../links/data/json-values';
+import { imagesOf, readSchemaRecipe } from '../../links/data/schema-org';
 import type { JsonFormat } from './format';
 import { tidyImport } from './tidy-import';
 import {

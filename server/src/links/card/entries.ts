@@ -1,39 +1,17 @@
 import { parseIngredient } from '../../../../shared/ingredients/parseIngredient';
-import { readFacts } from '../../../../shared/recipes/pasted/facts';
 import {
-  mentionsCooking,
-  readsAsSentence,
-} from '../../../../shared/recipes/pasted/lineKinds';
-import type { Line } from '../html/text-lines';
+  hasStepNumber,
+  withoutStepMark,
+} from '../../../../shared/recipes/lineMarks';
+import { FOR_THE } from '../../../../shared/recipes/vocabulary/headings';
+import { anyOf, pattern } from '../../../../shared/text/patterns';
+import type { Line } from '../html/line';
 import type { Entry } from '../page/page-recipe';
-import { CONTROLS, partHeadedBy, STEP_NUMBER } from './page-words';
+import { isFurniture, isInHeadingTag, isSentence } from './line-kinds';
+import { partHeadedBy, partMentionedBy, STEP_NUMBER } from './page-words';
 
 const LONGEST_SECTION_NAME = 80;
-
-// Spares parsing the commonest kind of row.
-const PLAIN_ROW = /^\P{L}{0,3}\p{N}[\p{N} /]* ?\p{Ll}.{0,90}[^.!?。]$/u;
-
-/** The full stop of "Яйца - 3 шт." ends an abbreviation. */
-const AMOUNT_LAST = /[:–—-] \p{N}[\p{N},./-]{0,8} (?:\p{Ll}{1,4}\. ?){1,2}$/u;
-
-const isRow = (text: string) =>
-  PLAIN_ROW.test(text) || (AMOUNT_LAST.test(text) && !mentionsCooking(text));
-
-export const isSentence = ({ text }: Line) =>
-  /^\p{Lu}.{40,}[.!]$/u.test(text) || (!isRow(text) && readsAsSentence(text));
-
-export const isAboutCooking = ({ text }: Line) => mentionsCooking(text);
-
-export const hasAmount = (row: Line) =>
-  /\p{N}/u.test(row.text) && /\p{L}/u.test(row.text) && !isSentence(row);
-
-/** A button, a fact such as "Serves 4", or the heading of a whole part. */
-export const isFurniture = ({ text }: Line) =>
-  text.length <= 60 &&
-  (CONTROLS.test(text) || Boolean(partHeadedBy(text) ?? readFacts(text, true)));
-
-export const isInHeadingTag = ({ block }: Pick<Line, 'block'>) =>
-  /^h\d$/.test(block?.name ?? '');
+const FOR_A_PART = pattern`^${anyOf(FOR_THE)}(?: [^\s\d,.:;]+){1,3}$`;
 
 /** In a heading's tag, "2nd layer" and "Toppings (pick two!)" are names too. */
 const readsAsName = ({ text, block }: Line) =>
@@ -52,7 +30,30 @@ export const canNameSection = (line: Line) =>
   !isFurniture(line);
 
 export const looksLikeHeading = (line: Line) =>
-  (line.standsOut || /[:：]$/.test(line.text)) && canNameSection(line);
+  (line.standsOut ||
+    /[:：]$/.test(line.text) ||
+    partMentionedBy(line.text) === 'ingredients') &&
+  canNameSection(line);
+
+const classOf = (line?: Line) =>
+  line?.block?.attribs.class?.replace(/odd|even/, '');
+
+/** "SAUCE" above "2 onions". "TABASCO" is styled like the other rows. */
+const isSetInCapitals = (line: Line, next?: Line) =>
+  /^\p{Lu}{3}[\p{Lu} &'’/-]{1,40}$/u.test(line.text) &&
+  /\p{Ll}/u.test(next?.text ?? '') &&
+  classOf(line) !== classOf(next);
+
+/** "Step 1: Make the sauce." in bold, above how to make it. */
+const titlesStep = (line: Line, next?: Line) =>
+  (line.standsOut || (next?.isListItem && !line.text.endsWith('.'))) &&
+  !line.isListItem &&
+  (isInHeadingTag(line) || hasStepNumber(line.text)) &&
+  /^[^\d ]+(?: [^\d ]+){0,4}$/.test(withoutStepMark(line.text)) &&
+  next !== undefined &&
+  !next.standsOut &&
+  !hasStepNumber(next.text) &&
+  isSentence(next);
 
 /** Where a list sets its foods in bold, a row that is all bold is a food without an amount. */
 export function boldFoodsAmong(lines: Line[]): Set<Line> {
@@ -78,19 +79,38 @@ export function entriesOf(lines: Line[]): Entry[] {
   );
   const allStandOut = content.every(line => line.standsOut);
   const boldFoods = boldFoodsAmong(content);
-  let section: string | null = null;
-  return content.flatMap((line, index) => {
+  // "Method" ends a section above it, such as "The day before".
+  const openingMethod = new Set(
+    lines.filter(
+      (_line, at) => partHeadedBy(lines[at - 1]?.text ?? '') === 'steps',
+    ),
+  );
+  const areAllHeadings = content.every(isInHeadingTag);
+  const isHeading = (line: Line, next?: Line) => {
     const opensList =
-      !line.isListItem &&
-      content[index + 1]?.isListItem &&
-      canNameSection(line);
+      !line.isListItem && next?.isListItem && canNameSection(line);
     const mayHead = allStandOut
-      ? isInHeadingTag(line) && !content.every(isInHeadingTag)
+      ? isInHeadingTag(line) && !areAllHeadings
       : !boldFoods.has(line);
-    if (opensList || (mayHead && looksLikeHeading(line))) {
-      section = line.text;
-      return [];
-    }
-    return { text: line.text, section };
+    return (
+      opensList ||
+      (mayHead && looksLikeHeading(line)) ||
+      (next && FOR_A_PART.test(line.text)) ||
+      isSetInCapitals(line, next) ||
+      titlesStep(line, next)
+    );
+  };
+
+  let section: string | null = null;
+  return content.flatMap((line, at) => {
+    // A step's title ends where the next step begins.
+    const isNextStep =
+      hasStepNumber(section ?? '') &&
+      hasStepNumber(line.text) &&
+      !line.isListItem;
+    if (openingMethod.has(line) || isNextStep) section = null;
+    if (!isHeading(line, content[at + 1])) return { text: line.text, section };
+    section = line.text;
+    return [];
   });
 }

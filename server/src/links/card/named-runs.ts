@@ -1,5 +1,5 @@
 import type { Element } from 'domhandler';
-import type { Line } from '../html/text-lines';
+import type { Line } from '../html/line';
 import { parentOf } from '../html/tree';
 import { type Part, STEP_NUMBER } from './page-words';
 
@@ -17,6 +17,13 @@ const PART_NAMES: [Part, RegExp][] = [
   ],
 ];
 
+/** Its list may borrow the ingredients' class. */
+const TOOLS_BOX = /^(?:equipment|utensils|tools)$/i;
+
+/** Styles, such as "print:steps:hidden" and "direction-row", and a box around both lists. */
+const NO_NAME =
+  /(?<!\S)[\w-]*:\S*|flex-direction|direction-(?:xs|sm|md|lg|row|col)|ingredients?[-_]*(?:and[-_]*)?(?:steps|method|instructions|directions)/gi;
+
 /** For each part of a recipe, the stretches of the page that may be it. */
 export type Runs = Record<Part, Line[][]>;
 
@@ -32,7 +39,7 @@ export function namedRuns(lines: Line[]): Runs {
     return known.get(element);
   };
 
-  const runs: Runs = { ingredients: [], steps: [], tips: [], other: [] };
+  const runs: Runs = { ingredients: [], steps: [], tips: [], other: [[]] };
   let open: Part | undefined;
   let between: Line[] = [];
   let followsStepNumber = false;
@@ -42,7 +49,10 @@ export function namedRuns(lines: Line[]): Runs {
       partOf(line.element) ??
       (followsStepNumber ? 'steps' : undefined);
     followsStepNumber = part === 'steps' && STEP_NUMBER.test(line.text);
-    if (part === 'other') continue;
+    if (part === 'other') {
+      runs.other[0]?.push(line);
+      continue;
+    }
     if (!part) {
       between.push(line);
       continue;
@@ -57,7 +67,13 @@ export function namedRuns(lines: Line[]): Runs {
   return runs;
 }
 
-function partNamedBy({ attribs }: Element): Part | undefined {
-  const names = `${attribs.class ?? ''} ${attribs.id ?? ''}`;
-  return PART_NAMES.find(([, words]) => words.test(names))?.[0];
+const namesOf = ({ attribs }: Element) =>
+  `${attribs.class ?? ''} ${attribs.id ?? ''} ${attribs['data-testid'] ?? ''}`;
+
+function partNamedBy(element: Element): Part | undefined {
+  if (TOOLS_BOX.test(parentOf(element)?.attribs.id ?? '')) return 'other';
+  const partIn = (names: string) =>
+    PART_NAMES.find(([, words]) => words.test(names))?.[0];
+  const names = namesOf(element);
+  return partIn(names) && partIn(names.replace(NO_NAME, ''));
 }

@@ -3,79 +3,198 @@ import {
   items,
   LINES,
   linesOf,
+  ol,
+  paragraphs,
   read,
-  sectionsOf,
   STEPS,
   stepsOf,
-  tartWith,
+  ul,
 } from '../../../test/tart-page';
 
-const INGREDIENTS = `<h1>Tart</h1><ul class="ingredients">${items(LINES)}</ul>`;
-const METHOD = `<ol class="method">${items(STEPS)}</ol>`;
-const [RUB, BAKE] = STEPS;
+describe('without JSON-LD', () => {
+  test("microdata, where the author's name is not the title", () => {
+    const draft =
+      expectTart(`<div itemscope itemtype="http://schema.org/Recipe">
+      <p itemscope itemtype="http://schema.org/Person"><span itemprop="name">May</span></p>
+      <h2 itemprop="name">Tart</h2><meta itemprop="cookTime" content="PT1H">
+      <ul>${items(LINES, 'itemprop="ingredients"')}</ul>
+      <ol itemprop="recipeInstructions">${items(STEPS, 'itemprop="recipeInstructions"')}</ol></div>`);
+    expect(draft.cookMin).toBe(60);
+  });
 
-describe('the whole method is read, and no more,', () => {
+  test('a card with controls, boxed amounts, numbered steps and a second list in other units', () => {
+    const boxed = line =>
+      line.replace(
+        /(.*) (\w+)$/,
+        '<div><div class="a">$1</div><div class="n">$2</div></div>',
+      );
+    const inCups = ['1½ cups flour', '7 tbsp butter', '3 eggs', '1 cup cream'];
+    const draft =
+      expectTart(`<title>Tart - Pies</title><h1>Pies</h1><h2>Tart</h2>
+      <dl><dt>Serves</dt><dd>6</dd><dt>Prep time</dt><dd>15 mins</dd></dl>
+      <div class="card-ingredients"><p>US | Metric</p>${[...LINES, ...inCups].map(boxed).join('')}<p>Buy it all</p></div>
+      <div class="card-directions">${STEPS.map((step, at) => `<h4>Step ${at + 1}</h4><p>${step}</p>`).join('')}
+        <div class="advert"><p>Try our new pans today, at half the usual price.</p></div></div>`);
+    expect(draft).toMatchObject({ servings: 6, prepMin: 15 });
+  });
+
   test.each([
-    ['with its first step as bare text', `${RUB}<p>${BAKE}</p>`],
-    ['with a closing paragraph', `<ul><li>${RUB}</li></ul><p>${BAKE}</p>`],
     [
-      'with tips below it',
-      `<ul>${items(STEPS)}</ul><h4>Tips</h4><p>Serve it warm with cold cream.</p>`,
-    ],
-    [
-      'with a footnote below it',
-      `<ul>${items(STEPS)}</ul><p>* Bake it blind for a crisper base.</p>`,
-    ],
-    [
-      'with each step under its own foods',
-      STEPS.map(
-        step => `<p class="step__ingredients">3 eggs</p><p>${step}</p>`,
+      'a grid of amounts and foods',
+      LINES.map(line =>
+        line.replace(/(.*) (\w+)$/, '<div>$1</div><div>$2</div>'),
       ).join(''),
     ],
     [
-      'around advertisements and credits',
-      `<p>${RUB}</p><p>- Anzeige -</p><p>Photo: May Lee</p><p>${BAKE}</p>`,
+      'a list with links below it',
+      `<ul>${items(LINES)}</ul><ul>${items(['<a href="/app">Send to my phone</a>'])}</ul>`,
+    ],
+  ])('%s', (_layout, ingredients) => {
+    expectTart(
+      `<h1>Tart</h1><div id="ingredients">${ingredients}</div><ol class="method">${items(STEPS)}</ol>`,
+    );
+  });
+
+  test('a list that shares only its units is not taken for a repeat', () => {
+    const lines = ['flour', 'butter', 'sugar', 'plums', 'almonds', 'jam'].map(
+      food => `100 g ${food}`,
+    );
+    const draft = read(
+      `<ul class="ingredients">${items(lines)}</ul><ol class="method">${items(STEPS)}</ol>`,
+    );
+    expect(linesOf(draft)).toEqual(lines);
+  });
+
+  test('plain headings, in another language, with comments below', () => {
+    expectTart(`<h1>Tart</h1><h2>Ingredienser</h2><p>${LINES.join('<br>')}</p>
+      <h2>Fremgangsmåde</h2><p>${STEPS.join('</p><p>')}</p>
+      <h2>Comments</h2><p>I made this for my whole family and they all loved it.</p>`);
+  });
+
+  test("a site's menus are no recipe", () => {
+    const byIngredient = items([
+      'Chicken',
+      'Leeks',
+      'Plums',
+      '5-ingredient dinners',
+    ]);
+    const byMethod = items([
+      'Bake something for the weekend.',
+      'Grill it all summer long.',
+    ]);
+    expect(
+      read(
+        `<ul class="by-ingredient">${byIngredient}</ul><ul class="by-method">${byMethod}</ul>`,
+      ),
+    ).toBeNull();
+  });
+
+  test('ingredients without steps are no recipe', () => {
+    expect(
+      read(
+        `<h1>Granola, 500 g</h1><h2>Ingredients</h2><ul>${items(LINES)}</ul>`,
+      ),
+    ).toBeNull();
+  });
+});
+
+const card = (ingredients, steps = `<ol>${items(STEPS)}</ol>`) =>
+  `<h1>Tart</h1><div class="ingredients">${ingredients}</div><div class="method">${steps}</div>`;
+
+describe('no ingredient is lost', () => {
+  test.each([
+    ['one that is also a unit', ul([...LINES, '1 clove']), ['1 clove']],
+    [
+      'a group below the tools',
+      `${ul(LINES)}<h4>Equipment</h4>${ul(['1 tart tin'])}<h4>Top</h4>${ul(['2 figs'])}`,
+      ['2 figs'],
+    ],
+    ['a second column', ul(LINES) + ul(['salt', 'mace']), ['salt', 'mace']],
+    [
+      'a group without amounts',
+      `${ul(LINES)}<div>on top</div>${ul(['mint'])}`,
+      ['mint'],
     ],
     [
-      'with a word that opens an explanation',
-      `<p>${RUB.replace('butter', '<button>butter</button>')}</p><p>${BAKE}<button>Start timer</button></p>`,
+      'a group in another kind of list',
+      `<ol>${items(LINES)}</ol><h4>Top</h4>${ul(['2 figs'])}`,
+      ['2 figs'],
     ],
-  ])('%s', (_layout, method) => {
-    expectTart(`${INGREDIENTS}<div class="method">${method}</div>`);
+    [
+      'a second group of the same foods',
+      `<h4>Base</h4>${ul(LINES)}<h4>Lid</h4>${ul(LINES)}`,
+      LINES,
+    ],
+    [
+      'a bold one among bold foods',
+      ul([...LINES, 'salt'].map(line => line.replace(/\w+$/, '<b>$&</b>'))),
+      ['salt'],
+    ],
+  ])('%s', (_which, html, further) => {
+    expect(linesOf(read(card(html)))).toEqual([...LINES, ...further]);
+  });
+});
+
+describe('layouts', () => {
+  const marked = `<ul>${items(LINES, 'itemprop="ingredients"')}</ul><ol itemprop="recipeInstructions">${items(STEPS)}</ol>`;
+  const part = (lines, step) =>
+    `<ul class="ingredients">${items(lines)}</ul><ol class="method">${items([step])}</ol>`;
+  const asText = ['Tart', 'Ingredients', ...LINES, 'Method', ...STEPS].join(
+    '\n',
+  );
+
+  test.each([
+    [
+      'step numbers in boxes',
+      card(
+        ul(LINES),
+        ul(STEPS.map((step, at) => `<span>${at + 1}</span>${step}`)),
+      ),
+    ],
+    [
+      'a recipe in parts',
+      `<h1>Tart</h1><main>${part(LINES.slice(0, 2), STEPS[0])}${part(LINES.slice(2), STEPS[1])}</main>`,
+    ],
+    ['a marked-up card that is there twice', `<h1>Tart</h1>${marked}${marked}`],
+    [
+      'a group repeated in other units',
+      card(
+        `<h4>Pastry</h4>${ul([...LINES.slice(0, 2), '7 oz flour', '4 oz butter'])}<h4>Custard</h4>${ul(LINES.slice(2))}`,
+      ),
+    ],
+    [
+      'tools below the ingredients',
+      card(`${ul(LINES)}<h4>Equipment</h4>${ul(['1 tart tin'])}`),
+    ],
+    [
+      'two lists with no headings',
+      `<h1>Tart</h1>${ul(LINES)}<ol>${items(STEPS)}</ol>`,
+    ],
+    ['preformatted text', `<title>Tart</title><pre>${asText}</pre>`],
+  ])('%s', (_layout, html) => {
+    expectTart(html);
   });
 
-  test('under a heading that is repeated for each part', () => {
-    expectTart(
-      INGREDIENTS +
-        STEPS.map(step => `<h2>Method</h2><ol><li>${step}</li></ol>`).join(''),
+  test('a text file', () => {
+    const draft = read(asText, 'text/plain');
+    expect([draft.title, linesOf(draft), stepsOf(draft)]).toEqual([
+      'Tart',
+      LINES,
+      STEPS,
+    ]);
+  });
+
+  test("an amount that opens a step isn't its number", () => {
+    const steps = ['2 Eier trennen.', '3 Äpfel schälen.', '1 Stunde backen.'];
+    expect(stepsOf(read(card(ul(LINES), `<ol>${items(steps)}</ol>`)))).toEqual(
+      steps,
     );
   });
 
-  test('from several boxes of a kind', () => {
-    const steps = [...STEPS, 'Leave it to cool.', 'Serve it in thin slices.'];
-    const box = texts => `<div class="text"><p>${texts.join('<p>')}</div>`;
-    const draft = read(
-      INGREDIENTS +
-        box(steps.slice(0, 3)) +
-        box([steps[3], 'Thanks for reading this far.']),
-    );
-    expect(stepsOf(draft)).toEqual(steps);
-  });
-
-  test('with a step that begins like a credit', () => {
-    const steps = [...STEPS, 'Photo: crimp the edge like this, then chill it.'];
-    const draft = read(`${INGREDIENTS}<ol class="method">${items(steps)}</ol>`);
-    expect(stepsOf(draft)).toEqual(steps);
-  });
-
-  test('in a language whose verbs are unknown, if it uses the ingredients', () => {
-    const list = `<h2>Hozzávalók</h2><ul>${items(['3 db tojás', '100 g cukor', '200 g liszt'])}</ul>`;
-    const method =
-      'A tojásokat a cukorral habosra verjük, aztán beleszitáljuk a lisztet.';
-    const chat =
-      'Ezt a süteményt még a nagymamámtól tanultam egy hosszú nyári délutánon.';
-    expect(stepsOf(read(`${list}<p>${method}</p>`))).toEqual([method]);
-    expect(read(`${list}<p>${chat}</p>`)).toBeNull();
+  test('measures above an article are no recipe', () => {
+    const story =
+      '<p>The shop on the corner has raised all of its prices again.</p>';
+    expect(read(`<h1>Prices</h1>${ul(LINES)}${story.repeat(3)}`)).toBeNull();
   });
 });
 
@@ -91,103 +210,22 @@ test.each([
     `<div class="ingredients"><h2>Ingredients</h2><ul>${items(['Aqua', 'Glycerin', 'Lanolin'])}</ul></div>
     <div class="directions"><h2>Directions</h2><p>Apply to dry hands every evening before going to bed.</p></div>`,
   ],
+  [
+    'a craft project',
+    `<h2>What you'll need</h2>${ul(['A jar', 'Pebbles', 'Moss'])}
+    ${ol(['Pour the pebbles into the jar.', 'Cover them with the moss.'])}`,
+  ],
+  [
+    'an article with numbered contents',
+    paragraphs([
+      '1 Origins',
+      '2 Later life',
+      '3 Legacy',
+      'A cup final was the first time that the club had played abroad.',
+      'The second came nine years later, in front of a far larger crowd.',
+      'Let us now turn to the years that followed the war.',
+    ]),
+  ],
 ])('%s is no recipe', (_what, html) => {
   expect(read(html)).toBeNull();
-});
-
-describe('the ingredients are read', () => {
-  test('under a bold row that says how much they make', () => {
-    const rows = LINES.toSpliced(2, 0, '<b>Custard, makes 400 ml</b>');
-    const { ingredients } = expectTart(
-      `<h1>Tart</h1><ul class="ingredients">${items(rows)}</ul>${METHOD}`,
-    );
-    expect(ingredients[2].section).toBe('Custard, makes 400 ml');
-  });
-
-  test.each(['Equipment/Utensils', 'UTENSÍLIOS:'])(
-    'without the list under %s',
-    heading => {
-      expectTart(`<h1>Tart</h1><h2>Ingredients</h2><ul>${items(LINES)}</ul>
-      <h3>${heading}</h3><ul>${items(['1 tart tin', '2 bowls'])}</ul>${METHOD}`);
-    },
-  );
-
-  test('from typed bullets under no heading', () => {
-    const lines = [LINES[0], 'salt', LINES[1], 'nutmeg', LINES[3]];
-    const draft = read(
-      `<p>${lines.map(line => `▪${line}`).join('<br>')}</p>${METHOD}`,
-    );
-    expect(linesOf(draft)).toEqual(lines);
-  });
-
-  test.each([
-    ['with no amounts', ['flour', 'butter', 'plums']],
-    [
-      'with abbreviated amounts last',
-      ['Яйца - 2 шт.', 'Мука - 6 ст. л.', 'Сахар - 1 ч. л.'],
-    ],
-  ])('%s', (_layout, lines) => {
-    const draft = read(
-      `<div class="ingredients"><h2>Ingredients</h2><ul>${items(lines)}</ul></div>${METHOD}`,
-    );
-    expect(draft.ingredients.map(({ name }) => name)).toEqual(
-      lines.map(line => line.split(' ')[0]),
-    );
-  });
-
-  test('with an amount set against its food, though a split number stays whole', () => {
-    const rows = [
-      '<b>flour</b><u>200 g</u>',
-      '<b>1</b><u>00 g butter</u>',
-      ...LINES.slice(2),
-    ];
-    expectTart(
-      `<h1>Tart</h1><ul class="ingredients">${items(rows)}</ul>${METHOD}`,
-    );
-  });
-
-  test('with a note that has a list of its own', () => {
-    const rows = LINES.with(
-      1,
-      '100 g butter<ul><li class="note">fridge-cold</li></ul>',
-    );
-    const draft = read(`<ul class="ingredients">${items(rows)}</ul>${METHOD}`);
-    expect(linesOf(draft)).toEqual(LINES.with(1, '100 g butter, fridge-cold'));
-  });
-
-  test('under their heading when every row is bold', () => {
-    const { ingredients } = expectTart(`<h1>Tart</h1>
-      <div class="ingredients"><h3>Base</h3>${LINES.map(line => `<p><b>${line}</b></p>`).join('')}</div>${METHOD}`);
-    expect(sectionsOf(ingredients)).toEqual(Array(4).fill('Base'));
-  });
-
-  test('with a wordy amount in a box of its own', () => {
-    const rows = [
-      ['Flour', '200 g'],
-      ['Butter', '100 g, very cold'],
-      ['Cream', '250 ml'],
-    ].map(
-      ([food, amount]) =>
-        `<div><div class="food">${food}</div><div class="ingredient-quantity">${amount}</div></div>`,
-    );
-    const draft = read(
-      `<div class="ingredients">${rows.join('')}</div>${METHOD}`,
-    );
-    expect(linesOf(draft)).toEqual([
-      '200 g Flour',
-      '100 g Butter, very cold',
-      '250 ml Cream',
-    ]);
-  });
-});
-
-describe("the site's name is no title", () => {
-  test('at the end of the data’s', () => {
-    expectTart(tartWith({ name: 'Tart - Pies' }));
-  });
-
-  test('as the headline and the start of the tab’s', () => {
-    expectTart(`<meta property="og:site_name" content="May’s Oven"><title>May's oven | Tart</title>
-      <h1>May’s Oven</h1><ul class="ingredients">${items(LINES)}</ul>${METHOD}`);
-  });
 });

@@ -1,5 +1,5 @@
-import { partHeadedBy } from '../card/page-words';
-import type { Line } from '../html/text-lines';
+import { headsGroup, partHeadedBy, partMentionedBy } from '../card/page-words';
+import type { Line } from '../html/line';
 import type { Entry, PageRecipe } from '../page/page-recipe';
 import { EntryLocator } from './locate-entries';
 import { withSections } from './sections';
@@ -21,10 +21,8 @@ export function completeLists(
   const locator = new EntryLocator(lines, [...ingredients, ...steps]);
   const places = locator.locate(ingredients);
   return {
-    ingredients: withSections(
-      asShown(ingredients, places, lines),
-      places,
-      lines,
+    ingredients: withoutListHeading(
+      withSections(asShown(ingredients, places, lines), places, lines),
     ).map(withPlainSection),
     steps: withoutLoneSection(
       withSections(steps, locator.locate(steps), lines),
@@ -38,9 +36,18 @@ const withPlainSection = ({ text, section }: Entry): Entry => ({
 });
 
 const withoutOwnHeading = (ingredients: Entry[]) =>
-  ingredients.filter(
-    ({ text }) => /\p{N}/u.test(text) || partHeadedBy(text) !== 'ingredients',
-  );
+  ingredients.flatMap(entry => {
+    const { text } = entry;
+    if (/\p{N}/u.test(text) || partHeadedBy(text) !== 'ingredients')
+      return entry;
+    return headsGroup(text) ? { ...entry, text: `# ${text}` } : [];
+  });
+
+/** "Ingredients for plum tart" above them all is the list's own heading. */
+const withoutListHeading = (ingredients: Entry[]) =>
+  partMentionedBy(ingredients[0]?.section ?? '') === 'ingredients'
+    ? withoutLoneSection(ingredients)
+    : ingredients;
 
 /** One heading over all of the steps divides nothing: it is the title again, or a placeholder. */
 const withoutLoneSection = (steps: Entry[]) =>

@@ -1,4 +1,4 @@
-import type { Line } from '../html/text-lines';
+import type { Line } from '../html/line';
 import type { Entry } from '../page/page-recipe';
 import { everyWordOf, wordsIn, wordsOf } from '../page/words';
 

@@ -1,15 +1,15 @@
-import type { Line } from '../html/text-lines';
 import {
   boldFoodsAmong,
   canNameSection,
-  isFurniture,
   looksLikeHeading,
 } from '../card/entries';
-import type { Place } from './locate-entries';
+import { isFurniture } from '../card/line-kinds';
+import type { Line } from '../html/line';
 import type { Entry } from '../page/page-recipe';
+import type { Place } from './locate-entries';
 
 /** How far above the first entry its heading may be. */
-const LINES_ABOVE = 3;
+export const LINES_ABOVE = 3;
 
 const styleOf = (line?: Line) =>
   `${line?.block?.name}.${line?.block?.attribs.class}.${line?.standsOut}`;

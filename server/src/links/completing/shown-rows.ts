@@ -1,6 +1,7 @@
 import { readAmount } from '../../../../shared/ingredients/readAmount';
 import { beginsWithAmount } from '../../../../shared/recipes/pasted/lineKinds';
-import type { Line } from '../html/text-lines';
+import type { Line } from '../html/line';
+import { withoutGlossary } from '../ingredients/ingredient-rows';
 import type { Entry } from '../page/page-recipe';
 import { shareAmong, wordsOf } from '../page/words';
 import type { Place } from './locate-entries';
@@ -26,7 +27,10 @@ export function asShown(
   const rows = new Map<number, string>();
   for (const { entry, line } of places) {
     const row = lines[line];
-    if (row?.isListItem) rows.set(entry, withoutCheckbox(row));
+    const next = entries[entry + 1]?.text ?? '';
+    const isShared = /\p{N}/u.test(next) && row?.text.includes(` ${next}`);
+    if (row?.isListItem && !isShared)
+      rows.set(entry, withoutCheckbox(withoutGlossary(row)));
   }
   const misstated = entries.filter(({ text }, at) =>
     differsOnlyInAmount(text, rows.get(at) ?? text),
@@ -78,6 +82,7 @@ function differsOnlyInAmount(data: string, shown: string) {
 
 /** Where a row has all of the data's words and more, such as a unit or "beaten", takes the row. */
 function fuller(data: string, shown: string): string {
+  if (shown === `${data} ${data}`) return data;
   // On the page, only its type may set a remark off from the food.
   if (shown.startsWith(data))
     return data + shown.slice(data.length).replace(/^ (?=\p{L})/u, ', ');

@@ -9,6 +9,26 @@ export const isObject = (value: unknown): value is JsonObject =>
 export const listOf = (value: unknown): unknown[] =>
   [value].flat(4).filter(item => item != null);
 
+export const hasType = (node: JsonObject, type: string) =>
+  listOf(node['@type']).some(
+    name =>
+      typeof name === 'string' &&
+      name.split(/[/:]/).at(-1)?.toLowerCase() === type.toLowerCase(),
+  );
+
+/** What JavaScript and PHP print in place of a value that they couldn't. */
+const MISPRINT = /^(?:\[object Object\]|Array|undefined|null)$/;
+
+/** A list's items. PHP writes a list with gaps as an object, keyed by number. */
+export const itemsOf = (value: unknown): unknown[] =>
+  listOf(value)
+    .flatMap(item =>
+      isObject(item) && Object.keys(item).every(key => /^\d+$/.test(key))
+        ? listOf(Object.values(item))
+        : [item],
+    )
+    .filter(item => typeof item !== 'string' || !MISPRINT.test(item));
+
 /** The words of a field, whether it holds text, numbers or things with a name. */
 export const textsOf = (value: unknown): string[] =>
   listOf(value)

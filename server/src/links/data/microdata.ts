@@ -1,10 +1,14 @@
 import type { Element } from 'domhandler';
+import { entriesOf } from '../card/entries';
 import { plainLines } from '../html/plain-text';
 import { linesOf, textOf } from '../html/text-lines';
 import { closest, parentOf } from '../html/tree';
-import { entriesOf } from '../card/entries';
 import type { Page } from '../page/page';
-import type { Entry, PageRecipe } from '../page/page-recipe';
+import {
+  type Entry,
+  type PageRecipe,
+  withoutSecondCopy,
+} from '../page/page-recipe';
 
 const MAX_PROPERTIES = 3000;
 
@@ -30,10 +34,10 @@ export function readMicrodata({ elements }: Page): PageRecipe {
   const recipeYield = first(named(/\b(?:recipe)?yield\b/i));
   return {
     title: first(own(/\bname\b/)),
-    ingredients: withoutSecondCard(
+    ingredients: withoutSecondCopy(
       ingredientsIn(named(/\b(?:recipe)?ingredients?\b/i)),
     ),
-    steps: withoutSecondCard(
+    steps: withoutSecondCopy(
       named(/\b(?:recipe)?instructions?\b/i).flatMap(entriesIn),
     ),
     yieldText: recipeYield ? [recipeYield] : undefined,
@@ -52,15 +56,6 @@ function outermost(marked: Element[]): Element[] {
   return marked.filter(
     element => !closest(parentOf(element), outer => all.has(outer)),
   );
-}
-
-/** A page may hold its card twice, for print or for another screen size. */
-function withoutSecondCard(entries: Entry[]): Entry[] {
-  const half = entries.length / 2;
-  const first = entries.slice(0, Math.ceil(half));
-  return first.every(({ text }, at) => text === entries[half + at]?.text)
-    ? first
-    : entries;
 }
 
 function belongsToRecipe(element: Element): boolean {

@@ -30,3 +30,13 @@ export function mergeRecipes(
   }).filter(([, value]) => value?.length);
   return { ...other, ...Object.fromEntries(stated) };
 }
+
+/** A page may hold its card twice, for print or for another screen size, and its data both copies. */
+export function withoutSecondCopy(entries: Entry[]): Entry[] {
+  const half = entries.length / 2;
+  const first = entries.slice(0, Math.ceil(half));
+  const isCopied = ({ text, section }: Entry, at: number) =>
+    text === entries[half + at]?.text &&
+    section === entries[half + at]?.section;
+  return first.every(isCopied) ? first : entries;
+}

@@ -1,10 +1,10 @@
 import type { Element } from 'domhandler';
-import { findAll } from 'domutils';
 import { decodeBuffer } from 'encoding-sniffer';
 import { escapeText } from 'entities';
 import type { Fetched } from '../../fetcher/fetcher';
+import type { Line } from '../html/line';
 import { parseHtml } from '../html/parse-html';
-import { type Line, linesOf } from '../html/text-lines';
+import { linesOf } from '../html/text-lines';
 
 /** The standard says 1,024, but browsers honour a later declaration, so pages have them. */
 const CHARSET_WITHIN_BYTES = 16_384;
@@ -22,14 +22,16 @@ export function openPage({ url, contentType, bytes }: Fetched): Page {
     defaultEncoding: 'utf-8',
     maxBytes: CHARSET_WITHIN_BYTES,
   });
+  const elements: Element[] = [];
   const document = parseHtml(
     contentType.startsWith('text/plain')
       ? `<pre>${escapeText(source)}</pre>`
       : source,
+    elements,
   );
   return {
     url,
-    elements: findAll(() => true, document),
+    elements,
     lines: linesOf(document),
   };
 }

@@ -1,7 +1,7 @@
 import { findRecipeInText } from '../../../../shared/recipes/findRecipeInText';
 import { tidyRecipe } from '../../../../shared/recipes/tidyRecipe';
 import type { CapturedDraft } from '../../../../shared/schemas/recipe';
-import { cardNotes } from '../card/card-notes';
+import { cardNotes, notesBelow } from '../card/card-notes';
 import { namedRuns } from '../card/named-runs';
 import { completeLists } from '../completing/complete-lists';
 import { fullerLists } from '../completing/fuller-lists';
@@ -9,6 +9,7 @@ import { mendSteps } from '../completing/mend-steps';
 import { completeFacts } from '../completing/page-facts';
 import { readJsonLd } from '../data/json-ld';
 import { readMicrodata } from '../data/microdata';
+import { linesAbove } from '../html/line';
 import type { Page } from './page';
 import { isWhole, mergeRecipes, type PageRecipe } from './page-recipe';
 
@@ -28,13 +29,18 @@ export function readPage(page: Page): Reading {
   const { lines } = page;
   const data = mergeRecipes(readJsonLd(page), readMicrodata(page));
   const named = namedRuns(lines);
-  const { lists, ...certainty } = fullerLists(data, lines, named);
-  const { ingredients, steps } = completeLists(lists, lines);
+  const {
+    lists,
+    lines: showing,
+    shown,
+    ...certainty
+  } = fullerLists(data, page, named);
+  const { ingredients, steps } = completeLists(lists, showing);
   const recipe = {
-    ...completeFacts(data, page),
+    ...completeFacts(data, page, linesAbove(shown.ingredients, lines)),
     ingredients,
     steps: mendSteps(steps),
-    tips: cardNotes(named.tips[0]),
+    tips: cardNotes(named.tips[0] ?? notesBelow(shown.steps, lines)),
   };
   return {
     recipe,

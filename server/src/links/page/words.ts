@@ -1,22 +1,48 @@
+import { findUnit } from '../../../../shared/ingredients/units';
 import type { Entry } from './page-recipe';
+
+/** Of a line. A whole method in one is shorter. */
+const LONGEST_COMPARED = 10_000;
 
 export const everyWordOf = (text: string): string[] =>
   text.toLowerCase().match(/\p{L}+|\p{N}+/gu) ?? [];
 
 export const wordsOf = (text: string) => new Set(everyWordOf(text));
 
-export const wordsIn = (entries: Entry[]) =>
+/** Without numbers and units. */
+export const foodWordsOf = (text: string) =>
+  new Set(
+    everyWordOf(text).filter(word => /\p{L}/u.test(word) && !findUnit(word)),
+  );
+
+export const wordsIn = (entries: Worded[]) =>
   wordsOf(entries.map(({ text }) => text).join(' '));
 
-/** How much of `words` is among `others`, from 0 to 1. */
-export const shareAmong = (words: Set<string>, others: Set<string>) =>
-  [...words].filter(word => others.has(word)).length / Math.max(1, words.size);
+/** Pairs of neighbouring words. Two tellings of a method share most words, but few of these. */
+export const phrasesIn = (entries: Worded[]) =>
+  new Set(
+    entries.flatMap(({ text }) =>
+      everyWordOf(text.slice(0, LONGEST_COMPARED)).flatMap((word, at, words) =>
+        at > 0 || words.length === 1 ? `${words[at - 1] ?? ''} ${word}` : [],
+      ),
+    ),
+  );
 
-type Worded = Pick<Entry, 'text'>;
+/** How much of `words` is among `others`, from 0 to 1. */
+export function shareAmong(words: Set<string>, others: Set<string>) {
+  let shared = 0;
+  for (const word of words) if (others.has(word)) shared++;
+  return shared / Math.max(1, words.size);
+}
+
+export type Worded = Pick<Entry, 'text'>;
 
 // Most languages inflect the ends of words.
 const stemsOf = ({ text }: Worded) =>
-  text.toLowerCase().match(/(?<!\p{L})\p{L}{4}/gu) ?? [];
+  text
+    .slice(0, LONGEST_COMPARED)
+    .toLowerCase()
+    .match(/(?<!\p{L})\p{L}{4}/gu) ?? [];
 
 /** How many of the ingredients the prose speaks of. */
 export function countUsed(ingredients: Worded[], prose: Worded[]) {

@@ -1,48 +1,56 @@
-import { readAmount } from '../../../../shared/ingredients/readAmount';
 import {
   hasStepNumber,
   sectionOpenedBy,
 } from '../../../../shared/recipes/lineMarks';
-import {
-  countWords,
-  hasBullet,
-  withoutBullet,
-} from '../../../../shared/text/cleanText';
-import type { Line } from '../html/text-lines';
-import { closest, kindOf, parentOf } from '../html/tree';
-import { isAboutCooking, isInHeadingTag } from './entries';
+import { countWords } from '../../../../shared/text/cleanText';
+import { type Line, oncePerLine, placeOf } from '../html/line';
+import { closest, holds, kindOf, parentOf } from '../html/tree';
+import { isAboutCooking, isInHeadingTag, mayLabelOneTip } from './line-kinds';
 import { type Part, partHeadedBy, partMentionedBy } from './page-words';
 
 const MAX_RUNS = 20;
 const LONGEST_LIST = 150;
-const FEWEST_MEASURES = 3;
+const LONGEST_PART = 20;
 
 /** The runs of lines under headings such as "Ingredients" and "Method". */
 export function headedRuns(lines: Line[], part: Part): Line[][] {
   const runs: Line[][] = [];
+  let [headings, end] = [0, 0];
   lines.forEach((line, at) => {
-    const opensRun =
-      runs.length < MAX_RUNS &&
-      partOpenedBy(line) === part &&
-      !runs.at(-1)?.includes(line);
-    if (opensRun) runs.push(runFrom(at, lines));
+    if (at < end || partOpenedBy(line) !== part || ++headings > MAX_RUNS)
+      return;
+    const run = runFrom(at, lines);
+    const open = runs.at(-1);
+    if (open && isNextPart(line, open[0], lines.slice(end, at)))
+      open.push(...run);
+    else runs.push(run);
+    end = at + run.length;
   });
   return runs;
 }
 
-function partOpenedBy({ text, element, standsOut, isListItem }: Line) {
+/** "Ingredients for the icing" goes on with a recipe, unless another topic or title came between. */
+const isNextPart = (heading: Line, first: Line | undefined, between: Line[]) =>
+  kindOf(heading.block) === kindOf(first?.block) &&
+  between.length <= (opensAlike(heading, first) ? LONGEST_PART : 0) &&
+  between.every(line => !line.standsOut || partOpenedBy(line));
+
+const opensAlike = (one: Line, other?: Line) =>
+  one.text.slice(0, 5) === other?.text.slice(0, 5);
+
+const partOpenedBy = oncePerLine(({ text, element, standsOut, isListItem }) => {
   // A table of contents has the headings' words too.
   if (isListItem && element?.name === 'a') return undefined;
   return partHeadedBy(text) ?? (standsOut ? partMentionedBy(text) : undefined);
-}
+});
 
 /** The line at `start` and those that belong under it. */
 function runFrom(start: number, lines: Line[]): Line[] {
   const [heading, ...below] = lines.slice(start, start + LONGEST_LIST);
   if (!heading) return [];
-  const holds = (box: unknown, line = heading) =>
-    closest(line.element, each => each === box);
-  const box = closest(heading.element, each => holds(each, below[1]));
+  const box = closest(heading.element, each =>
+    holds(each, below[1] ?? below[0] ?? heading),
+  );
   const end = below.findIndex(
     line =>
       (opensNextTopic(line, heading) && !repeats(line, heading)) ||
@@ -53,8 +61,7 @@ function runFrom(start: number, lines: Line[]): Line[] {
 
 /** The text that follows a list. A page builder may spread it over several boxes of a kind. */
 export function runBelow(rows: Line[], lines: Line[]): Line[] {
-  const { element } = rows.at(-1) ?? {};
-  const start = lines.findLastIndex(line => line.element === element) + 1;
+  const start = placeOf(rows.at(-1), lines) + 1;
   if (start === 0) return [];
   const run = runFrom(start, lines);
   const box = parentOf(run.at(-1)?.block);
@@ -77,42 +84,16 @@ function repeats(line: Line, heading: Line) {
 }
 
 /** Another part's heading ends a list. So does one of the same rank, unless it is like "For the sauce". */
-function opensNextTopic({ block, text }: Line, heading: Line) {
-  if (partHeadedBy(text)) return true;
+function opensNextTopic(line: Line, heading: Line) {
+  const { block, text } = line;
+  if (partHeadedBy(text)) return !mayLabelOneTip(line);
   const isPeer = isInHeadingTag(heading) && block?.name === heading.block?.name;
   return (
     isPeer &&
     countWords(text) > 2 &&
     !sectionOpenedBy(text) &&
     !hasStepNumber(text) &&
+    !/^(?:make|prepare|cook|bake|assemble) the /i.test(text) &&
     !partMentionedBy(text)
   );
-}
-
-const isBulleted = (line?: Line) =>
-  line && (line.isListItem || hasBullet(line.text));
-
-/** Lists that nothing names or heads, but whose rows begin with measures. */
-export function measuredRuns(lines: Line[]): Line[][] {
-  const runs: Line[][] = [[]];
-  lines.forEach((line, at) => {
-    const isListed =
-      isBulleted(line) || (line.standsOut && isBulleted(lines[at + 1]));
-    if (isListed && !line.text.endsWith('.') && !hasStepNumber(line.text))
-      runs.at(-1)?.push(line);
-    else runs.push([]);
-  });
-  const counted = (run: Line[]) =>
-    run
-      .slice(0, LONGEST_LIST)
-      .map(({ text }) => withoutBullet(text))
-      .filter(text => /^\p{N}/u.test(text));
-  return runs
-    .filter(run => counted(run).length >= FEWEST_MEASURES)
-    .slice(0, MAX_RUNS)
-    .filter(
-      run =>
-        counted(run).filter(text => readAmount(text)?.unit).length >=
-        FEWEST_MEASURES,
-    );
 }
