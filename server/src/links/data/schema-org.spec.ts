@@ -83,6 +83,8 @@ test.each([
   ['1u00bd cups u003cbu003ericeu003c/bu003e', '1½ cups rice'],
   ['2 «MAÇÃ»', '2 «MAÇÃ»'],
   ['<p class>2 leeks</p>', '2 leeks'],
+  ['1 egg &lt;large&gt;', '1 egg <large>'],
+  ['<s>200</s>150 g sugar', '150 g sugar'],
   ['salt <a little>', 'salt <a little>'],
 ])('%s reads as %s', (stored, line) => {
   expect(linesOf(read(tartWith({ recipeIngredient: [stored] })))).toEqual([

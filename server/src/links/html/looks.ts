@@ -5,8 +5,8 @@ import { list } from '../../../../shared/text/patterns';
 
 const UNREAD = new Set(
   list(`
-    button, figcaption, iframe, nav, noscript, script, select, style, svg,
-    template, textarea, title, video`),
+    button, del, figcaption, iframe, nav, noscript, s, script, select, strike,
+    style, svg, template, textarea, title, video`),
 );
 const BLOCKS = new Set(
   list(`

@@ -111,6 +111,7 @@ describe('what else the box holds is left out', () => {
       'hints',
       `<ul class="hints">${items(['The baking time may change with the size of your tin.', 'Only the amounts on the left are worked out again.'])}</ul>${ul(LINES)}`,
     ],
+    ['a crossed-out amount', ul(LINES.with(0, '<del>250</del>200 g flour'))],
     ['tools', `${ul(LINES)}<h4>Besonderes Zubehör</h4>${ul(['1 Form'])}`],
     [
       'a bar with the servings',
