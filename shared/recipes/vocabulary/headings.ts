@@ -54,6 +54,7 @@ export const SOURCE_LABELS = list(
 
 /** What a web page goes on with once its recipe has ended. */
 export const AFTER_THE_RECIPE = list(`
-  nutrition, nutritional, comments, comment, reviews, leave a, rate this, did you make, tried this, related, you may also,
+  nutrition, nutritional, comments, comment, reviews, leave a comment, leave a reply, leave a review,
+  leave a rating, rate this, did you make, tried this, related, you may also,
   you might also, more recipes, share this, subscribe, sign up, about the author, copyright, ©, tags, filed under, video, keyword,
   nährwerte, kommentare, commentaires, comentarios, commenti, reacties, comentários`);

@@ -1,13 +1,11 @@
 import { RECIPE_LIMITS } from '../../../../shared/schemas/recipe';
 import { type Line, linesBelow } from '../html/line';
 import { isFurniture, isLink, isSentence } from './line-kinds';
-import { isChat, opensTip, partHeadedBy } from './page-words';
+import { ABOUT_THE_SITE, isChat, opensTip, partHeadedBy } from './page-words';
 
 /** Leaves room for the cook's own tips. */
 const ROOM = RECIPE_LIMITS.tips * 0.75;
 const MAX_LINES = 100;
-const ABOUT_THE_SITE =
-  /affiliate|commission|instagram|pinterest|facebook|newsletter|subscri|comment|\brat(?:e|ing)\b|(?:log|sign) in|melde dich|estimate|copyright|©/i;
 
 /** The card's notes, which lines such as "see note 2" point at. A long essay is marked as cut. */
 export function cardNotes(lines: Line[] = []): string {
@@ -31,7 +29,11 @@ export function notesBelow(steps: Line[], lines: Line[]): Line[] {
     if (at === 0 && isChat(line.text)) return true;
     const goesOn =
       above &&
-      (isFurniture(above) || line.block?.parent === above.block?.parent);
+      (isFurniture(above) ||
+        [
+          above.block?.parent,
+          above.isListItem && above.block?.parent?.parent,
+        ].includes(line.block?.parent));
     return !goesOn || !isSentence(line) || isLink(line);
   });
   return end < 0 ? below : below.slice(0, end);

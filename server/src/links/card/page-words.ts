@@ -28,7 +28,7 @@ const PAGE_HEADINGS = {
     'cooks notes, storage, uwaga, uwagi, wskazówki, variante, varianten, variantes, trucos',
   ),
   other: list(`
-    allergens, allergene, allergènes, per serving, share, reader interactions, partager,
+    allergens, allergene, allergènes, per serving, share on, share recipe, reader interactions,
     faq, faqs, frequently asked, questions fréquentes, häufige fragen, recommended products,
     valeurs nutritionnelles, valor nutricional, información nutricional, valori nutrizionali, voedingswaarden`),
 };
@@ -67,7 +67,7 @@ const HEADINGS: [Part, RegExp][] = [
   ],
   [
     'other',
-    pattern`^\W{0,4}(?:${anyOf(AFTER_THE_RECIPE)}(?![a-z]| yeast)[^.]*|(?:${anyOf(PAGE_HEADINGS.other)}|(?:[a-z]+ )?${anyOf(TOOLS)})(?:[ /][^\s.]+){0,2}[^\w.]*|(?:more|other) .* recipes\W*)$`,
+    pattern`^\W{0,4}(?:${anyOf(AFTER_THE_RECIPE)}(?![a-z]| yeast)[^.]*|(?:${anyOf(PAGE_HEADINGS.other)}|(?:[a-z]+ )?${anyOf(TOOLS)})(?:[ /][^\s.]+){0,2}[^\w.]*|(?:share|partager)\W*|(?:more|other) .* recipes\W*)$`,
   ],
 ];
 
@@ -106,6 +106,9 @@ const OPENS_A_TIP = pattern`^(?:\S+ )?\W{0,3}${anyOf(PART_HEADINGS.tips)} ?[:!|]
 
 export const opensTip = (text: string) =>
   OPENS_A_TIP.test(text.slice(0, LONGEST_HEADING));
+
+export const ABOUT_THE_SITE =
+  /affiliate|commission|instagram|pinterest|facebook|newsletter|subscri|a comment|comments|rate this|\brating|(?:log|sign) in|melde dich|estimate|copyright|©/i;
 
 /** The writer speaks of themselves, or to the reader. */
 export const isChat = (text: string) =>

@@ -32,11 +32,11 @@ export function readMicrodata({ elements }: Page): PageRecipe {
   const first = (found: Element[]) => found.map(valueOf).find(Boolean);
 
   const recipeYield = first(named(/\b(?:recipe)?yield\b/i));
+  const foods = ingredientsIn(named(/\b(?:recipe)?ingredients?\b/i));
   return {
     title: first(own(/\bname\b/)),
-    ingredients: withoutSecondCopy(
-      ingredientsIn(named(/\b(?:recipe)?ingredients?\b/i)),
-    ),
+    // A starter may be fed the same flour and water twice.
+    ingredients: foods.length > 4 ? withoutSecondCopy(foods) : foods,
     steps: withoutSecondCopy(
       named(/\b(?:recipe)?instructions?\b/i).flatMap(entriesIn),
     ),

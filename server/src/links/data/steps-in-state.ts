@@ -42,7 +42,9 @@ const stateIn = (element: Element) =>
     ? textContent(element)
     : (element.attribs['data-page'] ?? '');
 
+/** Rich text is cut at its links, whose words are in another field. */
 const areSentences = (texts: string[]) =>
+  !texts.some(text => /^\p{Ll}/u.test(text)) &&
   texts.filter(text => /[.!]$/.test(text)).length > 0.75 * texts.length;
 
 /** State follows no standard, but whatever field holds one step's text holds them all. */

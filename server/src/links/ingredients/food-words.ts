@@ -19,6 +19,10 @@ const STAPLE = pattern`${WORD_START}${anyOf(
 export const isStaple = (text: string) =>
   /^[^\d ]+(?: [^\d ]+){0,3}$/.test(text) && STAPLE.test(text);
 
+export const isSeasoning = (text: string) =>
+  STAPLE.test(text) &&
+  /(?:to taste|as needed|to serve|optional\)?)\.$/.test(text);
+
 /** A meal kit's heading over what the cook must have at home. */
 export const AT_HOME = pattern`${anyOf(
   list(`

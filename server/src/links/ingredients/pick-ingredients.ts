@@ -10,6 +10,7 @@ import { opensTip, partHeadedBy } from '../card/page-words';
 import { buildOf, type Line } from '../html/line';
 import { closest, kindOf, buildOfBox } from '../html/tree';
 import { namesStaples, withoutStrayGroups } from './food-groups';
+import { isSeasoning } from './food-words';
 import { ingredientRowsOf } from './ingredient-rows';
 
 const INGREDIENTS: ListKind = {
@@ -34,7 +35,7 @@ export function pickIngredients(runs: Line[][]): Line[] | undefined {
     .find(hasEnoughAmounts);
 }
 
-/** "Salt and freshly ground black pepper, to taste." With no full stop, it may also end the list. */
+/** "Salt and freshly ground black pepper, to taste." Other prose must have rows around it. */
 function isWordyFood(row: Line, above?: Line, below?: Line) {
   const isRow = (other?: Line) =>
     other && hasAmount(other) && buildOf(other) === buildOf(row);
@@ -43,8 +44,9 @@ function isWordyFood(row: Line, above?: Line, below?: Line) {
     row.text.length <= (isOpenEnded ? 100 : 60) &&
     !isAboutCooking(row) &&
     !opensTip(row.text) &&
-    isRow(above) &&
-    (isOpenEnded || isRow(below))
+    (isSeasoning(row.text)
+      ? isRow(above) || isRow(below)
+      : isRow(above) && (isOpenEnded || isRow(below)))
   );
 }
 

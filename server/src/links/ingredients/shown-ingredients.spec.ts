@@ -208,9 +208,9 @@ describe('each ingredient gets one row', () => {
     expect(linesOf(read(card(html)))).toEqual([...LINES, ...further]);
   });
 
-  test('though one is worded like a sentence', () => {
+  test.each([0, 2, 4])('though row %i is worded like a sentence', at => {
     const lines = LINES.toSpliced(
-      2,
+      at,
       0,
       'Salt and freshly ground black pepper, to taste.',
     );

@@ -1,14 +1,19 @@
 import { sectionOpenedBy } from '../../../../shared/recipes/lineMarks';
 import { mentionsCooking } from '../../../../shared/recipes/pasted/lineKinds';
 import { looksLikeHeading } from '../card/entries';
-import { isAboutCooking, instructs, isSentence } from '../card/line-kinds';
+import {
+  commandShare,
+  isAboutCooking,
+  instructs,
+  isSentence,
+} from '../card/line-kinds';
 import {
   contentOf,
   type ListKind,
   type ListPart,
   listsIn,
 } from '../card/lists';
-import { isChat, opensTip } from '../card/page-words';
+import { ABOUT_THE_SITE, isChat, opensTip } from '../card/page-words';
 import type { Line } from '../html/line';
 import { kindOf, parentOf } from '../html/tree';
 import { numberedSpan } from './numbered-steps';
@@ -29,13 +34,22 @@ const STEPS: ListKind = { styleOf, fits: isSentence, spanOf: numberedSpan };
 /** The lines of each run that read like a method. */
 export function methodsIn(runs: Line[][]): Method[] {
   return listsIn(contentOf(runs, stepLinesOf), STEPS).map(parts => {
-    const rows = parts.flatMap(withAdjoiningSteps);
+    const rows = withoutPleas(parts.flatMap(withAdjoiningSteps));
     return {
       rows: rows.filter(row => styleOf(row) === 'ol' || !isFoodBesideStep(row)),
       isNumbered: parts.some(part => part.style === 'ol' || part.isSpanned),
     };
   });
 }
+
+/** "Follow me on Instagram" may be the last paragraph, or the last item. */
+const withoutPleas = (rows: Line[]) =>
+  rows.slice(
+    0,
+    rows.findLastIndex(
+      row => !ABOUT_THE_SITE.test(row.text) || commandShare(row) > 0,
+    ) + 1,
+  );
 
 function withAdjoiningSteps({ style, above, rows, below }: ListPart): Line[] {
   if (style === 'ol') return withAdjoiningCommands({ above, rows, below });
@@ -73,7 +87,8 @@ function withAdjoiningCommands({
     !line.isListItem &&
     !line.standsOut &&
     isSentence(line) &&
-    mentionsCooking(line.text.split(' ', 1).join()) &&
+    (commandShare(line) === 1 ||
+      mentionsCooking(line.text.split(' ', 1).join())) &&
     /^\p{L}+ [^:]*\.$/u.test(line.text) &&
     !isChat(line.text);
   const opensPart = sectionOpenedBy(below[0]?.text ?? '');

@@ -208,11 +208,10 @@ describe('what stands beside the steps is no step', () => {
   });
 });
 
-test('a plea to follow the writer is no tip', () => {
-  const steps = numbered((number, step) => `${number}. ${step}`);
+test('a plea to follow the writer is neither a step nor a tip', () => {
   const plea =
     'Follow me on Instagram for a new idea on every day of the week!';
-  expect(expectTart(LIST + paragraphs([...steps, plea])).tips).toBeNull();
+  expect(expectTart(LIST + paragraphs([...STEPS, plea])).tips).toBeNull();
 });
 
 describe('no step is lost', () => {
@@ -243,7 +242,8 @@ describe('no step is lost', () => {
     const steps = [
       RUB,
       'Tip in the eggs and 250 ml cream.',
-      'Share between bowls.',
+      'Leave a few minutes to cool',
+      'Share between bowls',
     ];
     expect(stepsOf(read(`${LIST}<h2>Method</h2>${ol(steps)}`))).toEqual(steps);
   });

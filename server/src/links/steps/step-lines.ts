@@ -5,7 +5,7 @@ import type { Line } from '../html/line';
 import { isHidden } from '../html/looks';
 import { isRowTag } from '../html/rows';
 import { closest, kindOf } from '../html/tree';
-import { shareAmong, wordsIn } from '../page/words';
+import { phrasesIn, shareAmong } from '../page/words';
 import { withNumbersMarked } from './numbered-steps';
 import { withoutAsides } from './without-asides';
 
@@ -54,5 +54,5 @@ const isItsFoods = (line: Line) =>
 function withoutHiddenTwins(run: Line[]): Line[] {
   const shown = run.filter(({ block }) => !closest(block, isHidden));
   const hidden = run.filter(line => isSentence(line) && !shown.includes(line));
-  return shareAmong(wordsIn(hidden), wordsIn(shown)) > 0.85 ? shown : run;
+  return shareAmong(phrasesIn(hidden), phrasesIn(shown)) > 0.85 ? shown : run;
 }
