@@ -3,6 +3,7 @@ import {
   items,
   LINES,
   linesOf,
+  paragraphs,
   read,
   script,
   sectionsOf,
@@ -90,6 +91,13 @@ describe('what the page shows completes its data', () => {
     expectTart(
       tartWith({ recipeIngredient: LINES.with(0, '200 flour') }) + card(),
     );
+  });
+
+  test('so is one in a plain paragraph, but not the number of its row', () => {
+    const lines = [...LINES, 'salt'];
+    const data = tartWith({ recipeIngredient: lines.with(0, '200 flour') });
+    const rows = lines.map((line, at) => `0${at + 1} ${line}`);
+    expect(linesOf(read(data + paragraphs(rows)))).toEqual(lines);
   });
 
   test('a remark that only the page has is kept', () => {

@@ -5,6 +5,7 @@ import {
   countUsed,
   foodWordsOf,
   shareAmong,
+  type Worded,
   wordsIn,
   wordsOf,
 } from '../page/words';
@@ -13,6 +14,8 @@ const MAX_ENTRIES = 150;
 
 const countAmounts = (entries: Entry[]) =>
   entries.filter(({ text }) => /\p{N}/u.test(text)).length;
+
+const quantityOf = ({ text }: Worded) => readAmount(text)?.quantity;
 
 /** The data's ingredients, with the amounts, foods or order that only the page has. */
 export function fullerIngredients(stated: PageRecipe, shown: Entry[]): Entry[] {
@@ -45,17 +48,18 @@ export function fullerIngredients(stated: PageRecipe, shown: Entry[]): Entry[] {
     ),
   ];
   if (statedAs.size < data.length) return withPantry;
-  const merged = shown.map(row => ({
-    ...row,
-    text: statedAs.get(row)?.text ?? row.text,
-  }));
+  // The page's wording is mostly the better, where its amount is the data's.
+  const merged = shown.map(row => {
+    const { text } = statedAs.get(row) ?? row;
+    return quantityOf(row) === quantityOf({ text }) ? row : { ...row, text };
+  });
   if (leftOut.length > 0)
     return isSameSize(statedAs) && belongTo(stated, leftOut)
       ? merged
       : withPantry;
 
   // Data in another order than the page would put foods under the wrong headings.
-  const moved = merged.filter(({ text }, at) => text !== data[at]?.text);
+  const moved = shown.filter((row, at) => statedAs.get(row) !== data[at]);
   return moved.length > data.length / 3 ? merged : data;
 }
 
@@ -91,7 +95,7 @@ function pairUp(shown: Entry[], data: Entry[]): Map<Entry, Entry> {
 /** A page may show other servings than its data states. */
 function isSameSize(statedAs: Map<Entry, Entry>) {
   const differing = [...statedAs].filter(pair => {
-    const [seen, stated] = pair.map(({ text }) => readAmount(text)?.quantity);
+    const [seen, stated] = pair.map(quantityOf);
     return seen && stated && seen !== stated;
   });
   return differing.length <= statedAs.size / 5;

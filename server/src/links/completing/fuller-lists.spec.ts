@@ -120,3 +120,10 @@ test('a complete method stands beside its versions for other machines', () => {
     tartWith({ recipeInstructions: LONG }) + method(ul(LONG) + ul(mixer));
   expect(stepsOf(read(html))).toEqual(LONG);
 });
+
+test("data in the page's order keeps its own wording", () => {
+  const lines = LINES.map(line => `${line}, cold`);
+  expect(
+    linesOf(read(tartWith({ recipeIngredient: lines }) + INGREDIENTS)),
+  ).toEqual(lines);
+});

@@ -12,6 +12,7 @@ const MOST_MISSTATED = 0.2;
 const LEAST_CORRECTION = 1.05;
 /** From ⅛ to 1. Beyond that we have misread the page, say a fraction that its style draws. */
 const MOST_CORRECTION = 8;
+const LONGEST_PLAIN_REMARK = 30;
 /** How far beyond the rows that were found the list may reach. */
 const ROWS_AROUND = 3;
 
@@ -24,14 +25,7 @@ export function asShown(
   places: Place[],
   lines: Line[],
 ): Entry[] {
-  const rows = new Map<number, string>();
-  for (const { entry, line } of places) {
-    const row = lines[line];
-    const next = entries[entry + 1]?.text ?? '';
-    const isShared = /\p{N}/u.test(next) && row?.text.includes(` ${next}`);
-    if (row?.isListItem && !isShared)
-      rows.set(entry, withoutCheckbox(withoutGlossary(row)));
-  }
+  const rows = withoutRowNumbers(rowsOf(entries, places, lines));
   const misstated = entries.filter(({ text }, at) =>
     differsOnlyInAmount(text, rows.get(at) ?? text),
   );
@@ -47,6 +41,36 @@ export function asShown(
       return { ...entry, text: fuller(entry.text, row) };
     return areFew && !isSum(entry) ? { ...entry, text: row } : entry;
   });
+}
+
+/** The text of each entry's own row, by the entry's number. */
+function rowsOf(entries: Entry[], places: Place[], lines: Line[]) {
+  const rows = new Map<number, string>();
+  for (const { entry, line } of places) {
+    const row = lines[line];
+    const next = entries[entry + 1]?.text ?? '';
+    const isShared = /\p{N}/u.test(next) && row?.text.includes(` ${next}`);
+    // Outside a list, a much longer line is prose.
+    const longest = (entries[entry]?.text.length ?? 0) + LONGEST_PLAIN_REMARK;
+    if (row && !isShared && (row.isListItem || row.text.length <= longest))
+      rows.set(entry, withoutCheckbox(withoutGlossary(row)));
+  }
+  return rows;
+}
+
+/** In a list that counts its rows, "14 salt" has no amount. */
+function withoutRowNumbers(rows: Map<number, string>) {
+  const numbers = [...rows.values()].map(row =>
+    Number(/^\d+(?=\.? )/.exec(row)?.[0]),
+  );
+  const countsUp =
+    rows.size > 3 &&
+    [...rows.keys()].every((entry, at) => numbers[at] === entry + 1);
+  return countsUp
+    ? new Map(
+        [...rows].map(([entry, row]) => [entry, row.replace(/^\S+ /, '')]),
+      )
+    : rows;
 }
 
 /** The list's rows that stand for none of the data's entries. */

@@ -26,11 +26,16 @@ const STEP_FIELDS = list(
 );
 
 /** Every object in the data, outermost first. */
-export function nodesIn(data: unknown, depth = 0): JsonObject[] {
-  if (typeof data !== 'object' || data === null || depth > MAX_NESTING)
-    return [];
-  const inner = Object.values(data).flatMap(value => nodesIn(value, depth + 1));
-  return isObject(data) ? [data, ...inner] : inner;
+export function nodesIn(data: unknown): JsonObject[] {
+  const nodes: JsonObject[] = [];
+  const visit = (value: unknown, depth: number) => {
+    if (typeof value !== 'object' || value === null || depth > MAX_NESTING)
+      return;
+    if (isObject(value)) nodes.push(value);
+    for (const inner of Object.values(value)) visit(inner, depth + 1);
+  };
+  visit(data, 0);
+  return nodes;
 }
 
 /** Reads a schema.org Recipe. `graph` holds the nodes that it may point at by id. */

@@ -28,8 +28,13 @@ test("another dish's method is left alone", () => {
   ).toBeNull();
 });
 
-test('so are two methods, since either may be a related recipe’s', () => {
-  const related = [{ steps: ['Beat the butter, eggs, cream and flour.'] }];
-  const state = JSON.stringify({ related, steps: STEPS });
-  expect(read(`${INGREDIENTS}<script>${state}</script>`)).toBeNull();
+const OTHER = { steps: ['Beat the butter, eggs, cream and flour.'] };
+
+test.each([
+  ["a related recipe's", { related: [OTHER] }],
+  ['one of two', { parts: [OTHER, { steps: STEPS }] }],
+])('so is %s', (_which, state) => {
+  expect(
+    read(`${INGREDIENTS}<script>${JSON.stringify(state)}</script>`),
+  ).toBeNull();
 });

@@ -9,6 +9,7 @@ import { jsonInCode, parseStrictly } from './json-in-code';
 
 const METHOD_KEY =
   /"\w{0,20}(?:instruction|direction|step|method|preparation)\w{0,20}\\?":\s*(?=[[{"\\])/gi;
+const OTHER_RECIPES = /"(?:related|similar|recommended)\w*\\?":\s*\[\s*\{/i;
 const MAX_FOODS = 150;
 const MAX_KEYS = 30;
 const MAX_NESTING = 8;
@@ -23,6 +24,10 @@ export function stepsInState(elements: Element[], foods: Entry[]): Entry[] {
   const [method = [], ...others] = elements
     .flatMap(element => [...stateIn(element).matchAll(METHOD_KEY)])
     .slice(0, MAX_KEYS)
+    .filter(
+      ({ index, input }) =>
+        !OTHER_RECIPES.test(input.slice(0, index).slice(-1000)),
+    )
     .flatMap(
       ({ 0: key, index, input }) => jsonInCode(input, index + key.length) ?? [],
     )
