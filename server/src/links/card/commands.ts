@@ -2,6 +2,8 @@ import { withoutStepMark } from '../../../../shared/recipes/lineMarks';
 import { mentionsCooking } from '../../../../shared/recipes/pasted/lineKinds';
 
 const LONGEST_STEP = 1000;
+/** A step may explain itself in three sentences for each command. */
+export const LEAST_COMMAND_SHARE = 0.25;
 
 /** How commands end in languages whose verbs are too many to list. */
 const COMMAND_ENDING =

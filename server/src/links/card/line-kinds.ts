@@ -8,7 +8,7 @@ import {
 } from '../../../../shared/recipes/pasted/lineKinds';
 import { type Line, oncePerLine } from '../html/line';
 import { closest } from '../html/tree';
-import { commandShareOf } from './commands';
+import { commandShareOf, LEAST_COMMAND_SHARE } from './commands';
 import { CONTROLS, headsGroup, opensTip, partHeadedBy } from './page-words';
 
 // Spares parsing the commonest kind of row.
@@ -36,7 +36,7 @@ export const isAboutCooking = (line: Line) =>
 export const commandShare = oncePerLine(({ text }) => commandShareOf(text));
 
 export const instructs = (line: Line) =>
-  isSentence(line) && commandShare(line) >= 0.25;
+  isSentence(line) && commandShare(line) >= LEAST_COMMAND_SHARE;
 
 /** The number in a user's name, "may84", is no amount. */
 export const hasAmount = (row: Line) =>

@@ -81,12 +81,16 @@ const partAmong = (headings: [Part, RegExp][], text: string) =>
 /** The part of a recipe that a line such as "Method" opens. */
 export const partHeadedBy = (text: string) => partAmong(HEADINGS, text);
 
-export const headsAside = (text: string) =>
-  partHeadedBy(text) === 'tips' || partHeadedBy(text) === 'other';
+export function headsAside(text: string) {
+  const part = partHeadedBy(text);
+  return part === 'tips' || part === 'other';
+}
 
 /** "Ingredients (dough)" names a group too, unlike "Ingredients (serves 4)". */
 export const headsGroup = (text: string) =>
-  partHeadedBy(text) === 'ingredients' && /^\D+[(（]\D+$/.test(text);
+  text.length <= LONGEST_HEADING &&
+  /^\D+[(（]\D+$/.test(text) &&
+  partHeadedBy(text) === 'ingredients';
 
 const MENTIONS: [Part, RegExp][] = [
   [

@@ -1,4 +1,4 @@
-import { commandShareOf } from '../card/commands';
+import { commandShareOf, LEAST_COMMAND_SHARE } from '../card/commands';
 import type { Entry, PageRecipe } from '../page/page-recipe';
 import {
   countUsed,
@@ -66,7 +66,9 @@ function addsCommands(data: Entry[], shown: Entry[]) {
   const added = shown.filter(
     step => shareAmong(phrasesIn([step]), stated) < 0.6,
   );
-  const commands = added.filter(({ text }) => commandShareOf(text) >= 0.25);
+  const commands = added.filter(
+    ({ text }) => commandShareOf(text) >= LEAST_COMMAND_SHARE,
+  );
   return commands.length > added.length / 2;
 }
 

@@ -61,9 +61,21 @@ export function readSchemaRecipe(
 }
 
 function listsOf(recipe: JsonObject, graph: JsonObject[]): PageRecipe {
+  const byId = new Map(
+    graph
+      .filter(node => node.text ?? node.name)
+      .map(node => [node['@id'], node]),
+  );
+  // A list may hold only the ids of its items.
+  const resolved = (item: unknown) => {
+    const id = isObject(item) && Object.keys(item).length === 1 && item['@id'];
+    return (id && byId.get(id)) || item;
+  };
   const stated = {
-    ingredients: ingredientsOf(listNamed(INGREDIENT_FIELDS, recipe, graph)),
-    steps: stepsOf(listNamed(STEP_FIELDS, recipe, graph)),
+    ingredients: ingredientsOf(
+      listNamed(INGREDIENT_FIELDS, recipe)?.map(resolved),
+    ),
+    steps: stepsOf(listNamed(STEP_FIELDS, recipe)?.map(resolved)),
   };
   // A starter is fed the same twice, but not in the same words.
   const steps = withoutSecondCopy(stated.steps);
@@ -72,24 +84,14 @@ function listsOf(recipe: JsonObject, graph: JsonObject[]): PageRecipe {
     : stated;
 }
 
-/** Sites misspell the field's name, and may list only the ids of its items. */
-function listNamed(names: string[], recipe: JsonObject, graph: JsonObject[]) {
-  const items = names
+/** Sites misspell the field's name. */
+const listNamed = (names: string[], recipe: JsonObject) =>
+  names
     .flatMap(name =>
       Object.keys(recipe).filter(key => key.toLowerCase() === name),
     )
     .map(key => itemsOf(recipe[key]))
     .find(found => found.length > 0);
-  const byId = new Map(
-    graph
-      .filter(node => node.text ?? node.name)
-      .map(node => [node['@id'], node]),
-  );
-  return items?.map(item => {
-    const id = isObject(item) && Object.keys(item).length === 1 && item['@id'];
-    return (id && byId.get(id)) || item;
-  });
-}
 
 /** Some sites copy the blurb into the method, and others the method into the blurb. */
 const isBlurb = (steps: Entry[], recipe: JsonObject, ingredients: Entry[]) =>

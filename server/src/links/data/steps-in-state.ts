@@ -2,13 +2,15 @@ import type { Element } from 'domhandler';
 import { textContent } from 'domutils';
 import { parseIngredient } from '../../../../shared/ingredients/parseIngredient';
 import { mentionsCooking } from '../../../../shared/recipes/pasted/lineKinds';
+import { finderOf } from '../../../../shared/text/patterns';
 import { plainLines } from '../html/plain-text';
 import type { Entry } from '../page/page-recipe';
 import { usesMostOf } from '../page/words';
 import { jsonInCode, parseStrictly } from './json-in-code';
 
-const METHOD_KEY =
-  /"\w{0,20}(?:instruction|direction|step|method|preparation)\w{0,20}\\?":\s*(?=[[{"\\])/gi;
+const findMethodKeys = finderOf(
+  /"\w{0,20}(?:instruction|direction|step|method|preparation)\w{0,20}\\?":\s*(?=[[{"\\])/i,
+);
 const OTHER_RECIPES = /"(?:related|similar|recommended)\w*\\?":\s*\[\s*\{/i;
 const MAX_FOODS = 150;
 const MAX_KEYS = 30;
@@ -22,7 +24,7 @@ export function stepsInState(elements: Element[], foods: Entry[]): Entry[] {
   )
     return [];
   const [method = [], ...others] = elements
-    .flatMap(element => [...stateIn(element).matchAll(METHOD_KEY)])
+    .flatMap(element => [...findMethodKeys(stateIn(element))])
     .slice(0, MAX_KEYS)
     .filter(
       ({ index, input }) =>

@@ -26,7 +26,8 @@ export const isSeasoning = (text: string) =>
 /** A meal kit's heading over what the cook must have at home. */
 export const AT_HOME = pattern`${anyOf(
   list(`
-    from your pantry, from the pantry, pantry items, pantry staples, cupboard, at home, your kitchen, not included, vorrat, eigenen küche, zu hause, zuhause, du brauchst,
+    from your pantry, from the pantry, pantry items, pantry staples, cupboard, at home, your kitchen,
+    not included, vorrat, eigenen küche, zu hause, zuhause, du brauchst,
     placard, votre cuisine, chez soi, chez vous, thuis, eigen keuken, zelf toevoegen, despensa, dispensa`),
 )}`;
 

@@ -1,7 +1,7 @@
 import { readAmount } from '../../../../shared/ingredients/readAmount';
 import { isInHeadingTag } from '../card/line-kinds';
 import { buildOf, type Line } from '../html/line';
-import { closest, buildOfBox } from '../html/tree';
+import { buildOfBox, closest, holds } from '../html/tree';
 import { foodWordsOf, shareAmong, wordsIn } from '../page/words';
 
 /** One line for each ingredient, however the page boxes them. */
@@ -53,8 +53,9 @@ export function withoutGlossary(row: Line): Line {
       isInHeadingTag(piece) &&
       shareAmong(wordsIn([piece]), wordsIn(pieces.slice(0, at))) === 1,
   );
+  if (end < 0) return row;
   const own = pieces.slice(0, end).map(({ text }) => text);
-  return end < 0 ? row : { ...row, text: own.join(' ') };
+  return { ...row, text: own.join(' ') };
 }
 
 /** In a grid, "40 g" and "bacon" are neighbours with no row around them. */
@@ -85,7 +86,7 @@ function joinNotes(run: Line[]): Line[] {
     const isItsNote =
       row?.block?.name === 'li' &&
       /note/i.test(line.block?.attribs.class ?? '') &&
-      closest(line.block, box => box === row.block);
+      holds(row.block, line);
     if (isItsNote)
       rows.splice(-1, 1, { ...row, text: `${row.text}, ${line.text}` });
     else rows.push(line);
