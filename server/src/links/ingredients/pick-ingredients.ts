@@ -63,12 +63,15 @@ function hasEnoughAmounts(rows: Line[]) {
 /** Tools, allergens and nutrients are often listed in the ingredients' box. */
 function withoutOtherTopics(run: Line[]): Line[] {
   let isOther = false;
-  return run.filter(({ text, isListItem }, at) => {
+  const rest = run.filter(({ text, isListItem, standsOut }, at) => {
     const isRow = (offset: number) => run[at + offset]?.block?.name === 'li';
+    const opensGroup = standsOut || (isRow(-1) && isRow(1));
     if (!isListItem && partHeadedBy(text) === 'other') isOther = true;
-    else if (!isListItem && isRow(-1) && isRow(1)) isOther = false;
+    else if (!isListItem && opensGroup) isOther = false;
     return !isOther;
   });
+  // "Per serving" may stand over the ingredients themselves.
+  return rest.some(hasAmount) ? rest : run;
 }
 
 /** After its last amount, a list may go on with "salt", or give way to links and buttons. */

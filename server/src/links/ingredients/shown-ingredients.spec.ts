@@ -200,6 +200,16 @@ describe('each ingredient gets one row', () => {
       LINES,
     ],
     [
+      'paragraphs below the tools',
+      `${paragraphs(LINES)}<h4>Equipment</h4><p>1 tart tin</p><h4>Top</h4>${paragraphs(['2 figs', '20 g sugar'])}`,
+      ['2 figs', '20 g sugar'],
+    ],
+    [
+      '"Per serving" above them',
+      `<h4>Per serving</h4>${ul([...LINES, 'salt'])}`,
+      ['salt'],
+    ],
+    [
       'toppings in a list of another make',
       `${ul(LINES)}<h3>On top</h3><ul class="extra">${items(['1 banana', 'nuts', 'honey', 'mint'])}</ul>`,
       ['1 banana', 'nuts', 'honey', 'mint'],
