@@ -120,6 +120,14 @@ test.each([
   expect(tidyRecipe({ cookTime }).tips).toBe(tips);
 });
 
+test('a source link loses its password, whether tidied or saved as typed', () => {
+  const sourceUrl = 'https://may:secret@pies.example/@may/tart';
+  const draft = tidyRecipe({ sourceUrl });
+  expect([draft, draftSchema.parse({ ...draft, sourceUrl })]).toMatchObject(
+    Array(2).fill({ sourceUrl: 'https://pies.example/@may/tart' }),
+  );
+});
+
 describe('text over a limit', () => {
   test('a title of 150 characters and an ingredient of 130 survive', () => {
     const title = distinctWords('t', 150);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { withoutPassword } from '../links/withoutPassword';
 import { idSchema, timestampSchema, wholeNumber } from './common';
 import { publicProfileSchema } from './profile';
 import { optionalText, requiredText } from './text';
@@ -73,10 +74,12 @@ export const draftSchema = z.object({
   sourceType: z
     .enum(['manual', 'scan', 'link', 'ai_fridge', 'ai_menu', 'copy'])
     .default('manual'),
-  sourceUrl: optionalText('Source link', RECIPE_LIMITS.sourceUrl).refine(
-    url => url === null || /^https?:\/\/\S+$/i.test(url),
-    'Source link must start with http:// or https://',
-  ),
+  sourceUrl: optionalText('Source link', RECIPE_LIMITS.sourceUrl)
+    .refine(
+      url => url === null || /^https?:\/\/\S+$/i.test(url),
+      'Source link must start with http:// or https://',
+    )
+    .overwrite(url => url && withoutPassword(url)),
   sourceImageUrl: photoSchema,
   photoUrl: photoSchema,
 });
